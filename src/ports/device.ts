@@ -1,0 +1,29 @@
+import type { Language } from '../../domain/text';
+
+export interface Clock {
+  getNow(): Date;
+  /** Returns an IANA time zone. */
+  getTimeZone(): string;
+}
+
+/** A boolean that changes over time. `subscribe` reports changes only, and returns the function that unsubscribes. */
+export interface ObservableFlag {
+  getValue(): boolean;
+  subscribe(listener: (value: boolean) => void): () => void;
+}
+
+export interface DeviceLocale {
+  language: Language;
+  currency: string;
+  /** 0 for Sunday to 6 for Saturday. */
+  firstWeekday: number;
+  uses24HourClock: boolean;
+}
+
+export interface Device {
+  getLocale(): DeviceLocale;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+  /** Never throws: a device without haptics does nothing. */
+  playHaptic(pattern: 'tap' | 'success' | 'warning'): void;
+}
