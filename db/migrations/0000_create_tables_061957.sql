@@ -90,6 +90,10 @@ CREATE TABLE `split_expenses` (
 CREATE INDEX `split_expenses_group` ON `split_expenses` (`group_id`,`occurred_at`);--> statement-breakpoint
 CREATE INDEX `split_expenses_payer` ON `split_expenses` (`payer_member_id`);--> statement-breakpoint
 CREATE INDEX `split_expenses_category` ON `split_expenses` (`category_id`);--> statement-breakpoint
+CREATE TABLE `settings_undo_log` (
+	`settings` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `transactions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
