@@ -1,19 +1,20 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { MOODS, type ChatAttachment } from '../../domain/chat';
+import { CHAT_ROLES, MOODS, QUEUE_STATUSES, type ChatAttachment, type OpenQuestion } from '../../domain/chat';
 import { LANGUAGES } from '../../domain/text';
 
+/** The columns are documented on `ChatMessage`. */
 export const chatMessages = sqliteTable('chat_messages', {
-  /** Display order. It does not depend on the device's clock. */
   sequence: integer().primaryKey({ autoIncrement: true }),
   id: text().notNull().unique(),
-  role: text({ enum: ['user', 'assistant'] }).notNull(),
+  role: text({ enum: CHAT_ROLES }).notNull(),
   text: text().notNull(),
   language: text({ enum: LANGUAGES }).notNull(),
-  /** Null for a typed message. */
   audioDurationSec: integer(),
   mood: text({ enum: MOODS }).notNull(),
   attachments: text({ mode: 'json' }).$type<ChatAttachment[]>().notNull(),
+  replyToId: text(),
+  openQuestion: text({ mode: 'json' }).$type<OpenQuestion>(),
   createdAt: text().notNull(),
 });
 
@@ -26,5 +27,5 @@ export const queuedMessages = sqliteTable('queued_messages', {
     .references(() => chatMessages.id, { onDelete: 'cascade' }),
   nowIso: text().notNull(),
   tz: text().notNull(),
-  status: text({ enum: ['pending', 'failed'] }).notNull(),
+  status: text({ enum: QUEUE_STATUSES }).notNull(),
 });

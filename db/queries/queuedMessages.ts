@@ -1,0 +1,59 @@
+import { and, eq, gt, lt } from 'drizzle-orm';
+
+import type { QueuedMessage, QueueStatus } from '../../domain/chat';
+import type { Executor } from '../database';
+import { chatMessages, queuedMessages } from '../schema/chat';
+
+const IS_PENDING = eq(queuedMessages.status, 'pending');
+
+export async function insertQueuedMessage(
+  executor: Executor,
+  row: { messageId: string; nowIso: string; tz: string }
+): Promise<void> {
+  await executor.insert(queuedMessages).values({ ...row, status: 'pending' });
+}
+
+/** Returns the oldest pending message whose queue sequence is greater than `afterSequence`. */
+export async function findNextPendingMessage(executor: Executor, afterSequence: number): Promise<QueuedMessage | null> {
+  const { sequence, nowIso, tz, messageId } = queuedMessages;
+  const row = await executor
+    .select({ queueSequence: sequence, nowIso, tz, message: chatMessages })
+    .from(queuedMessages)
+    .innerJoin(chatMessages, eq(chatMessages.id, messageId))
+    .where(and(IS_PENDING, gt(sequence, afterSequence)))
+    .orderBy(sequence)
+    .limit(1)
+    .get();
+  return row ?? null;
+}
+
+/** Returns the status of each queued message whose chat sequence lies strictly between the two bounds. */
+export async function listQueueStatusesBetween(
+  executor: Executor,
+  afterSequence: number,
+  beforeSequence: number
+): Promise<QueueStatus[]> {
+  const rows = await executor
+    .select({ status: queuedMessages.status })
+    .from(queuedMessages)
+    .innerJoin(chatMessages, eq(chatMessages.id, queuedMessages.messageId))
+    .where(and(gt(chatMessages.sequence, afterSequence), lt(chatMessages.sequence, beforeSequence)));
+  return rows.map(({ status }) => status);
+}
+
+export function countPendingMessages(executor: Executor): Promise<number> {
+  return executor.$count(queuedMessages, IS_PENDING);
+}
+
+export async function updateQueueStatus(executor: Executor, messageId: string, status: QueueStatus): Promise<void> {
+  await executor.update(queuedMessages).set({ status }).where(eq(queuedMessages.messageId, messageId));
+}
+
+/** Returns whether the message was in the queue. */
+export async function deleteQueuedMessage(executor: Executor, messageId: string): Promise<boolean> {
+  const deletedRows = await executor
+    .delete(queuedMessages)
+    .where(eq(queuedMessages.messageId, messageId))
+    .returning({ sequence: queuedMessages.sequence });
+  return deletedRows.length === 1;
+}
