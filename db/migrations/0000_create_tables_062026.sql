@@ -23,6 +23,8 @@ CREATE TABLE `chat_messages` (
 	`audio_duration_sec` integer,
 	`mood` text NOT NULL,
 	`attachments` text NOT NULL,
+	`reply_to_id` text,
+	`open_question` text,
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
