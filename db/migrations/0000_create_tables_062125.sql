@@ -42,7 +42,8 @@ CREATE UNIQUE INDEX `queued_messages_messageId_unique` ON `queued_messages` (`me
 CREATE TABLE `groups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
-	`created_at` text NOT NULL
+	`created_at` text NOT NULL,
+	`plan_version` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `members` (
@@ -64,6 +65,8 @@ CREATE TABLE `settlements` (
 	`amount` integer NOT NULL,
 	`status` text NOT NULL,
 	`paid_at` text,
+	`plan_version` integer NOT NULL,
+	`sort_order` integer NOT NULL,
 	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`from_member_id`) REFERENCES `members`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`to_member_id`) REFERENCES `members`(`id`) ON UPDATE no action ON DELETE no action,
@@ -71,6 +74,7 @@ CREATE TABLE `settlements` (
 );
 --> statement-breakpoint
 CREATE INDEX `settlements_group` ON `settlements` (`group_id`);--> statement-breakpoint
+CREATE INDEX `settlements_status` ON `settlements` (`status`);--> statement-breakpoint
 CREATE INDEX `settlements_from_member` ON `settlements` (`from_member_id`);--> statement-breakpoint
 CREATE INDEX `settlements_to_member` ON `settlements` (`to_member_id`);--> statement-breakpoint
 CREATE TABLE `split_expenses` (
@@ -78,6 +82,7 @@ CREATE TABLE `split_expenses` (
 	`group_id` text NOT NULL,
 	`payer_member_id` text NOT NULL,
 	`amount` integer NOT NULL,
+	`currency` text NOT NULL,
 	`description` text NOT NULL,
 	`category_id` text NOT NULL,
 	`shared_by` text NOT NULL,
@@ -89,7 +94,7 @@ CREATE TABLE `split_expenses` (
 	CONSTRAINT "split_expenses_amount_positive" CHECK(amount > 0)
 );
 --> statement-breakpoint
-CREATE INDEX `split_expenses_group` ON `split_expenses` (`group_id`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `split_expenses_group` ON `split_expenses` (`group_id`,`local_date`,`occurred_at`);--> statement-breakpoint
 CREATE INDEX `split_expenses_payer` ON `split_expenses` (`payer_member_id`);--> statement-breakpoint
 CREATE INDEX `split_expenses_category` ON `split_expenses` (`category_id`);--> statement-breakpoint
 CREATE TABLE `settings_undo_log` (
