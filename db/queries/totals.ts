@@ -3,14 +3,17 @@ import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { BudgetTotals } from '../../domain/budget';
 import { getMonth, getMonthRange, type DateRange, type LocalDate } from '../../domain/calendar';
 import type { Amount } from '../../domain/money';
+import type { CategoryTotals } from '../../domain/report';
 import type { CashFlow } from '../../domain/transaction';
 import type { Executor } from '../database';
+import { categories } from '../schema/categories';
 import { transactions } from '../schema/transactions';
 import { isInDateRange } from './transactions';
 
 const IS_INCOME = eq(transactions.type, 'income');
 const IS_EXPENSE = eq(transactions.type, 'expense');
 const IS_IN_BUDGET = eq(transactions.excluded, false);
+const IS_EXCLUDED = eq(transactions.excluded, true);
 
 /** SQLite's total() is 0 for no rows and, unlike sum(), never overflows. */
 function sumWhere(column: SQLWrapper, ...conditions: SQL[]): SQL<Amount> {
@@ -43,6 +46,21 @@ export function sumCashFlowByDay(
     .where(isInDateRange(range))
     .groupBy(transactions.localDate)
     .orderBy(transactions.localDate);
+}
+
+/** Returns one row for each category that has entries. */
+export function sumByCategory(executor: Executor, range: DateRange): Promise<CategoryTotals[]> {
+  return executor
+    .select({
+      category: categories,
+      expense: CASH_FLOW_COLUMNS.expense,
+      excludedExpense: sumWhere(transactions.amount, IS_EXPENSE, IS_EXCLUDED),
+      savedIncome: sumWhere(transactions.savedPortion, IS_INCOME),
+    })
+    .from(transactions)
+    .innerJoin(categories, eq(categories.id, transactions.categoryId))
+    .where(isInDateRange(range))
+    .groupBy(categories.id);
 }
 
 export async function sumBudgetTotals(

@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+
+import { MAX_AMOUNT } from './money';
+import { calculatePercentages, collapseCategoryShares } from './report';
+
+const amountsArbitrary = fc.array(fc.integer({ min: 1, max: MAX_AMOUNT }), { minLength: 1, maxLength: 30 });
+
+describe('calculatePercentages', () => {
+  it('gives the extra point of three equal amounts to the first', () => {
+    expect(calculatePercentages([10, 10, 10])).toEqual([34, 33, 33]);
+  });
+
+  it('sums to 100', () => {
+    fc.assert(
+      fc.property(amountsArbitrary, (amounts) => {
+        expect(calculatePercentages(amounts).reduce((sum, percentage) => sum + percentage)).toBe(100);
+      })
+    );
+  });
+
+  it('stays within one point of the exact percentage', () => {
+    fc.assert(
+      fc.property(amountsArbitrary, (amounts) => {
+        const total = amounts.reduce((sum, amount) => sum + amount);
+        const errors = calculatePercentages(amounts).map((value, index) => value - (amounts[index] * 100) / total);
+
+        expect(Math.max(...errors.map(Math.abs))).toBeLessThan(1);
+      })
+    );
+  });
+});
+
+describe('collapseCategoryShares', () => {
+  const shares = [40, 30, 20, 10].map((percentage) => ({ percentage, amount: percentage * 1000 }));
+
+  it('keeps every share when their count equals maxCount', () => {
+    expect(collapseCategoryShares(shares, 4)).toEqual({ visibleShares: shares, remainder: null });
+  });
+
+  it('merges the smallest shares so that maxCount rows remain', () => {
+    expect(collapseCategoryShares(shares, 3)).toEqual({
+      visibleShares: shares.slice(0, 2),
+      remainder: { count: 2, amount: 30_000, percentage: 30 },
+    });
+  });
+});
