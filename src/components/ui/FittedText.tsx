@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { removeInvisibleCharacters } from '../../../domain/text';
+import { TEXT_VARIANTS } from '../../theme/tokens';
+import { Text, type TextProps } from './Text';
+import { useFittedFontSize } from './useFittedFontSize';
+
+interface FittedTextProps extends Pick<TextProps, 'variant' | 'color' | 'weight' | 'align'> {
+  children: string;
+  /** The container needs a width from its parent: in a row, pass `flex: 1`. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One line that shrinks to its container's width, for figures that must never be truncated. */
+export function FittedText({ children, variant = 'body', style, ...textProps }: FittedTextProps): ReactNode {
+  const characterCount = removeInvisibleCharacters(children).length;
+  const { fontSize, onLayout } = useFittedFontSize(characterCount, TEXT_VARIANTS[variant].fontSize);
+  const lineHeight = Math.max(TEXT_VARIANTS[variant].lineHeight, fontSize * 1.3);
+
+  return (
+    <View onLayout={onLayout} style={style}>
+      <Text
+        {...textProps}
+        variant={variant}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ fontSize, lineHeight }}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}

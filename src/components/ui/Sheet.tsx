@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme/createStyles';
+import { RADII, SPACING } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+
+interface SheetProps extends Omit<OverlayProps, 'position'> {
+  title: string;
+  footer?: ReactNode;
+  /** False gives the children a full-height view, for a virtualized list. */
+  isScrollable?: boolean;
+}
+
+export function Sheet({ title, footer, isScrollable = true, children, ...overlayProps }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay {...overlayProps} position="bottom">
+      <View style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom + SPACING.md }]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={overlayProps.onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, styles.content]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.raised,
+    borderTopRightRadius: RADII.raised,
+    backgroundColor: colors.background,
+  },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+}));
