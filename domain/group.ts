@@ -1,4 +1,5 @@
 import type { LocalDate } from './calendar';
+import { findByName } from './groupNames';
 import type { Amount } from './money';
 
 export const SETTLEMENT_STATUSES = ['open', 'paid'] as const;
@@ -82,6 +83,12 @@ export function listActiveMembers(members: readonly Member[]): Member[] {
 export function getMember(members: readonly Member[], id: string): Member {
   const member = members.find((candidate) => candidate.id === id);
   if (member === undefined) throw new RangeError(`memberId=${id} is not a member of the group`);
+  return member;
+}
+
+export function getMemberByName(members: readonly Member[], name: string): Member {
+  const member = findByName(members, name);
+  if (member === undefined) throw new RangeError(`name=${name} is not a member of the group`);
   return member;
 }
 

@@ -50,3 +50,10 @@ export function findMemberNameError(name: string, existingNames: readonly string
   if (includesName(RESERVED_MEMBER_NAMES, name)) return 'reserved';
   return findNameError(name, existingNames, MAX_MEMBER_NAME_LENGTH);
 }
+
+/** Returns `baseName`, or `baseName` with the first number from 2 that makes it unique. */
+export function createUniqueName(baseName: string, existingNames: readonly string[]): string {
+  let name = baseName;
+  for (let suffix = 2; includesName(existingNames, name); suffix += 1) name = `${baseName} ${suffix}`;
+  return name;
+}

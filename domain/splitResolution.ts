@@ -11,11 +11,16 @@ export type SplitQuestion =
   | { kind: 'newNames'; group: GroupWithMembers; names: string[] }
   | { kind: 'unknownExclusion'; group: GroupWithMembers; name: string; similarNames: string[] };
 
-export type SplitResolution =
-  | SplitQuestion
-  | { kind: 'invalidName' }
-  | { kind: 'noParticipants'; group: GroupWithMembers }
-  | { kind: 'resolved'; group: GroupWithMembers; newNames: string[]; participantNames: string[] };
+export interface ResolvedSplit {
+  kind: 'resolved';
+  group: GroupWithMembers;
+  /** Names to add to the group before the expense is logged. */
+  newNames: string[];
+  participantNames: string[];
+}
+
+type SplitResolution =
+  SplitQuestion | { kind: 'invalidName' } | { kind: 'noParticipants'; group: GroupWithMembers } | ResolvedSplit;
 
 function listActiveNames(group: GroupWithMembers): string[] {
   return listActiveMembers(group.members).map(({ name }) => name);

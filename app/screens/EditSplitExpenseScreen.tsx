@@ -1,0 +1,3 @@
+export function EditSplitExpenseScreen(): null {
+  return null;
+}

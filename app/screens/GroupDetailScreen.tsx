@@ -1,0 +1,3 @@
+export function GroupDetailScreen(): null {
+  return null;
+}
