@@ -10,12 +10,15 @@ import {
 import type { Microphone } from '../ports/recorder';
 import type { ClipFiles } from './clipFiles';
 
-/** Mono AAC at 32 kbit/s: 120 kB for 30 s. `LOW_QUALITY` is not an option, because it is 3gp on Android. */
+/**
+ * Mono AAC. At 24 kbit/s, 30 s stays under 200 kB as base64 even when the encoder exceeds its target rate.
+ * `LOW_QUALITY` is not an option, because it is 3gp on Android.
+ */
 export const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
   sampleRate: 16_000,
   numberOfChannels: 1,
-  bitRate: 32_000,
+  bitRate: 24_000,
   isMeteringEnabled: true,
 };
 

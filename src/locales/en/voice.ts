@@ -1,1 +1,40 @@
-export default {};
+export default {
+  record: 'Record a voice note',
+  recordHint: 'Starts recording for up to 30 seconds. Activate again to send.',
+  stopAndSend: 'Stop and send',
+  cancelRecording: 'Cancel recording',
+  slideOrRelease: 'Slide to cancel · release to send',
+  slideToCancel: 'Slide to cancel',
+  keepSliding: 'Keep sliding to cancel',
+  starting: 'One moment…',
+  listening: 'Listening…',
+  countdown: 'Sending in {{seconds}}…',
+  limit: {
+    auto: 'of {{limit}} · English or Arabic',
+    en: 'of {{limit}} · English',
+    ar: 'of {{limit}} · Arabic',
+  },
+  turnOffSpokenReplies: 'Turn off spoken replies',
+  turnOnSpokenReplies: 'Turn on spoken replies',
+  notNow: 'Not now',
+  retry: 'Retry',
+  sendClip: 'Send it',
+  hints: {
+    offline: 'Voice needs a connection. Type it instead and I’ll log it when you’re back online.',
+    permissionGranted: 'Now I can hear you! Use the mic again and tell me what you spent.',
+    permissionDenied: 'I can’t hear you without the microphone. Allow it in Settings, or just type.',
+    tooShort: 'Too quick for me! Hold the mic while you speak, then let go.',
+    tooLong: 'That recording was too long. Keep it under 30 seconds and try again.',
+    noSpeech: 'I didn’t catch that. Try again, a little closer to the mic.',
+    recordingFailed: 'That recording didn’t come through. Please say it again.',
+    microphoneUnavailable: 'I couldn’t start the microphone. If a call or another app is using it, try again after.',
+  },
+  unsent: {
+    interrupted: 'We got interrupted after {{duration}}. Shall I send what I heard?',
+    noConnection: 'I couldn’t get through. I still have your {{duration}} note, so no need to repeat it.',
+    serviceUnavailable: 'I can’t listen to notes right now. I still have your {{duration}} one, so retry in a moment.',
+    quotaExceeded:
+      'That’s all the voice notes I can take today. Type it instead, or retry this {{duration}} note later.',
+    saveFailed: 'I heard your {{duration}} note but couldn’t save it. Check your phone’s storage, then retry.',
+  },
+};
