@@ -34,6 +34,9 @@ export interface AuthClient {
   signOut(): Promise<void>;
   reauthenticate(password: string): Promise<void>;
   deleteUser(): Promise<void>;
+  getRefreshToken(): Promise<string>;
+  /** Returns true only when Firebase reports that the token's account no longer exists. It needs no signed-in user. */
+  isAccountDeleted(refreshToken: string): Promise<boolean>;
   /** Rejects with `signedOut` unless `uid` is the signed-in user, so a request never carries another user's token. */
   getIdToken(uid: string, forceRefresh: boolean): Promise<string>;
 }
