@@ -5,6 +5,7 @@ import type { Language } from '../../domain/text';
 import type { AuthUser } from '../ports/auth';
 import type { AppDependencies } from '../ports/dependencies';
 import { loadSettingsStore, type SettingsStore } from '../store/settingsStore';
+import { rollBackSettings } from './backup/rollBackSettings';
 
 /** One signed-in user's data. Services take it as their first argument, so work stays bound to that user. */
 export interface Session {
@@ -31,6 +32,7 @@ export async function openSession(
   });
   const settingsStore = await loadSettingsStore(dependencies.storage, user.uid, defaults);
   const database = await openDatabase(await dependencies.databaseFiles.open(user.uid));
+  await rollBackSettings(database, settingsStore);
   const abortController = new AbortController();
 
   return {
