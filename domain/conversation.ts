@@ -39,7 +39,8 @@ export function findCorrectionTarget(rankedReplies: readonly SequencedReply[]): 
     if (reply.openQuestion !== null && reply.openQuestion.reason !== 'notUnderstood') return null;
     const attachmentIndex = reply.attachments.length - 1;
     const attachment = reply.attachments[attachmentIndex];
-    if (attachment !== undefined) return { messageId: reply.id, attachmentIndex, attachment, turnSequence };
+    if (attachment !== undefined && attachment.kind !== 'groupLink')
+      return { messageId: reply.id, attachmentIndex, attachment, turnSequence };
   }
   return null;
 }

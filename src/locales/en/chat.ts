@@ -72,7 +72,6 @@ export default {
     undone: 'Undone: {{item}}, {{amount}}.',
     splitUndone: 'Undone. That split is off the group’s books.',
     splitUpdated: 'Updated the split and everyone’s shares.',
-    splitNotExcludable: 'To keep your share out of the budget, open it in Activity.',
     nothingToUndo: 'I logged nothing just now, so nothing changed. To remove an earlier entry, tap Undo on its card.',
     nothingToCorrect: 'I’m not sure which entry you mean, so nothing changed. Tap Edit on its card.',
     greeting: 'Hello! I’m all ears, wherever sharks keep those. What did you spend or earn?',

@@ -8,18 +8,21 @@ export interface OutgoingMessage {
   text: string;
   /** Set when `text` is the transcript of a recording. */
   audioDurationSec?: number;
+  /** When the user spoke the message. Defaults to now. */
+  sentAt?: Date;
 }
 
 /**
  * Commits the message and its queue row in one transaction, online or not, and returns the message's id.
  * A transcript over the length limit is stored too: the server's refusal marks it failed, and its text stays visible.
  */
-export async function enqueueMessage(session: Session, { text, audioDurationSec }: OutgoingMessage): Promise<string> {
+export async function enqueueMessage(session: Session, outgoing: OutgoingMessage): Promise<string> {
+  const { text, audioDurationSec, sentAt } = outgoing;
   if (findMessageTextError(text) === 'empty') throw new RangeError('text must hold at least 1 visible character');
 
   const { clock, createId } = session.dependencies;
   const id = createId();
-  const nowIso = clock.getNow().toISOString();
+  const nowIso = (sentAt ?? clock.getNow()).toISOString();
   const tz = clock.getTimeZone();
 
   await session.database.write(async (executor) => {

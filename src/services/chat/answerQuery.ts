@@ -1,0 +1,80 @@
+import { listTransactions } from '../../../db/queries/transactions';
+import type { ChatAction } from '../../../domain/api/parseMessage';
+import type { ActiveBudgetStatus } from '../../../domain/budget';
+import { toLocalDate } from '../../../domain/calendar';
+import type { ReplyDraft } from '../../../domain/chat';
+import { createAmount, sumAmounts, type Amount } from '../../../domain/money';
+import { getPeriodRange } from '../../../domain/queryPeriod';
+import { getCategoryName } from '../../locales/categoryName';
+import { loadTodayStatus } from './budgetSentences';
+import { findCategoryByKey } from './entryCategory';
+import { createNeutralReply } from './replies';
+import type { MessageContext, ReplyContext } from './replyContext';
+
+function describeRemaining(context: ReplyContext, status: ActiveBudgetStatus, period: 'today' | 'month'): string {
+  const { t, formatMoney } = context;
+  const { level, remainingToday, remainingMonth, allowance, monthBudget } = status;
+  if (level === 'overBudget') return t('chat.answer.overBudget', { amount: formatMoney(-remainingMonth) });
+  if (period === 'month') {
+    return t('chat.answer.remainingMonth', {
+      amount: formatMoney(remainingMonth),
+      monthBudget: formatMoney(monthBudget),
+    });
+  }
+  if (level === 'stopSpending') {
+    return t('chat.answer.overspentToday', {
+      amount: formatMoney(-remainingToday),
+      remainingMonth: formatMoney(remainingMonth),
+    });
+  }
+  return t('chat.answer.remainingToday', { amount: formatMoney(remainingToday), allowance: formatMoney(allowance) });
+}
+
+function answerAffordability({ t, formatMoney }: ReplyContext, status: ActiveBudgetStatus, amount: Amount): ReplyDraft {
+  const todayAfter = status.remainingToday - amount;
+  const monthAfter = status.remainingMonth - amount;
+  if (monthAfter < 0) {
+    const text = t('chat.answer.unaffordable', { amount: formatMoney(amount), excess: formatMoney(-monthAfter) });
+    return { text, mood: 'concerned', attachments: [] };
+  }
+  if (todayAfter < 0) {
+    return createNeutralReply(
+      t('chat.answer.affordableThisMonth', { excess: formatMoney(-todayAfter), remainder: formatMoney(monthAfter) })
+    );
+  }
+  const text = t('chat.answer.affordableToday', { amount: formatMoney(amount), remainder: formatMoney(todayAfter) });
+  return { text, mood: 'happy', attachments: [] };
+}
+
+export async function answerBudgetQuery(
+  context: ReplyContext,
+  query: Extract<ChatAction, { kind: 'remainingQuery' | 'affordabilityQuery' }>
+): Promise<ReplyDraft> {
+  const status = await loadTodayStatus(context);
+  if (status.kind !== 'active') return createNeutralReply(context.t(`chat.answer.${status.kind}`));
+  if (query.kind === 'affordabilityQuery') return answerAffordability(context, status, createAmount(query.amount));
+
+  const mood = status.level === 'green' ? 'happy' : 'concerned';
+  return { text: describeRemaining(context, status, query.period), mood, attachments: [] };
+}
+
+/** Counts excluded entries, as reports do. The period is relative to the day on which the question was typed. */
+export async function answerTotalQuery(
+  context: MessageContext,
+  { type, period, category: categoryKey }: Extract<ChatAction, { kind: 'totalQuery' }>
+): Promise<ReplyDraft> {
+  const { session, executor, queued, language, t } = context;
+  const { firstWeekday } = session.dependencies.device.getLocale();
+  const range = getPeriodRange(period, toLocalDate(new Date(queued.nowIso)), firstWeekday);
+  const category = findCategoryByKey(context.categories, categoryKey);
+
+  const amounts = (await listTransactions(executor, range))
+    .filter((entry) => entry.type === type && (category === undefined || entry.categoryId === category.id))
+    .map(({ amount }) => amount);
+  const values = { amount: context.formatMoney(sumAmounts(amounts)), period: t(`chat.answer.periods.${period}`) };
+  return createNeutralReply(
+    category === undefined
+      ? t(`chat.answer.${type}Total`, values)
+      : t(`chat.answer.${type}CategoryTotal`, { ...values, category: getCategoryName(category, language) })
+  );
+}

@@ -1,0 +1,71 @@
+import type { Executor } from '../../../db/database';
+import { listCategories } from '../../../db/queries/categories';
+import { listChatHistory } from '../../../db/queries/chatMessages';
+import { listTransactionsByIds } from '../../../db/queries/transactions';
+import { toLocalDate, type LocalDate } from '../../../domain/calendar';
+import type { Category } from '../../../domain/category';
+import type { ChatMessage, QueueStatus } from '../../../domain/chat';
+import type { Transaction } from '../../../domain/transaction';
+
+export interface CardEntry {
+  transaction: Transaction;
+  category: Category;
+}
+
+export interface ChatRow {
+  message: ChatMessage;
+  queueStatus: QueueStatus | null;
+  /** Set on the first message of a day. */
+  separatorDate: LocalDate | null;
+  /** The message that a reply answers, unless that message is directly above it. */
+  quotedText: string | null;
+  /** The current state of the entries that the attachments refer to. A deleted entry is absent. */
+  entries: CardEntry[];
+}
+
+export interface ChatPage {
+  /** Oldest first. */
+  rows: ChatRow[];
+  hasOlderRows: boolean;
+}
+
+function listTransactionIds({ attachments }: ChatMessage): string[] {
+  return attachments.flatMap((attachment) => (attachment.kind === 'entry' ? attachment.transactionId : []));
+}
+
+function getMessageDate({ createdAt }: ChatMessage): LocalDate {
+  return toLocalDate(new Date(createdAt));
+}
+
+async function loadCardEntries(executor: Executor, messages: ChatMessage[]): Promise<Map<string, CardEntry>> {
+  const categories = await listCategories(executor);
+  const entryById = new Map<string, CardEntry>();
+  for (const transaction of await listTransactionsByIds(executor, messages.flatMap(listTransactionIds))) {
+    const category = categories.find(({ id }) => id === transaction.categoryId);
+    if (category !== undefined) entryById.set(transaction.id, { transaction, category });
+  }
+  return entryById;
+}
+
+/** Loads the newest `rowLimit` messages. Its cost does not depend on the length of the history. */
+export async function loadChatPage(executor: Executor, rowLimit: number): Promise<ChatPage> {
+  // The extra row precedes the page: it decides the first row's separator and quote.
+  const history = await listChatHistory(executor, rowLimit + 1);
+  const entryById = await loadCardEntries(
+    executor,
+    history.map(({ message }) => message)
+  );
+
+  const rows = history.slice(0, rowLimit).map(({ message, queueStatus, replyToText }, index): ChatRow => {
+    const previousMessage = history[index + 1]?.message;
+    const date = getMessageDate(message);
+    return {
+      message,
+      queueStatus,
+      separatorDate: previousMessage !== undefined && getMessageDate(previousMessage) === date ? null : date,
+      quotedText: previousMessage?.id === message.replyToId ? null : replyToText,
+      entries: listTransactionIds(message).flatMap((id) => entryById.get(id) ?? []),
+    };
+  });
+  return { rows: rows.reverse(), hasOlderRows: history.length > rowLimit };
+}

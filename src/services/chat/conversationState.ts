@@ -1,0 +1,31 @@
+import type { Executor } from '../../../db/database';
+import { listEarlierReplies } from '../../../db/queries/chatMessages';
+import { listQueueStatusesBetween } from '../../../db/queries/queuedMessages';
+import type { ChatMessage, OpenQuestion } from '../../../domain/chat';
+import { findCorrectionTarget, rankReplies, type CorrectionTarget } from '../../../domain/conversation';
+
+/** How far back "undo" and "make that 25" look for an entry. */
+const MAX_REPLY_LOOKBACK = 20;
+
+/** What a message can refer to. A reference is null when an unanswered message lies between it and the message. */
+export interface ConversationState {
+  openQuestion: OpenQuestion | null;
+  correctionTarget: CorrectionTarget | null;
+  isAnswerBlocked: boolean;
+  isCorrectionBlocked: boolean;
+}
+
+export async function loadConversationState(executor: Executor, { sequence }: ChatMessage): Promise<ConversationState> {
+  const replies = rankReplies(await listEarlierReplies(executor, sequence, MAX_REPLY_LOOKBACK), sequence);
+  const [lastReply] = replies;
+  const target = findCorrectionTarget(replies);
+  const statusesSinceReply = await listQueueStatusesBetween(executor, lastReply?.turnSequence ?? 0, sequence);
+  const statusesSinceTarget = await listQueueStatusesBetween(executor, target?.turnSequence ?? 0, sequence);
+
+  return {
+    openQuestion: statusesSinceReply.length === 0 ? (lastReply?.reply.openQuestion ?? null) : null,
+    correctionTarget: statusesSinceTarget.length === 0 ? target : null,
+    isAnswerBlocked: statusesSinceReply.includes('pending'),
+    isCorrectionBlocked: statusesSinceTarget.includes('pending'),
+  };
+}

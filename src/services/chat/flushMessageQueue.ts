@@ -1,0 +1,76 @@
+import { findNextPendingMessage, updateQueueStatus } from '../../../db/queries/queuedMessages';
+import { createUnclearResponse } from '../../../domain/api/parseMessage';
+import type { ChatMessage, QueuedMessage, ReplyDraft } from '../../../domain/chat';
+import type { Session } from '../session';
+import { applyParseResult, applyTimeout, type ApplyResult } from './applyParseResult';
+import { buildParseRequest } from './parseRequest';
+
+export interface FlushCallbacks {
+  /** Whether the user is waiting for the message's first attempt. */
+  isLive(messageId: string): boolean;
+  /** Whether to leave the message for a later flush. */
+  isDeferred(messageId: string): boolean;
+  onSend(message: ChatMessage): void;
+  /** Follows the commit of the reply. */
+  onReply(message: ChatMessage, reply: ReplyDraft): void;
+  /** The message needs a model that is down. */
+  onModelUnavailable(messageId: string): void;
+}
+
+/** `interrupted` means that the next message would fail in the same way, so the flush stopped. */
+export type FlushResult = { kind: 'completed' } | { kind: 'interrupted'; retryAfterSeconds?: number };
+
+const COMPLETED: FlushResult = { kind: 'completed' };
+
+async function sendMessage(session: Session, queued: QueuedMessage, callbacks: FlushCallbacks): Promise<FlushResult> {
+  const { database, dependencies, user, signal } = session;
+  const { message } = queued;
+
+  function reportReply(applied: ApplyResult): FlushResult {
+    if (applied.kind === 'replied') callbacks.onReply(message, applied.reply);
+    return COMPLETED;
+  }
+
+  callbacks.onSend(message);
+  const request = await database.read((executor) => buildParseRequest(session, executor, queued));
+  const result = await dependencies.functionsClient.parseMessage(request, { uid: user.uid, signal });
+  if (result.isOk) return reportReply(await applyParseResult(session, queued, result.response));
+
+  switch (result.failure) {
+    case 'invalidResponse':
+      return reportReply(await applyParseResult(session, queued, createUnclearResponse('notUnderstood', 'fallback')));
+    case 'timeout':
+      return callbacks.isLive(message.id) ? reportReply(await applyTimeout(session, queued)) : { kind: 'interrupted' };
+    case 'invalidInput':
+    case 'tooLarge':
+      await database.write((executor) => updateQueueStatus(executor, message.id, 'failed'));
+      return COMPLETED;
+    case 'modelUnavailable':
+      callbacks.onModelUnavailable(message.id);
+      return COMPLETED;
+    case 'aborted':
+    case 'rateLimited':
+    case 'serverError':
+    case 'unauthenticated':
+    case 'unreachable':
+      return { kind: 'interrupted', retryAfterSeconds: result.retryAfterSeconds };
+  }
+}
+
+/**
+ * Sends the pending messages in order, as the user of `session`. It reads each row just before sending it, so it also
+ * sends messages queued during the flush and never one that was discarded. Rejects when the database fails.
+ */
+export async function flushMessageQueue(session: Session, callbacks: FlushCallbacks): Promise<FlushResult> {
+  let lastSequence = 0;
+  while (session.dependencies.isOnline.getValue() && !session.signal.aborted) {
+    const queued = await session.database.read((executor) => findNextPendingMessage(executor, lastSequence));
+    if (queued === null) return COMPLETED;
+    lastSequence = queued.queueSequence;
+    if (callbacks.isDeferred(queued.message.id)) continue;
+
+    const result = await sendMessage(session, queued, callbacks);
+    if (result.kind === 'interrupted') return result;
+  }
+  return { kind: 'interrupted' };
+}

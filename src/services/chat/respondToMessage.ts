@@ -1,0 +1,112 @@
+import dayjs from 'dayjs';
+
+import {
+  listEntries,
+  SELF_NAME,
+  type ChatAction,
+  type ParseResponse,
+  type UnclearReason,
+} from '../../../domain/api/parseMessage';
+import { OTHER_CATEGORY_ID } from '../../../domain/category';
+import type { ReplyDraft } from '../../../domain/chat';
+import { createOpenQuestion } from '../../../domain/conversation';
+import { createAmount, roundAmount } from '../../../domain/money';
+import { answerDebtQuery } from '../groupChat/answerDebtQuery';
+import { applyRepayment } from '../groupChat/applyRepayment';
+import { answerBudgetQuery, answerTotalQuery } from './answerQuery';
+import type { ConversationState } from './conversationState';
+import { applyCorrection, applyUndo } from './correctEntry';
+import { logEntries } from './logEntries';
+import { createNeutralReply } from './replies';
+import { formatNote, type MessageContext } from './replyContext';
+
+function askForClarification(
+  { session, queued, language, t }: MessageContext,
+  state: ConversationState,
+  reason: UnclearReason,
+  note = ''
+): ReplyDraft {
+  const { currency } = session.settingsStore.getState();
+  const item = formatNote(note, language);
+  const text =
+    reason === 'missingAmount' && item !== null
+      ? t('chat.unclear.missingAmountWithItem', { item })
+      : t(`chat.unclear.${reason}`, { currency });
+  const unclear = { text: queued.message.text, nowIso: queued.nowIso, reason, note };
+  return { ...createNeutralReply(text), openQuestion: createOpenQuestion(unclear, state.openQuestion) };
+}
+
+/** Without an open transfer between the two people, a repayment is ordinary income or an ordinary expense. */
+async function respondToRepayment(
+  context: MessageContext,
+  state: ConversationState,
+  action: Extract<ChatAction, { kind: 'repayment' }>
+): Promise<ReplyDraft> {
+  const { session, executor, language, queued } = context;
+  const groupReply = await applyRepayment(session, executor, { action, language });
+  if (groupReply !== null) return groupReply;
+  if (action.amount === null) return askForClarification(context, state, 'missingAmount');
+
+  const isIncome = action.toName === SELF_NAME;
+  return logEntries(context, [
+    {
+      intent: isIncome ? 'income' : 'expense',
+      amount: action.amount,
+      category: OTHER_CATEGORY_ID,
+      occurredAt: dayjs(queued.nowIso).format(),
+      note: isIncome ? action.fromName : action.toName,
+      excluded: false,
+    },
+  ]);
+}
+
+async function respondToAction(
+  context: MessageContext,
+  state: ConversationState,
+  action: ChatAction
+): Promise<ReplyDraft> {
+  const { session, executor, language, t } = context;
+  const target = state.correctionTarget;
+  switch (action.kind) {
+    case 'undo':
+      return (target && (await applyUndo(context, target))) ?? createNeutralReply(t('chat.reply.nothingToUndo'));
+    case 'correction':
+      return (
+        (target && (await applyCorrection(context, target, action))) ??
+        createNeutralReply(t('chat.reply.nothingToCorrect'))
+      );
+    case 'remainingQuery':
+    case 'affordabilityQuery':
+      return answerBudgetQuery(context, action);
+    case 'totalQuery':
+      return answerTotalQuery(context, action);
+    case 'debtQuery':
+      return answerDebtQuery(session, executor, language);
+    case 'repayment':
+      return respondToRepayment(context, state, action);
+    case 'smallTalk':
+      return createNeutralReply(t(`chat.reply.${action.topic}`));
+  }
+}
+
+/** The response schema accepts any positive number, but the ledger cannot hold one that rounds to 0. */
+function hasZeroAmount(response: ParseResponse, currency: string): boolean {
+  const sources = response.intent === 'chat' ? [response.action] : listEntries(response);
+  return sources.some(
+    (source) => 'amount' in source && source.amount !== null && roundAmount(createAmount(source.amount), currency) === 0
+  );
+}
+
+/** Makes the changes that the response asks for, and returns the reply. */
+export async function respondToMessage(
+  context: MessageContext,
+  state: ConversationState,
+  response: ParseResponse
+): Promise<ReplyDraft> {
+  if (response.intent === 'unclear') return askForClarification(context, state, response.unclearReason, response.note);
+  if (hasZeroAmount(response, context.session.settingsStore.getState().currency)) {
+    return askForClarification(context, state, 'amountNotPositive', response.note);
+  }
+  if (response.intent === 'chat') return respondToAction(context, state, response.action);
+  return logEntries(context, listEntries(response));
+}
