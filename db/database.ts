@@ -25,6 +25,8 @@ function createExecutor(connection: SqliteConnection): Executor {
       // For `get`, Drizzle expects the first row itself, or undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // The proxy driver reads `casing` only from its third argument; the second is an optional batch callback.
+    undefined,
     { casing: 'snake_case' }
   );
 }

@@ -1,0 +1,60 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../app/App';
+import { openSession } from '../../src/services/session';
+import { createEmulatorClients, createUniqueLogin, signUpUser } from './emulatorClients';
+import { createTestDependencies } from './testDependencies';
+import { openTestSession } from './testSession';
+
+function createAppDependencies(now, overrides) {
+  return createTestDependencies(now, { ...createEmulatorClients(), ...overrides });
+}
+
+function remountApp(dependencies) {
+  screen.unmount();
+  render(<App dependencies={dependencies} />);
+}
+
+export function renderSignedOutApp({ now, dependencies: overrides } = {}) {
+  const dependencies = createAppDependencies(now, overrides);
+  render(<App dependencies={dependencies} />);
+  return { dependencies, restart: () => remountApp(dependencies) };
+}
+
+/** Renders the app for a new, onboarded account, and resolves once the tabs show. `seed` runs before the app starts. */
+export async function renderSignedInApp({ now, settings, seed, dependencies: overrides } = {}) {
+  const dependencies = createAppDependencies(now, overrides);
+  const login = createUniqueLogin();
+  const user = await signUpUser(dependencies.auth, login);
+  const seedSession = await openTestSession(dependencies, { user, settings });
+  await seed?.(seedSession);
+  await seedSession.close();
+
+  render(<App dependencies={dependencies} />);
+  await screen.findAllByRole('tab');
+
+  return {
+    dependencies,
+    user,
+    login,
+    async restart() {
+      remountApp(dependencies);
+      await screen.findAllByRole('tab');
+    },
+    /** Runs a query on the user's database. */
+    async read(operation) {
+      const session = await openSession(dependencies, user, 'en');
+      return session.database.read(operation);
+    },
+  };
+}
+
+export async function openTab(name) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+/** Types into the composer of the open Chat tab and presses Send. */
+export async function sendChatMessage(text) {
+  fireEvent.changeText(await screen.findByTestId('chat-composer'), text);
+  fireEvent.press(await screen.findByTestId('chat-send'));
+}
