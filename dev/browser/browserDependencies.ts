@@ -1,0 +1,30 @@
+import type { Auth } from 'firebase/auth';
+
+import { createCommonDependencies } from '../../src/adapters/commonDependencies';
+import { createRecorder } from '../../src/adapters/recorder';
+import type { AppDependencies } from '../../src/ports/dependencies';
+import { createBrowserClipFiles } from './browserClipFiles';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserFileExchange } from './browserFileExchange';
+import { createBrowserNotifier } from './browserNotifier';
+import { createBrowserSpeaker } from './browserSpeaker';
+import { applySceneFixture } from './sceneFixture';
+
+export async function createBrowserDependencies(firebaseAuth: Auth, functionsUrl: string): Promise<AppDependencies> {
+  const commonDependencies = createCommonDependencies(firebaseAuth, functionsUrl);
+  const dependencies: AppDependencies = {
+    ...commonDependencies,
+    device: {
+      ...commonDependencies.device,
+      openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+      playHaptic: () => undefined,
+    },
+    secureStorage: commonDependencies.storage,
+    recorder: createRecorder(createBrowserClipFiles()),
+    speaker: createBrowserSpeaker(),
+    notifier: createBrowserNotifier(),
+    fileExchange: createBrowserFileExchange(),
+    DateTimePicker: BrowserDateTimePicker,
+  };
+  return window.sceneFixture ? applySceneFixture(dependencies, window.sceneFixture) : dependencies;
+}

@@ -1,0 +1,54 @@
+import { deserializeDatabaseAsync } from 'expo-sqlite';
+
+import type { SqliteConnection } from '../../db/connection';
+import { createConnection } from '../../src/adapters/sqlite';
+import type { AppDependencies } from '../../src/ports/dependencies';
+
+/** The state that the screenshot runner prepares for a page before the app starts. */
+export interface SceneFixture {
+  nowIso: string;
+  /** Null leaves the page signed out. */
+  login: { email: string; password: string } | null;
+  storageEntries: [string, string][];
+  databaseBase64: string;
+  /** `openError` fails to open the database; `readError` and `readStall` affect every SELECT. */
+  databaseFault?: 'openError' | 'readError' | 'readStall';
+}
+
+declare global {
+  interface Window {
+    sceneFixture?: SceneFixture;
+  }
+}
+
+async function openFixtureDatabase({ databaseBase64, databaseFault }: SceneFixture): Promise<SqliteConnection> {
+  if (databaseFault === 'openError') throw new Error('databaseFault=openError');
+  const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
+  const connection = createConnection(await deserializeDatabaseAsync(bytes));
+
+  return {
+    ...connection,
+    executeStatement(sql, parameters) {
+      // Opening the session reads the undo log, and has to succeed for any screen to show.
+      const isScreenQuery = sql.startsWith('select') && !sql.includes('settings_undo_log');
+      if (!isScreenQuery || databaseFault === undefined) return connection.executeStatement(sql, parameters);
+      if (databaseFault === 'readError') return Promise.reject(new Error('databaseFault=readError'));
+      return new Promise(() => undefined);
+    },
+  };
+}
+
+export async function applySceneFixture(
+  dependencies: AppDependencies,
+  fixture: SceneFixture
+): Promise<AppDependencies> {
+  for (const [key, value] of fixture.storageEntries) await dependencies.storage.setItem(key, value);
+  if (fixture.login !== null) await dependencies.auth.signIn(fixture.login.email, fixture.login.password);
+
+  const clockOffsetMs = Date.parse(fixture.nowIso) - Date.now();
+  return {
+    ...dependencies,
+    clock: { ...dependencies.clock, getNow: () => new Date(Date.now() + clockOffsetMs) },
+    databaseFiles: { ...dependencies.databaseFiles, open: () => openFixtureDatabase(fixture) },
+  };
+}

@@ -1,0 +1,27 @@
+import type { AuthUser } from '../../src/ports/auth';
+import type { AppDependencies } from '../../src/ports/dependencies';
+import { openSession } from '../../src/services/session';
+import { DEMO_LOGIN } from '../testLogins';
+import { seedDemoData } from './demoData';
+
+async function seedDemoAccount(dependencies: AppDependencies, user: AuthUser): Promise<void> {
+  const session = await openSession(dependencies, user, dependencies.device.getLocale().language);
+  if (!session.settingsStore.getState().isOnboarded) await seedDemoData(session);
+  await session.close();
+}
+
+/** Writes the demo data when the demo account first signs in on a device, before the app learns of the sign-in. */
+export function addDemoSeeding(dependencies: AppDependencies): AppDependencies {
+  const { auth } = dependencies;
+  return {
+    ...dependencies,
+    auth: {
+      ...auth,
+      subscribe: (listener) =>
+        auth.subscribe((user) => {
+          if (user?.uid === DEMO_LOGIN.uid) void seedDemoAccount(dependencies, user).finally(() => listener(user));
+          else listener(user);
+        }),
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { detectLanguage } from '../domain/text';
+import { showToast } from '../src/components/ui/toast';
+import type { AppDependencies } from '../src/ports/dependencies';
+
+const NOTICES = {
+  en: 'Development: this is a sample sentence, not what you said.',
+  ar: 'نسخة التطوير: هذه جملة تجريبية، وليست ما قلته.',
+};
+
+/** Says after each transcription that the fake transcriber did not listen to the clip. */
+export function addSampleTranscriptNotice(dependencies: AppDependencies): AppDependencies {
+  const { functionsClient } = dependencies;
+  return {
+    ...dependencies,
+    functionsClient: {
+      ...functionsClient,
+      async transcribe(request, options) {
+        const result = await functionsClient.transcribe(request, options);
+        if (result.isOk) showToast({ type: 'info', message: NOTICES[detectLanguage(result.response.text, 'en')] });
+        return result;
+      },
+    },
+  };
+}
