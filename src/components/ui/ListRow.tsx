@@ -26,7 +26,7 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-export function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
+function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
   return (
     <Icon
       name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -1,1 +1,38 @@
-export default {};
+export default {
+  tagline: 'Say it. It’s logged.',
+  signIn: 'Sign in',
+  signUp: 'Create account',
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  passwordHint: 'At least {{length}} characters.',
+  forgotPassword: 'Forgot password?',
+  signInNote: 'No bank connection. Your entries stay on this phone.',
+  privacy: {
+    onDevice: 'Your entries, chat and groups live only on this phone. A backup moves them to a new one.',
+    processing: 'Message text and recordings are sent for processing. Qirsh doesn’t store them.',
+  },
+  reset: {
+    title: 'Reset your password',
+    message: 'Enter your email and I’ll send you a link to choose a new one.',
+    submit: 'Send reset link',
+    sent: 'If {{email}} has an account, a reset link is on its way. Check your spam folder too.',
+    back: 'Back to sign in',
+  },
+  errors: {
+    emailRequired: 'Enter your email.',
+    invalidEmail: 'That doesn’t look like an email address.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least {{length}} characters.',
+    wrongCredentials: 'That email and password don’t match. Try again, or reset your password.',
+    emailInUse: 'That email already has an account. Sign in instead.',
+    weakPassword: 'That password is too easy to guess. Choose a stronger one.',
+    noNetwork: 'No connection. Check your internet and try again.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes, then try again.',
+  },
+  recovery: {
+    title: 'I hit a snag',
+    message: 'Nothing was deleted. If trying again doesn’t help, free up some storage and reopen Qirsh.',
+    signOut: 'Sign out',
+  },
+};

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  progress: 'Step {{step}} of {{total}}',
+  language: {
+    title: 'Hi, I’m Qirsh',
+    message: 'Tell me what you spend and I’ll tell you what’s left. Which language shall we use?',
+    note: 'Whichever you pick, you can write or talk to me in both.',
+    examples: { en: '“Spent 20 on groceries”', ar: '«صرفت 20 على البقالة»' },
+  },
+  currency: { title: 'Which currency do you spend in?' },
+  budget: { title: 'How should I work out your daily allowance?' },
+  openingSpend: {
+    title: 'Spent so far this month?',
+    message: 'A rough total before today is enough. Leave it empty and I’ll assume you were on plan.',
+  },
+  spokenReplies: {
+    title: 'Shall I talk back?',
+    message: 'When you send a voice note, I can answer out loud. You can mute me any time from the chat.',
+    toggle: 'Spoken replies',
+  },
+  finish: 'Let’s go',
+};

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../domain/text';
+import { useSettings } from '../../hooks/useSettings';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { isolateLtr, isolateRtl } from '../../locales/bidi';
+import { CurrencyList } from '../common/CurrencyPicker';
+import { EmptyState } from '../ui/EmptyState';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { OptionCard } from '../ui/OptionCard';
+import { Switch } from '../ui/Switch';
+import { Text } from '../ui/Text';
+import { OnboardingStep, type StepProps } from './OnboardingStep';
+
+export function LanguageStep(stepProps: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const selectedLanguage = useSettings((settings) => settings.language);
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  return (
+    <OnboardingStep {...stepProps}>
+      <EmptyState mood="happy" title={t('onboarding.language.title')} message={t('onboarding.language.message')} />
+      {LANGUAGES.map((language) => (
+        <OptionCard
+          key={language}
+          icon="chatbubble-ellipses"
+          title={t(`common.languages.${language}`)}
+          subtitle={(language === 'ar' ? isolateRtl : isolateLtr)(t(`onboarding.language.examples.${language}`))}
+          isSelected={language === selectedLanguage}
+          onPress={() => updateSettings({ language })}
+        />
+      ))}
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('onboarding.language.note')}
+      </Text>
+    </OnboardingStep>
+  );
+}
+
+export function CurrencyStep(stepProps: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const selectedCurrency = useSettings((settings) => settings.currency);
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  return (
+    <OnboardingStep {...stepProps} title={t('onboarding.currency.title')} isScrollable={false}>
+      <CurrencyList value={selectedCurrency} onSelect={(currency) => updateSettings({ currency })} />
+    </OnboardingStep>
+  );
+}
+
+export function SpokenRepliesStep(stepProps: StepProps & { isSaving: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isEnabled = useSettings((settings) => settings.spokenReplies);
+  const { mutate: updateSettings } = useUpdateSettings();
+  const label = t('onboarding.spokenReplies.toggle');
+
+  return (
+    <OnboardingStep {...stepProps}>
+      <EmptyState
+        mood={isEnabled ? 'celebrate' : 'neutral'}
+        title={t('onboarding.spokenReplies.title')}
+        message={t('onboarding.spokenReplies.message')}
+      />
+      <ListGroup>
+        <ListRow
+          icon={isEnabled ? 'volume-high-outline' : 'volume-mute-outline'}
+          title={label}
+          trailing={
+            <Switch
+              label={label}
+              value={isEnabled}
+              onValueChange={(spokenReplies) => updateSettings({ spokenReplies })}
+            />
+          }
+        />
+      </ListGroup>
+    </OnboardingStep>
+  );
+}
