@@ -1,7 +1,7 @@
 import { createAmount } from './money';
-import { createNewFormValues, createTransactionFormSchema } from './transactionForm';
+import { createNewFormValues, createTransactionFormSchema, getDefaultCategoryId } from './transactionForm';
 
-const NEW_VALUES = createNewFormValues(new Date('2027-04-05T09:12:00'), {});
+const NEW_VALUES = createNewFormValues(new Date('2027-04-05T09:12:00'), [], {});
 
 function parseForm(values, currency = 'USD', initialAmountText = '') {
   return createTransactionFormSchema(currency, initialAmountText).safeParse({ ...NEW_VALUES, ...values });
@@ -38,5 +38,15 @@ describe('createTransactionFormSchema', () => {
 
   it('rejects a note of 201 characters', () => {
     expect(parseForm({ amountText: '4', note: 'a'.repeat(201) }).error.issues).toMatchObject([{ path: ['note'] }]);
+  });
+});
+
+describe('getDefaultCategoryId', () => {
+  it('returns the first income category for income', () => {
+    expect(getDefaultCategoryId([{ id: 'salary', kind: 'income' }], 'income')).toBe('salary');
+  });
+
+  it('returns other when every income category was removed', () => {
+    expect(getDefaultCategoryId([{ id: 'dining', kind: 'expense' }], 'income')).toBe('other');
   });
 });

@@ -1,1 +1,20 @@
-export default {};
+export default {
+  search: 'ابحث في {{month}}',
+  views: { list: 'قائمة', calendar: 'تقويم' },
+  addEntry: 'أضف عملية',
+  moneyIn: 'الدخل',
+  moneyOut: 'المصروف',
+  daySummary: '{{date}}: الدخل {{income}}، والمصروف {{expense}}',
+  dayWithoutEntries: '{{date}}: لا عمليات',
+  entryCount_zero: 'لا عمليات',
+  entryCount_one: 'عملية واحدة',
+  entryCount_two: 'عمليتان',
+  entryCount_few: '{{count}} عمليات',
+  entryCount_many: '{{count}} عملية',
+  entryCount_other: '{{count}} عملية',
+  emptyMonth: { title: 'لا عمليات في {{month}}', message: 'كل ما تسجّله يظهر هنا يومًا بيوم.' },
+  emptyDay: { title: 'يوم هادئ', message: 'لا دخل ولا مصروف في هذا اليوم.' },
+  futureDay: { title: 'لم نصل بعد', message: 'هذا اليوم ما زال أمامك.', action: 'العودة إلى التقويم' },
+  emptyCategory: { title: 'لم يبقَ شيء هنا', action: 'العودة إلى التقارير' },
+  noMatches: { title: 'لا نتائج في {{month}}', message: 'جرّب ملاحظة أو فئة أو مبلغًا محددًا.' },
+};

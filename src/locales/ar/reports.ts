@@ -1,1 +1,38 @@
-export default {};
+export default {
+  expenses: 'المصروف',
+  income: 'الدخل',
+  net: 'الصافي',
+  saved: 'ادّخرته تلقائيًا',
+  excluded: 'صرفته خارج الميزانية',
+  empty: {
+    title: 'لا أرقام في {{month}}',
+    message: 'سجّل مصروفًا أو دخلًا وسأريك أين ذهبت فلوسك.',
+  },
+  categories: {
+    title: 'أين ذهبت فلوسك',
+    spent: 'المصروف',
+    remainder_zero: 'لا فئات أخرى',
+    remainder_one: 'فئة أخرى',
+    remainder_two: 'فئتان أخريان',
+    remainder_few: '{{count}} فئات أخرى',
+    remainder_many: '{{count}} فئة أخرى',
+    remainder_other: '{{count}} فئة أخرى',
+    showFewer: 'عرض أقل',
+    belowOnePercent: 'دون 1%',
+    summary: 'المصروف حسب الفئة. من أصل {{total}}، النصيب الأكبر لفئة {{category}} بنسبة {{percentage}}.',
+    none: 'فلوس دخلت ولم يخرج منها شيء. أبهرتني!',
+  },
+  daily: {
+    title: 'يومًا بيوم',
+    average: 'المتوسط {{amount}}',
+    budget: 'الميزانية: {{amount}} يوميًا',
+    summary: 'المصروف اليومي. المتوسط {{average}}، وأعلى يوم {{date}} بمبلغ {{highest}}.',
+  },
+  trend: {
+    title: 'ستة أشهر',
+    income: 'دخل',
+    expense: 'مصروف',
+    monthSummary: '{{month}}: الدخل {{income}}، والمصروف {{expense}}.',
+    summary: 'الدخل والمصروف خلال ستة أشهر. {{months}}',
+  },
+};

@@ -1,1 +1,16 @@
-export default {};
+export default {
+  search: 'Search {{month}}',
+  views: { list: 'List', calendar: 'Calendar' },
+  addEntry: 'Add an entry',
+  moneyIn: 'Money in',
+  moneyOut: 'Money out',
+  daySummary: '{{date}}: {{income}} in, {{expense}} out',
+  dayWithoutEntries: '{{date}}: no entries',
+  entryCount_one: '{{count}} entry',
+  entryCount_other: '{{count}} entries',
+  emptyMonth: { title: 'Nothing in {{month}}', message: 'Whatever you log shows up here, day by day.' },
+  emptyDay: { title: 'A quiet day', message: 'No money came in or went out.' },
+  futureDay: { title: 'Not there yet', message: 'This day is still ahead of you.', action: 'Back to the calendar' },
+  emptyCategory: { title: 'Nothing left here', action: 'Back to Reports' },
+  noMatches: { title: 'No matches in {{month}}', message: 'Try a note, a category or an exact amount.' },
+};

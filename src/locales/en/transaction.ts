@@ -1,1 +1,36 @@
-export default {};
+export default {
+  addTitle: 'New entry',
+  editTitle: 'Edit entry',
+  types: { expense: 'Expense', income: 'Income' },
+  amount: 'Amount',
+  category: 'Category',
+  more: 'More',
+  moreCategories: 'More categories',
+  searchCategories: 'Search categories',
+  note: 'Note',
+  notePlaceholder: 'Add a note',
+  noteTooLong: 'A note can have up to {{max}} characters. This one has {{length}}.',
+  excluded: 'Leave out of my budget',
+  excludedHints: {
+    expense: 'For work costs and things you’ll be paid back for. They still show in reports.',
+    income: 'For money that only pays you back, like a refund from work. It still shows in reports.',
+  },
+  added: 'Entry added',
+  saved: 'Changes saved',
+  delete: {
+    button: 'Delete entry',
+    title: 'Delete this entry?',
+    message: '{{amount}} will come off your budget and reports. This can’t be undone.',
+    done: 'Entry deleted',
+  },
+  split: {
+    share: 'Your share of {{total}} · {{date}}',
+    open: 'Open the split',
+    hint: 'Change the amount or date there, or delete it.',
+  },
+  missing: {
+    title: 'This entry is gone',
+    message: 'It was deleted or undone, so there’s nothing left to edit.',
+    action: 'Go back',
+  },
+};

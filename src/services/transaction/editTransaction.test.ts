@@ -1,9 +1,12 @@
+import { findShareTransaction } from '../../../db/queries/splitExpenses';
 import { deleteTransaction, findTransaction } from '../../../db/queries/transactions';
 import { createAmount } from '../../../domain/money';
 import { createNewFormValues, createTransactionFormSchema, toFormValues } from '../../../domain/transactionForm';
 import { addTransaction } from '../../../tests/support/builders';
 import { createTestSession } from '../../../tests/support/testSession';
-import { deleteStandaloneTransaction, saveTransactionForm } from './editTransaction';
+import { createGroup } from '../groups/groups';
+import { createSplitExpense } from '../groups/splitExpenses';
+import { deleteStandaloneTransaction, loadEditedTransaction, saveTransactionForm } from './editTransaction';
 
 const NOW = '2027-04-05T09:12:00+03:00';
 
@@ -19,10 +22,38 @@ function editEntry(session, entry, edits) {
   return submitForm(session, entry.id, toFormValues(entry, session.settingsStore.getState().currency), edits);
 }
 
+function addSplitShare(session) {
+  return session.database.write(async (executor) => {
+    const { id: groupId, members } = await createGroup(session, executor, { name: 'Trip', memberNames: ['Sam'] });
+    const expense = await createSplitExpense(session, executor, {
+      groupId,
+      payerMemberId: members[1].id,
+      amount: createAmount(30),
+      description: 'pizza',
+      categoryId: 'dining',
+      sharedBy: members.map(({ id }) => id),
+      occurredAt: NOW,
+      localDate: '2027-04-05',
+    });
+    return { expense, share: await findShareTransaction(executor, expense.id) };
+  });
+}
+
+describe('loadEditedTransaction', () => {
+  it('returns the split expense of a share', async () => {
+    const { session } = await createTestSession();
+    const { expense, share } = await addSplitShare(session);
+
+    const edited = await session.database.read((executor) => loadEditedTransaction(executor, share.id));
+
+    expect(edited.splitExpense).toEqual(expense);
+  });
+});
+
 describe('saveTransactionForm', () => {
   it('adds a manual entry on the preset date', async () => {
     const { session } = await createTestSession({ now: NOW });
-    const initialValues = createNewFormValues(new Date(NOW), { date: '2027-04-02' });
+    const initialValues = createNewFormValues(new Date(NOW), [], { date: '2027-04-02' });
 
     expect(await submitForm(session, null, initialValues, { amountText: '7,40' })).toMatchObject({
       amount: createAmount(7.4),
@@ -90,5 +121,14 @@ describe('deleteStandaloneTransaction', () => {
     await session.database.write((executor) => deleteStandaloneTransaction(executor, id));
 
     expect(await session.database.read((executor) => findTransaction(executor, id))).toBeNull();
+  });
+
+  it('rejects a share of a split expense', async () => {
+    const { session } = await createTestSession();
+    const { share } = await addSplitShare(session);
+
+    const deletion = session.database.write((executor) => deleteStandaloneTransaction(executor, share.id));
+
+    await expect(deletion).rejects.toThrow('is a share of splitExpenseId');
   });
 });

@@ -1,16 +1,35 @@
 import type { Executor } from '../../../db/database';
+import { findSplitExpense } from '../../../db/queries/splitExpenses';
 import { deleteTransaction, findTransaction } from '../../../db/queries/transactions';
 import { toInstant } from '../../../domain/calendar';
+import type { SplitExpense } from '../../../domain/group';
 import type { Transaction } from '../../../domain/transaction';
 import type { TransactionFormOutput, TransactionFormValues } from '../../../domain/transactionForm';
 import type { Session } from '../session';
 import { createTransaction, updateTransaction, type TransactionFields } from '../transactions';
+
+export interface EditedTransaction {
+  transaction: Transaction;
+  /** Set when the entry is the user's share of a split expense. */
+  splitExpense: SplitExpense | null;
+}
 
 export interface TransactionFormSubmission {
   /** Null adds an entry. */
   transactionId: string | null;
   initialValues: TransactionFormValues;
   output: TransactionFormOutput;
+}
+
+/** Returns null when no entry has this `id`. */
+export async function loadEditedTransaction(executor: Executor, id: string): Promise<EditedTransaction | null> {
+  const transaction = await findTransaction(executor, id);
+  if (transaction === null) return null;
+  const { splitExpenseId } = transaction;
+  return {
+    transaction,
+    splitExpense: splitExpenseId === null ? null : await findSplitExpense(executor, splitExpenseId),
+  };
 }
 
 function toOccurrence({ date, time }: TransactionFormOutput): Pick<Transaction, 'occurredAt' | 'localDate'> {

@@ -1,0 +1,75 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListSkeleton } from '../../src/components/activity/ListSkeleton';
+import { MonthActivity } from '../../src/components/activity/MonthActivity';
+import { MonthPicker } from '../../src/components/common/MonthPicker';
+import { QueryBoundary } from '../../src/components/common/QueryBoundary';
+import { Screen } from '../../src/components/ui/Screen';
+import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
+import { SearchField } from '../../src/components/ui/SearchField';
+import { SegmentedControl } from '../../src/components/ui/SegmentedControl';
+import { useMonthEntries } from '../../src/hooks/activity/useEntries';
+import { useAddEntryInMonth } from '../../src/hooks/transaction/useAddEntryInMonth';
+import { useFormatters } from '../../src/hooks/useFormatters';
+import { useSelectedMonth } from '../../src/hooks/useSelectedMonth';
+import { SPACING } from '../../src/theme/tokens';
+
+export function ActivityScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const { month, selectMonth } = useSelectedMonth();
+  const entriesQuery = useMonthEntries(month);
+  const addEntry = useAddEntryInMonth(month);
+  const [view, setView] = useState<'list' | 'calendar'>('list');
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+
+  function selectView(selectedView: typeof view): void {
+    setView(selectedView);
+    if (selectedView === 'calendar') setSearchText('');
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={t('common.tabs.Activity')} action={<MonthPicker month={month} onChange={selectMonth} />} />
+      }
+    >
+      <View style={styles.toolbar}>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('activity.search', { month: formatMonth(month, 'name') })}
+          style={styles.search}
+        />
+        <SegmentedControl
+          options={[
+            { value: 'list', label: t('activity.views.list'), icon: 'list' },
+            { value: 'calendar', label: t('activity.views.calendar'), icon: 'calendar' },
+          ]}
+          value={view}
+          onChange={selectView}
+        />
+      </View>
+      <QueryBoundary query={entriesQuery} fallback={<ListSkeleton />}>
+        {(entries) => (
+          <MonthActivity
+            entries={entries}
+            query={deferredSearchText}
+            isCalendarSelected={view === 'calendar'}
+            onClearQuery={() => setSearchText('')}
+            onAddEntry={addEntry}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  search: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { groupByDay } from '../../../domain/dayGroups';
+import { useEntrySearch } from '../../hooks/activity/useEntrySearch';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { MonthEntries } from '../../services/activity/entries';
+import { SPACING } from '../../theme/tokens';
+import { EmptyState } from '../ui/EmptyState';
+import { AddEntryButton } from './AddEntryButton';
+import { CalendarGrid } from './CalendarGrid';
+import { EntryList } from './EntryList';
+import { EntryTotals } from './EntryTotals';
+
+interface MonthActivityProps {
+  entries: MonthEntries;
+  query: string;
+  isCalendarSelected: boolean;
+  onClearQuery: () => void;
+  onAddEntry: () => void;
+}
+
+/** A search replaces the calendar, which would push the matches behind the keyboard. */
+export function MonthActivity(props: MonthActivityProps): ReactNode {
+  const { entries, query, isCalendarSelected, onClearQuery, onAddEntry } = props;
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const matches = useEntrySearch(entries, query);
+  const days = useMemo(() => groupByDay(matches), [matches]);
+  const isSearching = query.trim() !== '';
+  const calendar = isCalendarSelected && !isSearching ? <CalendarGrid month={entries.month} days={days} /> : undefined;
+  const month = formatMonth(entries.month, 'name');
+
+  if (matches.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+        {calendar}
+        {isSearching ? (
+          <EmptyState
+            title={t('activity.noMatches.title', { month })}
+            message={t('activity.noMatches.message')}
+            action={{ label: t('common.clearSearch'), onPress: onClearQuery }}
+            isCompact
+          />
+        ) : (
+          <EmptyState
+            title={t('activity.emptyMonth.title', { month })}
+            message={t('activity.emptyMonth.message')}
+            action={{ label: t('activity.addEntry'), onPress: onAddEntry }}
+            isCompact={isCalendarSelected}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <EntryList
+        // A new key scrolls to the top.
+        key={[entries.month, isCalendarSelected, isSearching].join()}
+        days={days}
+        categoriesById={entries.categoriesById}
+        header={isSearching ? <EntryTotals transactions={matches} /> : calendar}
+      />
+      {!isSearching && <AddEntryButton onPress={onAddEntry} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter } });

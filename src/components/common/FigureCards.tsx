@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { removeInvisibleCharacters } from '../../../domain/text';
+import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { FittedText } from '../ui/FittedText';
+import { Text } from '../ui/Text';
+
+/** The window width that one character of a figure needs to stay legible, with its share of the padding. */
+const MIN_CHARACTER_WIDTH = 11.5;
+
+interface Figure {
+  label: string;
+  value: string;
+  color: ColorName;
+}
+
+/** Labelled figures side by side, or stacked when they would have to shrink too much. */
+export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const characterCount = Math.max(...figures.map(({ value }) => removeInvisibleCharacters(value).length));
+  const isStacked = characterCount * figures.length * MIN_CHARACTER_WIDTH * fontScale > width;
+
+  return (
+    <View style={[styles.cards, !isStacked && styles.row]}>
+      {figures.map(({ label, value, color }) => (
+        <Card
+          key={label}
+          accessible
+          accessibilityLabel={`${label}, ${value}`}
+          style={[styles.card, isStacked ? styles.stackedCard : styles.columnCard]}
+        >
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          {isStacked ? (
+            <Text variant="section" color={color}>
+              {value}
+            </Text>
+          ) : (
+            <FittedText variant="section" color={color}>
+              {value}
+            </FittedText>
+          )}
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  card: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: 16 },
+  columnCard: { flex: 1 },
+  stackedCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function LegendDot({ color }: { color: string }): ReactNode {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({ dot: { width: 10, height: 10, borderRadius: 5 } });

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MonthReport } from '../../../domain/report';
+import { useFormatters } from '../../hooks/useFormatters';
+import { FigureCards } from '../common/FigureCards';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+const FIGURE_STYLE = { symbol: 'short', trimZeros: true } as const;
+
+export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { expense, income, net, savedIncome, excludedExpense } = report;
+
+  return (
+    <>
+      <FigureCards
+        figures={[
+          { label: t('reports.expenses'), value: formatAmount(expense, FIGURE_STYLE), color: 'negative' },
+          { label: t('reports.income'), value: formatAmount(income, FIGURE_STYLE), color: 'positive' },
+          { label: t('reports.net'), value: formatAmount(net, { ...FIGURE_STYLE, sign: 'always' }), color: 'text' },
+        ]}
+      />
+      {(savedIncome > 0 || excludedExpense > 0) && (
+        <ListGroup>
+          {savedIncome > 0 && (
+            <ListRow icon="leaf-outline" title={t('reports.saved')} value={formatAmount(savedIncome, FIGURE_STYLE)} />
+          )}
+          {excludedExpense > 0 && (
+            <ListRow
+              icon="briefcase-outline"
+              title={t('reports.excluded')}
+              value={formatAmount(excludedExpense, FIGURE_STYLE)}
+            />
+          )}
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import type { MonthCashFlow } from '../../../domain/report';
+import { useFormatters } from '../../hooks/useFormatters';
+import { DirectionRoot } from '../../theme/DirectionRoot';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { AmountText } from '../common/AmountText';
+import { Text } from '../ui/Text';
+import { ChartCard } from './ChartCard';
+import { formatEmptyLabel, useChartTheme } from './chartTheme';
+import { LegendDot } from './LegendDot';
+
+const CHART_HEIGHT = 130;
+/** The padding that the library puts around the plot. */
+const PLOT_INSET = { left: 10, right: 18 };
+const LINE_WIDTH = 2.5;
+
+function SeriesLegend({ label, color }: { label: string; color: 'positive' | 'negative' }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.legendItem}>
+      <LegendDot color={colors[color]} />
+      <Text variant="caption" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Shows the totals of the pressed month, and at first those of the last month. */
+export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatAmount, formatMonth } = useFormatters();
+  const chartTheme = useChartTheme();
+  const [selectedIndex, setSelectedIndex] = useState(trend.length - 1);
+  const selected = trend[selectedIndex];
+  const monthSummaries = trend.map(({ month, income, expense }) =>
+    t('reports.trend.monthSummary', {
+      month: formatMonth(month, 'name'),
+      income: formatAmount(income),
+      expense: formatAmount(expense),
+    })
+  );
+
+  function renderChart(width: number): ReactNode {
+    const labelWidth = width / trend.length;
+    return (
+      <>
+        <DirectionRoot isRtl={false}>
+          <View style={[styles.chart, { marginStart: labelWidth / 2 - PLOT_INSET.left }]}>
+            <LineChart
+              data={trend.map((cashFlow) => ({ ...cashFlow }))}
+              xKey="month"
+              series={[
+                { yKey: 'income', color: colors.positive, strokeWidth: LINE_WIDTH },
+                { yKey: 'expense', color: colors.negative, strokeWidth: LINE_WIDTH },
+              ]}
+              width={width - labelWidth + PLOT_INSET.left + PLOT_INSET.right}
+              height={CHART_HEIGHT}
+              theme={chartTheme}
+              curve="monotone"
+              yDomain={{ includeZero: true, nice: false }}
+              legend={false}
+              showDots={false}
+              showHorizontalGridLines={false}
+              formatYLabel={formatEmptyLabel}
+              labelStrategy="hide"
+              crosshair={{ color: colors.border, opacity: 1 }}
+              selectedIndex={selectedIndex}
+              interaction={{ mode: 'tap', onSelect: ({ index }) => setSelectedIndex(index) }}
+              accessibilityLabel={t('reports.trend.summary', { months: monthSummaries.join(' ') })}
+            />
+          </View>
+          {/* SVG text on Android does not join Arabic letters, so the month labels are native text. */}
+          <View aria-hidden style={styles.labels}>
+            {trend.map(({ month }, index) => (
+              <Text
+                key={month}
+                variant="tab"
+                weight={index === selectedIndex ? 'semibold' : 'regular'}
+                color={index === selectedIndex ? 'text' : 'textSecondary'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                onPress={() => setSelectedIndex(index)}
+                style={{ width: labelWidth }}
+              >
+                {formatMonth(month, 'shortName')}
+              </Text>
+            ))}
+          </View>
+        </DirectionRoot>
+        {selected && (
+          <View aria-hidden style={[styles.totals, { borderColor: colors.border }]}>
+            <Text variant="caption" color="textSecondary" style={styles.totalsMonth}>
+              {formatMonth(selected.month)}
+            </Text>
+            <AmountText variant="caption" weight="medium" amount={selected.income} />
+            <AmountText variant="caption" weight="medium" amount={-selected.expense} />
+          </View>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ChartCard
+      title={t('reports.trend.title')}
+      caption={
+        <View aria-hidden style={styles.legend}>
+          <SeriesLegend label={t('reports.trend.income')} color="positive" />
+          <SeriesLegend label={t('reports.trend.expense')} color="negative" />
+        </View>
+      }
+    >
+      {renderChart}
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', gap: SPACING.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  chart: { marginBottom: -SPACING.lg },
+  labels: { flexDirection: 'row' },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    marginTop: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
+  totalsMonth: { flexGrow: 1 },
+});
