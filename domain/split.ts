@@ -33,11 +33,6 @@ export function calculateMemberShare(split: Split, memberId: string): Amount {
   return calculateShares(split).find((share) => share.memberId === memberId)?.amount ?? 0;
 }
 
-/** Returns the remainder that a payer who does not share absorbs; 0 when the payer shares. */
-export function calculateAbsorbedRemainder(split: Split): Amount {
-  return split.sharedBy.includes(split.payerMemberId) ? 0 : divideEqually(split).remainder;
-}
-
 /** A new amount is rounded to `currency` and split in it. The amount of `previous` keeps its own currency. */
 export function resolveSplitAmount(
   amount: Amount,

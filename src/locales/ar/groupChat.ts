@@ -35,6 +35,7 @@ export default {
     betweenOthers: 'على {{from}} دفع {{amount}} إلى {{to}} في «{{group}}».',
   },
   card: {
+    cancelled: 'لم تُسجَّل',
     removed: 'حُذفت هذه القسمة',
     groupDeleted: 'حُذفت هذه المجموعة',
     openGroup: 'افتح «{{group}}»',

@@ -1,5 +1,7 @@
 export default {
   title: 'المجموعات',
+  listTitle: 'مجموعاتك',
+  add: 'إضافة مجموعة',
   self: 'أنت',
   namePair: '{{first}} و{{second}}',
   nameSeparator: '، ',
@@ -25,15 +27,10 @@ export default {
     create: 'إنشاء المجموعة',
     removeName: 'إزالة {{name}}',
   },
-  groupNameErrors: {
-    empty: 'اكتب اسمًا للمجموعة.',
+  nameErrors: {
+    group: { empty: 'اكتب اسمًا للمجموعة.', duplicate: 'لديك مجموعة بهذا الاسم.' },
+    member: { empty: 'اكتب الاسم.', duplicate: 'هذا الاسم موجود في المجموعة. أضف لقبًا للتمييز بينهما.' },
     tooLong: 'أقصى طول للاسم {{maxLength}} حرفًا.',
-    duplicate: 'لديك مجموعة بهذا الاسم.',
-  },
-  memberNameErrors: {
-    empty: 'اكتب الاسم.',
-    tooLong: 'أقصى طول للاسم {{maxLength}} حرفًا.',
-    duplicate: 'هذا الاسم موجود في المجموعة. أضف لقبًا للتمييز بينهما.',
     reserved: 'أنت في المجموعة أصلًا. اكتب اسم شخص آخر.',
   },
   detail: {
@@ -95,8 +92,10 @@ export default {
     restore: 'إعادة',
     restoreLabel: 'إعادة {{name}} إلى المجموعة',
     archived: 'خارج المجموعة',
-    removed: 'أزلت {{name}} من المجموعة.',
-    archivedNotice: 'أزلت {{name}} من المجموعة، والمصاريف السابقة باقية كما هي.',
+    removal: {
+      deleted: 'أزلت {{name}} من المجموعة.',
+      archived: 'أزلت {{name}} من المجموعة، والمصاريف السابقة باقية كما هي.',
+    },
     hasDebt: 'ما زال على {{name}} {{amount}}. الإزالة ممكنة بعد تسجيل الدفع.',
     hasCredit: 'بقي {{amount}} لصالح {{name}}. الإزالة ممكنة بعد تسجيل الدفع.',
   },
@@ -106,6 +105,8 @@ export default {
     amount: 'المبلغ',
     description: 'على ماذا؟',
     descriptionTooLong: 'أقصى طول للوصف {{maxLength}} حرف.',
+    descriptionPlaceholder: 'عشاء، تاكسي، إيجار…',
+    saved: 'حُفظ المصروف',
     paidBy: 'من دفع؟',
     paidBySelf: 'دفعتَها أنت',
     paidByOther: 'الدافع {{name}}',

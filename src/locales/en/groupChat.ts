@@ -35,6 +35,7 @@ export default {
     betweenOthers: '{{from}} owes {{to}} {{amount}} in {{group}}.',
   },
   card: {
+    cancelled: 'Not logged',
     removed: 'Split removed',
     groupDeleted: 'This group was deleted',
     openGroup: 'Open {{group}}',

@@ -1,5 +1,7 @@
 export default {
   title: 'Groups',
+  listTitle: 'Your groups',
+  add: 'Add a group',
   self: 'You',
   namePair: '{{first}} and {{second}}',
   nameSeparator: ', ',
@@ -21,15 +23,13 @@ export default {
     create: 'Create group',
     removeName: 'Remove {{name}}',
   },
-  groupNameErrors: {
-    empty: 'Give the group a name.',
+  nameErrors: {
+    group: { empty: 'Give the group a name.', duplicate: 'You already have a group with that name.' },
+    member: {
+      empty: 'Enter a name.',
+      duplicate: 'Someone in this group already has that name. Add an initial to tell them apart.',
+    },
     tooLong: 'Keep the name to {{maxLength}} characters or fewer.',
-    duplicate: 'You already have a group with that name.',
-  },
-  memberNameErrors: {
-    empty: 'Enter a name.',
-    tooLong: 'Keep the name to {{maxLength}} characters or fewer.',
-    duplicate: 'Someone in this group already has that name. Add an initial to tell them apart.',
     reserved: 'You’re already in the group. Enter another person’s name.',
   },
   detail: {
@@ -79,8 +79,10 @@ export default {
     restore: 'Add back',
     restoreLabel: 'Add back {{name}}',
     archived: 'Left the group',
-    removed: '{{name}} was removed.',
-    archivedNotice: '{{name}} left the group. Earlier expenses stay as they were.',
+    removal: {
+      deleted: '{{name}} was removed.',
+      archived: '{{name}} left the group. Earlier expenses stay as they were.',
+    },
     hasDebt: '{{name}} still owes {{amount}}, and can be removed once that’s marked paid.',
     hasCredit: '{{name}} is still owed {{amount}}, and can be removed once that’s marked paid.',
   },
@@ -90,11 +92,13 @@ export default {
     amount: 'Amount',
     description: 'What was it for?',
     descriptionTooLong: 'Keep the description to {{maxLength}} characters or fewer.',
+    descriptionPlaceholder: 'Dinner, taxi, rent…',
+    saved: 'Expense saved',
     paidBy: 'Paid by',
     paidBySelf: 'You paid',
     paidByOther: '{{name}} paid',
     selfShare: 'your share {{amount}}',
-    noSelfShare: 'not your share',
+    noSelfShare: 'no share for you',
     sharedBy: 'Split equally between',
     selectAll: 'Select all',
     selectNone: 'Clear',

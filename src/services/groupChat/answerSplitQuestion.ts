@@ -1,20 +1,18 @@
 import type { Executor } from '../../../db/database';
-import { listCategories } from '../../../db/queries/categories';
 import { findChatMessage, replaceAttachment } from '../../../db/queries/chatMessages';
 import { OTHER_CATEGORY_ID } from '../../../domain/category';
-import type { AttachmentLocation } from '../../../domain/chat';
+import type { AttachmentLocation, ReplyDraft } from '../../../domain/chat';
 import type { SplitChoice, SplitDraft } from '../../../domain/groupChat';
 import { includesName } from '../../../domain/groupNames';
 import { ignoreExclusion, replaceDraftName } from '../../../domain/splitResolution';
-import { getTranslator } from '../../locales/i18n';
 import { appendReply, createNeutralReply } from '../chat/replies';
+import { createReplyContext, type ReplyContext } from '../chat/replyContext';
 import { createGroup } from '../groups/groups';
 import type { Session } from '../session';
 import { processSplitDraft } from './processSplitDraft';
 
 async function applyChoice(
-  session: Session,
-  executor: Executor,
+  { session, executor }: ReplyContext,
   draft: SplitDraft,
   choice: Exclude<SplitChoice, { kind: 'cancel' }>
 ): Promise<SplitDraft> {
@@ -37,10 +35,12 @@ async function applyChoice(
   }
 }
 
-/** The draft's category may have been removed while the question was open. */
-async function replaceMissingCategory(executor: Executor, draft: SplitDraft): Promise<SplitDraft> {
-  const hasCategory = (await listCategories(executor)).some(({ id }) => id === draft.categoryId);
-  return hasCategory ? draft : { ...draft, categoryId: OTHER_CATEGORY_ID };
+async function createAnswerReply(context: ReplyContext, draft: SplitDraft, choice: SplitChoice): Promise<ReplyDraft> {
+  if (choice.kind === 'cancel') return createNeutralReply(context.t('groupChat.cancelled'));
+
+  // The category may have been removed while the question was open.
+  const categoryId = context.categories.find(({ id }) => id === draft.categoryId)?.id ?? OTHER_CATEGORY_ID;
+  return processSplitDraft(context, await applyChoice(context, { ...draft, categoryId }, choice));
 }
 
 /** Records the answer and appends the next reply. Does nothing when the question is already answered. */
@@ -53,13 +53,7 @@ export async function answerSplitQuestion(
   const question = message?.attachments[attachmentIndex];
   if (message === null || question?.kind !== 'splitQuestion') return;
 
-  const { language } = message;
+  const context = await createReplyContext(session, executor, message.language);
   await replaceAttachment(executor, messageId, attachmentIndex, { kind: 'splitAnswer', choice });
-  if (choice.kind === 'cancel') {
-    await appendReply(session, executor, createNeutralReply(getTranslator(language)('groupChat.cancelled')), language);
-    return;
-  }
-
-  const draft = await applyChoice(session, executor, await replaceMissingCategory(executor, question.draft), choice);
-  await appendReply(session, executor, await processSplitDraft(session, executor, { draft, language }), language);
+  await appendReply(session, executor, await createAnswerReply(context, question.draft, choice), message.language);
 }

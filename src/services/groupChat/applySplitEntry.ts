@@ -6,6 +6,7 @@ import type { SplitDraft } from '../../../domain/groupChat';
 import { findByName } from '../../../domain/groupNames';
 import { createAmount } from '../../../domain/money';
 import type { Language } from '../../../domain/text';
+import { createReplyContext } from '../chat/replyContext';
 import type { Session } from '../session';
 import { processSplitDraft } from './processSplitDraft';
 
@@ -38,5 +39,5 @@ export async function applySplitEntry(
     excludeNames: entry.excludeNames,
     confirmedNames: [],
   };
-  return processSplitDraft(session, executor, { draft, language });
+  return processSplitDraft(await createReplyContext(session, executor, language), draft);
 }

@@ -1,34 +1,31 @@
-import type { Executor } from '../../../db/database';
 import { listGroups } from '../../../db/queries/groups';
 import { findShareTransaction } from '../../../db/queries/splitExpenses';
 import type { ReplyDraft } from '../../../domain/chat';
-import { getMemberByName, listActiveMembers } from '../../../domain/group';
+import { getMemberByName, listActiveMembers, type SplitExpense } from '../../../domain/group';
 import type { SplitDraft } from '../../../domain/groupChat';
 import { roundAmount } from '../../../domain/money';
 import { resolveSplit, type ResolvedSplit } from '../../../domain/splitResolution';
-import type { Language } from '../../../domain/text';
-import { formatAmount } from '../../locales/formatAmount';
 import { isolateName } from '../../locales/formatMembers';
-import { getTranslator } from '../../locales/i18n';
+import { joinReplySentences } from '../chat/budgetSentences';
+import { classifyEntry, renderComment } from '../chat/entryComment';
 import { createNeutralReply } from '../chat/replies';
+import type { ReplyContext } from '../chat/replyContext';
 import { addMember } from '../groups/members';
 import { createSplitExpense } from '../groups/splitExpenses';
-import type { Session } from '../session';
 import { createSplitQuestionReply } from './splitQuestionReply';
 
 async function logSplit(
-  session: Session,
-  executor: Executor,
-  { draft, split, language }: { draft: SplitDraft; split: ResolvedSplit; language: Language }
-): Promise<ReplyDraft> {
-  const groupId = split.group.id;
-  const members = listActiveMembers(split.group.members);
-  for (const name of split.newNames) members.push(await addMember(session, executor, { groupId, name }));
+  { session, executor }: ReplyContext,
+  draft: SplitDraft,
+  { group, newNames, participantNames }: ResolvedSplit
+): Promise<SplitExpense> {
+  const members = listActiveMembers(group.members);
+  for (const name of newNames) members.push(await addMember(session, executor, { groupId: group.id, name }));
 
-  const expense = await createSplitExpense(session, executor, {
-    groupId,
+  return createSplitExpense(session, executor, {
+    groupId: group.id,
     payerMemberId: getMemberByName(members, draft.payerName).id,
-    sharedBy: split.participantNames.map((name) => getMemberByName(members, name).id),
+    sharedBy: participantNames.map((name) => getMemberByName(members, name).id),
     amount: draft.amount,
     description: draft.description,
     categoryId: draft.categoryId,
@@ -37,28 +34,28 @@ async function logSplit(
     excluded: draft.excluded,
     messageId: draft.messageId,
   });
+}
 
-  const t = getTranslator(language);
-  const format = { language, currency: expense.currency, trimZeros: true };
-  const group = isolateName(split.group.name, language);
+/** The mood and the comment follow the user's share, as for any other expense. */
+async function confirmSplit(context: ReplyContext, expense: SplitExpense, groupName: string): Promise<ReplyDraft> {
+  const { executor, language, t, formatMoney } = context;
+  const group = isolateName(groupName, language);
+  const attachments: ReplyDraft['attachments'] = [{ kind: 'splitExpense', splitExpenseId: expense.id }];
   const share = await findShareTransaction(executor, expense.id);
-  return {
-    text:
-      share === null
-        ? t('groupChat.loggedWithoutShare', { group, amount: formatAmount(expense.amount, format) })
-        : t('groupChat.loggedWithShare', { group, share: formatAmount(share.amount, format) }),
-    mood: 'happy',
-    attachments: [{ kind: 'splitExpense', splitExpenseId: expense.id }],
-  };
+  if (share === null) {
+    const text = t('groupChat.loggedWithoutShare', { group, amount: formatMoney(expense.amount) });
+    return { text, mood: 'happy', attachments };
+  }
+
+  const loggedShare = await classifyEntry(context, share);
+  const confirmation = t('groupChat.loggedWithShare', { group, share: formatMoney(share.amount) });
+  const text = joinReplySentences([confirmation, await renderComment(context, loggedShare)]);
+  return { text, mood: loggedShare.mood, attachments };
 }
 
 /** Logs the split, asks the next question about it, or refuses it. Only logging changes any data. */
-export async function processSplitDraft(
-  session: Session,
-  executor: Executor,
-  { draft, language }: { draft: SplitDraft; language: Language }
-): Promise<ReplyDraft> {
-  const t = getTranslator(language);
+export async function processSplitDraft(context: ReplyContext, draft: SplitDraft): Promise<ReplyDraft> {
+  const { session, executor, language, t } = context;
   const { currency } = session.settingsStore.getState();
   if (roundAmount(draft.amount, currency) === 0) return createNeutralReply(t('groupChat.refusals.amountTooSmall'));
 
@@ -66,7 +63,7 @@ export async function processSplitDraft(
   const resolution = resolveSplit(draft, groups);
   switch (resolution.kind) {
     case 'resolved':
-      return logSplit(session, executor, { draft, split: resolution, language });
+      return confirmSplit(context, await logSplit(context, draft, resolution), resolution.group.name);
     case 'invalidName':
       return createNeutralReply(t('groupChat.refusals.invalidName'));
     case 'noParticipants':
@@ -74,10 +71,6 @@ export async function processSplitDraft(
         t('groupChat.refusals.noParticipants', { group: isolateName(resolution.group.name, language) })
       );
     default:
-      return createSplitQuestionReply(resolution, draft, {
-        language,
-        currency,
-        groupNames: groups.map(({ name }) => name),
-      });
+      return createSplitQuestionReply(context, { question: resolution, draft, groups });
   }
 }

@@ -1,14 +1,12 @@
 import type { ReplyDraft } from '../../../domain/chat';
+import type { Group } from '../../../domain/group';
 import type { SplitDraft } from '../../../domain/groupChat';
 import { createUniqueName } from '../../../domain/groupNames';
 import { listChoices, type SplitQuestion } from '../../../domain/splitResolution';
-import type { Language } from '../../../domain/text';
-import { formatAmount } from '../../locales/formatAmount';
 import { formatNameList, isolateName } from '../../locales/formatMembers';
-import { getTranslator } from '../../locales/i18n';
+import type { ReplyContext } from '../chat/replyContext';
 
-function formatQuestion(question: SplitQuestion, amount: string, language: Language): string {
-  const t = getTranslator(language);
+function formatQuestion({ t, language }: ReplyContext, question: SplitQuestion, amount: string): string {
   if (!('group' in question)) return t(`groupChat.questions.${question.kind}`, { amount });
 
   const group = isolateName(question.group.name, language);
@@ -25,13 +23,13 @@ function formatQuestion(question: SplitQuestion, amount: string, language: Langu
 
 /** The attachment holds the whole draft, so the question can be answered at any later time. */
 export function createSplitQuestionReply(
-  question: SplitQuestion,
-  draft: SplitDraft,
-  { language, currency, groupNames }: { language: Language; currency: string; groupNames: readonly string[] }
+  context: ReplyContext,
+  { question, draft, groups }: { question: SplitQuestion; draft: SplitDraft; groups: readonly Group[] }
 ): ReplyDraft {
-  const suggestedGroupName = createUniqueName(getTranslator(language)('groupChat.suggestedGroupName'), groupNames);
+  const groupNames = groups.map(({ name }) => name);
+  const suggestedGroupName = createUniqueName(context.t('groupChat.suggestedGroupName'), groupNames);
   return {
-    text: formatQuestion(question, formatAmount(draft.amount, { language, currency, trimZeros: true }), language),
+    text: formatQuestion(context, question, context.formatMoney(draft.amount)),
     mood: 'neutral',
     attachments: [
       {

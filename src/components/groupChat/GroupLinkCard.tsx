@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Language } from '../../../domain/text';
+import { useGroupSummaries } from '../../hooks/groups/useGroupSummaries';
+import { GroupCard } from '../groups/GroupCard';
+import { Banner } from '../ui/Banner';
+import { CardQueryBoundary } from './CardQueryBoundary';
+
+export function GroupLinkCard({ groupId, language }: { groupId: string; language: Language }): ReactNode {
+  const { t } = useTranslation(undefined, { lng: language });
+  const navigation = useNavigation();
+
+  return (
+    <CardQueryBoundary query={useGroupSummaries()} height={102}>
+      {(groups) => {
+        const group = groups.find(({ id }) => id === groupId);
+        return group === undefined ? (
+          <Banner tone="neutral" icon="trash-outline" message={t('groupChat.card.groupDeleted')} />
+        ) : (
+          <GroupCard
+            group={group}
+            language={language}
+            onPress={() => navigation.navigate('GroupDetail', { groupId })}
+          />
+        );
+      }}
+    </CardQueryBoundary>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Language } from '../../../domain/text';
+import { useSettlementDetail } from '../../hooks/groups/useSettlementDetail';
+import { SPACING } from '../../theme/tokens';
+import { TransferAction } from '../groups/TransferAction';
+import { TransferRow } from '../groups/TransferRow';
+import { Banner } from '../ui/Banner';
+import { ListGroup } from '../ui/ListGroup';
+import { LIST_ROW_INSET } from '../ui/ListRow';
+import { CardQueryBoundary } from './CardQueryBoundary';
+import { GroupLinkRow } from './GroupLinkRow';
+
+export function TransferOfferCard({ id, language }: { id: string; language: Language }): ReactNode {
+  const { t } = useTranslation(undefined, { lng: language });
+
+  return (
+    <CardQueryBoundary query={useSettlementDetail(id)} height={170}>
+      {(transfer) =>
+        transfer === null ? (
+          <Banner tone="neutral" icon="swap-horizontal" message={t('groupChat.repayment.outdated')} />
+        ) : (
+          <ListGroup>
+            <View>
+              <TransferRow transfer={transfer} language={language} />
+              <View style={styles.action}>
+                <TransferAction transfer={transfer} language={language} />
+              </View>
+            </View>
+            <GroupLinkRow groupId={transfer.groupId} groupName={transfer.groupName} language={language} />
+          </ListGroup>
+        )
+      }
+    </CardQueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({ action: { paddingHorizontal: LIST_ROW_INSET, paddingBottom: SPACING.sm } });

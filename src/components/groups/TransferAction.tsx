@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { SettlementDetail } from '../../../domain/group';
+import type { Language } from '../../../domain/text';
+import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { formatTransfer } from '../../locales/formatMembers';
+import { markTransferPaid, undoTransferPayment } from '../../services/groups/transfers';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Pressable } from '../ui/Pressable';
+
+function MarkPaidButton({ transfer, language }: { transfer: SettlementDetail; language: Language }): ReactNode {
+  const { t } = useTranslation(undefined, { lng: language });
+  const { device } = useDependencies();
+  const markPaid = useDatabaseMutation(markTransferPaid);
+
+  return (
+    <Button
+      label={t('groups.transfer.markPaid')}
+      accessibilityLabel={t('groups.transfer.markPaidLabel', { transfer: formatTransfer(transfer, language) })}
+      size="small"
+      onPress={() => {
+        device.playHaptic('success');
+        markPaid.mutate(transfer.id);
+      }}
+    />
+  );
+}
+
+/** Undoing asks first, because the badge appears under the finger that may still double-tap "Mark paid". */
+function PaidBadge({ transfer, language }: { transfer: SettlementDetail; language: Language }): ReactNode {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const undoPayment = useDatabaseMutation(undoTransferPayment);
+  const transferText = formatTransfer(transfer, formatters.language);
+
+  return (
+    <>
+      <Pressable
+        accessibilityLabel={t('groups.transfer.undoLabel', { transfer: transferText })}
+        onPress={() => setIsConfirming(true)}
+        style={styles.target}
+      >
+        <Badge label={t('groups.transfer.paidBadge', { lng: language })} tone="positive" icon="checkmark-circle" />
+      </Pressable>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('groups.transfer.undoTitle')}
+        message={t('groups.transfer.undoMessage', {
+          transfer: transferText,
+          amount: formatters.formatAmount(transfer.amount),
+        })}
+        confirmLabel={t('groups.transfer.undoConfirm')}
+        onConfirm={() => {
+          setIsConfirming(false);
+          undoPayment.mutate(transfer.id);
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** "Mark paid" for an open transfer, and the badge that undoes a paid one. */
+export function TransferAction(props: { transfer: SettlementDetail; language: Language }): ReactNode {
+  return props.transfer.status === 'open' ? <MarkPaidButton {...props} /> : <PaidBadge {...props} />;
+}
+
+const styles = StyleSheet.create({ target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });
