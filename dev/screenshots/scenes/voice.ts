@@ -1,3 +1,101 @@
-import type { Scene } from '../scene';
+import type { Locator } from '@playwright/test';
 
-export const voiceScenes: Scene[] = [];
+import type { Scene, SceneContext } from '../scene';
+
+const TRANSCRIBE_URL = '**/transcribe';
+const SPEECH_MS = 1500;
+const SLIDE_DISTANCE = 85;
+
+/** Holds the microphone button down, and returns the pointer's position. */
+async function pressMicrophone({ page, t }: SceneContext): Promise<{ x: number; y: number }> {
+  const button = page.getByRole('button', { name: t('voice.record') });
+  await button.hover();
+  await page.mouse.down();
+  const box = await page.getByRole('button', { name: t('voice.stopAndSend') }).boundingBox();
+  if (box === null) throw new Error('The microphone button has no bounding box');
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+async function recordClip(context: SceneContext): Promise<void> {
+  await pressMicrophone(context);
+  await context.page.getByText(context.t('voice.listening')).last().waitFor();
+  await context.page.waitForTimeout(SPEECH_MS);
+  await context.page.mouse.up();
+}
+
+function getButton({ page }: SceneContext, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export const voiceScenes: Scene[] = [
+  {
+    name: 'voice-recording',
+    seed: (session, language) => session.settingsStore.update({ voiceLang: language }),
+    async run(context) {
+      const { page, language, t, openTab, capture } = context;
+      await openTab('Chat');
+      await recordClip(context);
+      await page.getByTestId('entry-card').waitFor();
+      await capture('voice-logged');
+
+      const { x, y } = await pressMicrophone(context);
+      await page.getByText('0:04').waitFor();
+      await capture('voice-recording');
+      await page.mouse.move(x + (language === 'ar' ? SLIDE_DISTANCE : -SLIDE_DISTANCE), y, { steps: 10 });
+      await capture('voice-sliding');
+    },
+  },
+  {
+    name: 'voice-limit',
+    async run(context) {
+      await context.openTab('Chat');
+      await pressMicrophone(context);
+      await context.page.getByText('0:15').waitFor();
+      await context.page.getByText('0:24').waitFor();
+      await context.page.waitForTimeout(500);
+      await context.capture('voice-countdown');
+    },
+  },
+  {
+    name: 'voice-failures',
+    async run(context) {
+      const { page, t, openTab, capture } = context;
+      await openTab('Chat');
+
+      await page.route(TRANSCRIBE_URL, (route) => route.fulfill({ json: { text: '' } }));
+      await recordClip(context);
+      await page.getByText(t('voice.hints.noSpeech')).waitFor();
+      await capture('voice-no-speech');
+
+      await page.route(TRANSCRIBE_URL, (route) => route.fulfill({ status: 429, json: {} }));
+      await recordClip(context);
+      await getButton(context, t('voice.retry')).waitFor();
+      await capture('voice-quota');
+
+      await page.route(TRANSCRIBE_URL, () => undefined);
+      await getButton(context, t('voice.retry')).click();
+      await capture('voice-thinking');
+      await getButton(context, t('voice.retry')).waitFor();
+      await capture('voice-retry');
+      await getButton(context, t('common.discard')).click();
+
+      await page.context().setOffline(true);
+      await getButton(context, t('voice.record')).click();
+      await page.getByText(t('voice.hints.offline')).waitFor();
+      await capture('voice-offline');
+    },
+  },
+  {
+    name: 'voice-permission',
+    async run(context) {
+      const { page, t, openTab, capture } = context;
+      await openTab('Chat');
+      // Chromium's fake dialog always grants access, so the scene replaces the browser's answer.
+      await page.evaluate('navigator.permissions.query = async () => ({ state: "denied" })');
+      await page.evaluate('navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("Permission denied"))');
+      await getButton(context, t('voice.record')).click();
+      await getButton(context, t('common.openSettings')).waitFor();
+      await capture('voice-permission-denied');
+    },
+  },
+];
