@@ -2,7 +2,7 @@ export default {
   title: 'Back up and restore',
   intro: 'Your history lives only on this phone. Keep a backup somewhere else, so a lost phone loses nothing.',
   onThisPhone: 'On this phone',
-  counts: { transactionCount: 'Entries', messageCount: 'Chat messages', groupCount: 'Groups' },
+  counts: { transactionCount: 'Entries', messageCount: 'Messages', groupCount: 'Groups' },
   backUp: 'Back up now',
   backUpHint:
     'One file with your entries, chat, groups and settings. It has no password, so keep it somewhere private.',

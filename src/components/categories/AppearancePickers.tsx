@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ACCENT_COLORS, getAccentColors } from '../../theme/colors';
+import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+
+interface Option {
+  value: string;
+  label: string;
+  content: ReactNode;
+}
+
+interface PickerProps {
+  value: string;
+  onChange: (value: string) => void;
+}
+
+interface OptionGridProps extends PickerProps {
+  title: string;
+  options: Option[];
+}
+
+/** Includes the colour of every seeded category, and fills two rows. */
+const CATEGORY_COLORS = [...ACCENT_COLORS, '#0891B2', '#D4183D', '#92400E', '#62667F'];
+
+function OptionGrid({ title, options, value, onChange }: OptionGridProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.field}>
+      <Text role="heading" variant="caption" color="textSecondary">
+        {title}
+      </Text>
+      <View role="radiogroup" style={styles.grid}>
+        {options.map((option) => (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            accessibilityLabel={option.label}
+            onPress={() => onChange(option.value)}
+            style={styles.cell}
+          >
+            <View style={[styles.ring, option.value === value && styles.selectedRing]}>{option.content}</View>
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function ColorPicker(props: PickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const options = CATEGORY_COLORS.map((color, index) => ({
+    value: color,
+    label: t('settings.categories.colorOption', { number: index + 1 }),
+    content: <View style={[styles.swatch, { backgroundColor: getAccentColors(color, isDark).icon }]} />,
+  }));
+  return <OptionGrid {...props} title={t('settings.categories.color')} options={options} />;
+}
+
+/** Offers each glyph that has a translated label. */
+export function IconPicker({ color, ...props }: PickerProps & { color: string }): ReactNode {
+  const { t } = useTranslation();
+  const labelByIcon: Partial<Record<IconName, string>> = t('settings.categories.icons', { returnObjects: true });
+  const options = Object.entries(labelByIcon).map(([icon, label]) => ({
+    value: icon,
+    label,
+    content: <IconTile icon={icon as IconName} color={color} size={38} />,
+  }));
+  return <OptionGrid {...props} title={t('settings.categories.icon')} options={options} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  field: { gap: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '16.6%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { padding: 2, borderRadius: 17, borderWidth: 2, borderColor: 'transparent' },
+  selectedRing: { borderColor: colors.primary },
+  swatch: { width: 38, height: 26, borderRadius: RADII.full },
+}));
