@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
+import type { Language } from '../../domain/text';
 import { createFormatters, type Formatters } from '../locales/formatters';
 import { useDependencies } from './useDependencies';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
-export function useFormatters(): Formatters {
+/** `textLanguage` overrides the interface language, for text that follows a message's language. */
+export function useFormatters(textLanguage?: Language): Formatters {
   const { device } = useDependencies();
-  const language = useSettings((settings) => settings.language);
+  const language = useSettings((settings) => textLanguage ?? settings.language);
   const currency = useSettings((settings) => settings.currency);
   const today = useToday();
 

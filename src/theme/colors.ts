@@ -26,6 +26,8 @@ export const LIGHT_COLORS = {
   onFill: '#FFFFFF',
   /** A control's background on the gradient. */
   translucentFill: '#FFFFFF2E',
+  /** The same, darkened so that a text label keeps its contrast. */
+  shadedFill: '#14162B38',
   backdrop: '#0B0D1A',
 };
 
@@ -57,6 +59,7 @@ export const DARK_COLORS: Colors = {
   onWarningTint: '#FBBF24',
   onFill: '#FFFFFF',
   translucentFill: '#FFFFFF2E',
+  shadedFill: '#14162B59',
   backdrop: '#000000',
 };
 

@@ -1,13 +1,43 @@
-import { seedDemoData } from '../../demo/demoData';
 import type { Scene } from '../scene';
+import { homeScenes } from './home';
+import { onboardingScenes } from './onboarding';
 
-export const coreScenes: Scene[] = [
-  {
-    name: 'home',
-    seed: seedDemoData,
-    async run({ openTab, capture }) {
-      await openTab('Home');
-      await capture('home');
-    },
+const authScene: Scene = {
+  name: 'auth',
+  isSignedOut: true,
+  async run({ page, t, capture }) {
+    const emailField = page.getByLabel(t('auth.email'));
+    await emailField.waitFor();
+    await capture('auth-sign-in');
+
+    await page.getByRole('tab', { name: t('auth.signUp') }).click();
+    await capture('auth-sign-up');
+    await emailField.fill('not an email');
+    await page.getByRole('button', { name: t('auth.signUp') }).click();
+    await capture('auth-invalid');
+
+    await page.getByRole('tab', { name: t('auth.signIn') }).click();
+    await emailField.fill('unknown@qirsh.test');
+    await page.getByLabel(t('auth.password'), { exact: true }).fill('wrong-password');
+    await capture('auth-keyboard', { keyboard: true });
+    await page.getByRole('button', { name: t('auth.signIn') }).click();
+    await page.getByText(t('auth.errors.wrongCredentials')).waitFor();
+    await capture('auth-wrong-credentials');
+
+    await page.getByRole('button', { name: t('auth.forgotPassword') }).click();
+    await page.getByRole('button', { name: t('auth.reset.submit') }).click();
+    await page.getByText('unknown@qirsh.test').waitFor();
+    await capture('auth-reset');
   },
-];
+};
+
+const recoveryScene: Scene = {
+  name: 'recovery',
+  databaseFault: 'openError',
+  async run({ page, t, capture }) {
+    await page.getByText(t('auth.recovery.title')).waitFor();
+    await capture('recovery');
+  },
+};
+
+export const coreScenes: Scene[] = [authScene, recoveryScene, ...onboardingScenes, ...homeScenes];

@@ -43,7 +43,7 @@ export function AuthHero({ mood, language, onChangeLanguage }: AuthHeroProps): R
       <Button
         label={t(`common.languages.${otherLanguage}`)}
         icon="language"
-        variant="translucent"
+        variant="shaded"
         size="small"
         onPress={() => onChangeLanguage(otherLanguage)}
         style={[styles.languageButton, { top: insets.top + SPACING.sm }]}

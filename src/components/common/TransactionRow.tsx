@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../../domain/category';
 import type { Transaction } from '../../../domain/transaction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { capitalizeFirstLetter } from '../../locales/capitalize';
 import { SPACING } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -34,7 +35,7 @@ export const TransactionRow = memo(function TransactionRow({
   const { note, localDate, occurredAt, excluded, source } = transaction;
 
   const categoryName = getCategoryName(category);
-  const title = note || categoryName;
+  const title = capitalizeFirstLetter(note) || categoryName;
   const isTimeShown = timestamp === 'time' || localDate === today;
   const timestampText = isTimeShown ? formatInstantTime(occurredAt) : formatRelativeDay(localDate);
   const subtitle = note ? `${categoryName} · ${timestampText}` : timestampText;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
@@ -12,6 +12,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { createAllowanceView } from './allowanceView';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 interface AllowanceFigureProps {
   status: ActiveBudgetStatus;
   onPress: () => void;
@@ -21,6 +23,7 @@ export function AllowanceFigure({ status, onPress }: AllowanceFigureProps): Reac
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const view = createAllowanceView(status, t, formatAmount);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isExceeded = view.color === 'negative';
 
   return (
@@ -41,11 +44,11 @@ export function AllowanceFigure({ status, onPress }: AllowanceFigureProps): Reac
             >
               {view.headline}
             </Text>
-            <Icon name="information-circle-outline" size={15} color="textSecondary" />
+            {!isNarrow && <Icon name="information-circle-outline" size={15} color="textSecondary" />}
           </View>
           <HeroAmount amount={view.amount} color={isExceeded ? 'negative' : 'text'} />
         </View>
-        <Mascot mood={view.mood} size={66} isAnimated />
+        <Mascot mood={view.mood} size={isNarrow ? 54 : 66} isAnimated />
       </View>
       <ProgressBar progress={view.progress} color={view.color} label={t('home.allowance.bar')} />
       <View style={styles.captions}>

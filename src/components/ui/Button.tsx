@@ -13,6 +13,7 @@ const VARIANT_COLORS = {
   neutral: { background: 'field', foreground: 'text' },
   destructive: { background: 'negativeFill', foreground: 'onFill' },
   translucent: { background: 'translucentFill', foreground: 'onFill' },
+  shaded: { background: 'shadedFill', foreground: 'onFill' },
   text: { background: null, foreground: 'primary' },
   textNeutral: { background: null, foreground: 'textSecondary' },
   textDestructive: { background: null, foreground: 'negative' },

@@ -7,13 +7,21 @@ import { useFittedFontSize } from './useFittedFontSize';
 
 interface FittedTextProps extends Pick<TextProps, 'variant' | 'color' | 'weight' | 'align'> {
   children: string;
+  /** Texts that must share this one's font size, such as the figures of sibling cards. */
+  siblingTexts?: readonly string[];
   /** The container needs a width from its parent: in a row, pass `flex: 1`. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** One line that shrinks to its container's width, for figures that must never be truncated. */
-export function FittedText({ children, variant = 'body', style, ...textProps }: FittedTextProps): ReactNode {
-  const characterCount = removeInvisibleCharacters(children).length;
+export function FittedText({
+  children,
+  siblingTexts = [],
+  variant = 'body',
+  style,
+  ...textProps
+}: FittedTextProps): ReactNode {
+  const characterCount = Math.max(...[children, ...siblingTexts].map((text) => removeInvisibleCharacters(text).length));
   const { fontSize, onLayout } = useFittedFontSize(characterCount, TEXT_VARIANTS[variant].fontSize);
   const lineHeight = Math.max(TEXT_VARIANTS[variant].lineHeight, fontSize * 1.3);
 

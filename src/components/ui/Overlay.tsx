@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -29,7 +29,6 @@ export function Overlay({ isVisible, onClose, onHidden, position, children }: Ov
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
@@ -37,8 +36,11 @@ export function Overlay({ isVisible, onClose, onHidden, position, children }: Ov
       animationInTiming={DURATIONS_MS.medium}
       animationOutTiming={DURATIONS_MS.short}
       backdropTransitionOutTiming={DURATIONS_MS.short}
-      backdropColor={colors.backdrop}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flex: 1, backgroundColor: colors.backdrop }} />
+      }
       backdropOpacity={0.55}
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
       style={styles.modal}

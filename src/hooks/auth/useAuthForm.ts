@@ -39,7 +39,10 @@ export function useAuthForm(language: Language): AuthForm {
         await auth[mode](email, password);
       }
     } catch (error) {
-      setOutcome({ kind: 'failed', code: error instanceof AuthError ? error.code : 'unknown' });
+      const code = error instanceof AuthError ? error.code : 'unknown';
+      // A reset gives the same answer for an unregistered email, so it does not reveal who has an account.
+      const isUnregisteredEmail = mode === 'reset' && code === 'wrongCredentials';
+      setOutcome(isUnregisteredEmail ? { kind: 'resetSent', email } : { kind: 'failed', code });
     }
   }
 
