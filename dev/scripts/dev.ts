@@ -10,10 +10,9 @@ import { setEmulatorEnvironment } from './emulatorEnvironment';
 import { startEmulatorSuite } from './emulatorSuite';
 import { MODEL_ENV_FILE, readModelEnvironment } from './modelEnvironment';
 import { assertPortIsFree } from './prerequisites';
+import { EXPO_PORT, isPreviewServerReady, PREVIEW_URL } from './previewServer';
 import { ROOT_DIRECTORY, runScript, waitForExit, waitUntilReady } from './script';
 
-const EXPO_PORT = 8081;
-const PREVIEW_URL = `http://${LOOPBACK_HOST}:${EXPO_PORT}`;
 const DATA_DIRECTORY = '.emulator-data';
 
 /** REACT_NATIVE_PACKAGER_HOSTNAME is Expo's own override, for a computer with several networks. */
@@ -24,10 +23,6 @@ function findLanAddress(): string {
     interfaces.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
   if (!address) throw new Error('--lan needs a network connection, but this computer has no IPv4 address.');
   return address;
-}
-
-async function isExpoReady(): Promise<boolean> {
-  return (await fetch(`${PREVIEW_URL}/status`).catch(() => null))?.ok ?? false;
 }
 
 function printInstructions(lanAddress: string | null, models: DevModels): void {
@@ -62,7 +57,7 @@ async function runExpo(lanAddress: string | null, models: DevModels, stopSignal:
   const exitCode = waitForExit(expo);
   stopSignal.addEventListener('abort', () => expo.kill('SIGTERM'));
 
-  await Promise.race([exitCode, waitUntilReady(expo, isExpoReady, stopSignal)]);
+  await Promise.race([exitCode, waitUntilReady(expo, isPreviewServerReady, stopSignal)]);
   if (expo.exitCode === null) printInstructions(lanAddress, models);
   return exitCode;
 }

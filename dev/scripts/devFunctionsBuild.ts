@@ -32,7 +32,8 @@ export async function buildDevFunctions(): Promise<BuildContext> {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: ['firebase-admin', 'firebase-functions'],
+    // As in the build:functions script. Bundled, music-metadata leaves modules uninitialized and rejects every file.
+    external: ['firebase-admin', 'firebase-functions', 'music-metadata'],
     write: false,
     plugins: [createBundleWriter()],
   });

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import type { Readable, Writable } from 'node:stream';
 
 import type { Environment } from '../../functions/src/settings';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, getFunctionsEmulatorUrl } from '../emulators';
@@ -35,6 +36,12 @@ export async function fetchDevStatus(): Promise<DevStatus | null> {
   }
 }
 
+/** Writing to a closed terminal would crash the CLI before it saves the accounts and stops its Java process. */
+function forwardOutput(source: Readable, destination: Writable): void {
+  destination.on('error', () => {});
+  source.on('data', (chunk) => destination.write(chunk));
+}
+
 /** The emulator starts a function's process on its first request, which takes seconds. */
 async function warmUpFunctions(): Promise<void> {
   await Promise.all(['parseMessage', 'transcribe'].map((name) => fetch(`${getFunctionsEmulatorUrl()}/${name}`)));
@@ -59,7 +66,7 @@ export async function startEmulatorSuite(options: EmulatorSuiteOptions): Promise
     cwd: ROOT_DIRECTORY,
     // In its own process group, the CLI receives exactly one SIGINT, from `stop`. A second one would skip the export.
     detached: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
       // The CLI blocks on an npm registry query at every reload of the functions.
@@ -71,6 +78,8 @@ export async function startEmulatorSuite(options: EmulatorSuiteOptions): Promise
       ...modelEnvironment,
     },
   });
+  forwardOutput(firebase.stdout, process.stdout);
+  forwardOutput(firebase.stderr, process.stderr);
   const exitCode = waitForExit(firebase);
 
   async function stop(): Promise<void> {

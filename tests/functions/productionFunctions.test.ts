@@ -1,12 +1,13 @@
 import { deleteApp, getApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { setEmulatorEnvironment } from '../../dev/scripts/emulatorEnvironment';
 import { createEmulatorAccount } from './emulatorAccounts';
 import { createEntriesAnswer, createParseRequest, createTranscribeRequest, TEXT_BY_CERTAINTY } from './fixtures';
 import { postJson, respondWithCompletion, respondWithJson, serveHandler, startRecordingServer } from './loopbackServer';
 
-const mockLogError = jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation(() => {});
+jest.mock('firebase-functions/logger');
 
 let functions;
 
@@ -18,7 +19,8 @@ beforeAll(() => {
     TRANSCRIPTION_MODEL: 'speech-model',
     TRANSCRIPTION_API_KEY: 'speech-key',
   });
-  functions = require('../../functions/src/index');
+  // The entry connects to Firebase as it loads, so it is loaded after the environment is set.
+  functions = jest.requireActual('../../functions/src/index');
 });
 
 afterAll(() => deleteApp(getApp()));
@@ -65,5 +67,5 @@ it('returns status 500 and logs the name of a missing variable', async () => {
   const response = await fetch(await serveHandler(functions.parseMessage), { method: 'POST' });
 
   expect(response.status).toBe(500);
-  expect(String(mockLogError.mock.calls)).toContain('Invalid configuration: CHAT_BASE_URL');
+  expect(String(logger.error.mock.calls)).toContain('Invalid configuration: CHAT_BASE_URL');
 });
