@@ -1,0 +1,48 @@
+import { containsRole, findAmountIndexes, hasRole, isNoun, type Token, type Tokens } from './token';
+
+/** How many tokens before a corrected amount can hold the item that the correction repeats. */
+const REPEATED_ITEM_WINDOW = 6;
+
+export function discardToken(token: Token): Token {
+  return { ...token, term: undefined, number: undefined, money: undefined, kind: 'symbol', isDiscarded: true };
+}
+
+function isRepetition(first: Token, between: Tokens, second: Token): boolean {
+  const isOnlyPunctuation = between.every((token) => hasRole(token, 'separator', 'pricePrefix'));
+  return isOnlyPunctuation && first.money?.amount === second.money?.amount;
+}
+
+/** True when the amount at `index` is replaced by the one at `nextIndex`: "fifteen, no, fifty". */
+function isSuperseded(tokens: Tokens, index: number, nextIndex: number): boolean {
+  const [token, next] = [tokens[index], tokens[nextIndex]];
+  const between = tokens.slice(index + 1, nextIndex);
+  if (token && next && isRepetition(token, between, next)) return true;
+
+  const markerIndex = between.findLastIndex((candidate) => hasRole(candidate, 'correction', 'hesitation'));
+  if (markerIndex === -1 || hasRole(tokens[nextIndex - 1], 'negator')) return false;
+  const afterMarker = between.slice(markerIndex + 1);
+  const earlierTokens = tokens.slice(Math.max(0, index - REPEATED_ITEM_WINDOW), index + 1 + markerIndex);
+  const namesNewItem = afterMarker.some((word) => isNoun(word) && !earlierTokens.some(({ key }) => key === word.key));
+  return !namesNewItem && !containsRole(afterMarker, 'conjunction');
+}
+
+/** Discards amounts that the speaker repeats, corrects or rejects ("50, not 15"). */
+export function applySelfCorrections(tokens: Tokens): Token[] {
+  const result = [...tokens];
+  const indexes = findAmountIndexes(tokens);
+  for (const [position, index] of indexes.entries()) {
+    const token = result[index];
+    const nextIndex = indexes[position + 1] ?? -1;
+    const next = result[nextIndex];
+    if (!token) continue;
+    if (indexes.length > 1 && hasRole(tokens[index - 1], 'negator')) {
+      result[index] = discardToken(token);
+    } else if (next?.money && isSuperseded(tokens, index, nextIndex)) {
+      result[index] = discardToken(token);
+      // "15 euros, no, 50" is still in euros.
+      const isStillForeign = token.money?.problem === 'foreignCurrency' && !next.money.hasCurrency;
+      if (isStillForeign) result[nextIndex] = { ...next, money: { ...next.money, problem: 'foreignCurrency' } };
+    }
+  }
+  return result;
+}

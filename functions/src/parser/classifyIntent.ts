@@ -1,0 +1,138 @@
+import type { TransactionType } from '../../../domain/transaction';
+import type { Segment } from './splitSegments';
+import {
+  containsRole,
+  findClauseBounds,
+  hasCategory,
+  hasRole,
+  isMoneyVerb,
+  isNoun,
+  type Token,
+  type Tokens,
+} from './token';
+
+export type Direction = TransactionType | 'unclear';
+
+/** Without a verb, a currency or a known item, a longer message is unlikely to be an entry. */
+const MAX_TERSE_WORD_COUNT = 4;
+
+function isPerson(token: Token | undefined): boolean {
+  return hasRole(token, 'person', 'incomeSource', 'employee') || token?.term?.memberName !== undefined;
+}
+
+function isExpenseItem(token: Token): boolean {
+  return hasCategory(token) && !hasRole(token, 'incomeNoun') && !isPerson(token);
+}
+
+/** Returns the next token that is not a stopword. */
+function findNextContent(tokens: Tokens, index: number): Token | undefined {
+  return tokens.slice(index + 1, index + 4).find((token) => !hasRole(token, 'stopword') || isPerson(token));
+}
+
+function hasPersonAfter(tokens: Tokens, markerRole: 'sourceMarker' | 'recipientMarker'): boolean {
+  return tokens.some((token, index) => hasRole(token, markerRole) && isPerson(findNextContent(tokens, index)));
+}
+
+/** Returns the verb that governs the amount: the last one before it, else the first one after it. */
+function findVerbIndex({ tokens, amountIndex }: Segment): number {
+  const beforeIndex = tokens.slice(0, amountIndex).findLastIndex(isMoneyVerb);
+  if (beforeIndex !== -1) return beforeIndex;
+  // In "taxi 40, got reimbursed", the verb describes a later event.
+  const namesExpense = tokens.slice(0, amountIndex).some(isExpenseItem);
+  if (namesExpense && containsRole(tokens, 'reimbursement', 'repayment', 'workCost')) return -1;
+  return tokens.findIndex(isMoneyVerb);
+}
+
+function classifyByNouns(tokens: Tokens): Direction | null {
+  if (containsRole(tokens, 'expenseNoun')) return 'expense';
+  if (containsRole(tokens, 'incomeNoun')) {
+    const isPaidOut = containsRole(tokens, 'employee') || hasPersonAfter(tokens, 'recipientMarker');
+    return isPaidOut ? 'expense' : 'income';
+  }
+  return hasPersonAfter(tokens, 'sourceMarker') ? 'income' : null;
+}
+
+/** "got 450 for the logo" is income; "got a haircut for 20" and "got 20 of gas" are expenses. */
+function classifyGetVerb({ tokens, amountIndex }: Segment, verbIndex: number): Direction {
+  const byNouns = classifyByNouns(tokens);
+  if (byNouns) return byNouns;
+  const between = tokens.slice(verbIndex + 1, amountIndex);
+  if (verbIndex > amountIndex || between.some((token) => isNoun(token) || hasRole(token, 'article'))) return 'expense';
+  if (containsRole(between, 'pricePrefix', 'beneficiaryMarker')) return 'expense';
+  const object = findNextContent(tokens, amountIndex);
+  return object && isExpenseItem(object) ? 'expense' : 'income';
+}
+
+/** Decides "paid", "sent" and "bought" by their subject and object. */
+function classifyOutgoingVerb({ tokens }: Segment, verbIndex: number): Direction {
+  const verb = tokens[verbIndex];
+  const subject = tokens[verbIndex - 1];
+  const isTransfer = hasRole(verb, 'transferVerb');
+  const clause = tokens.slice(verbIndex, findClauseBounds(tokens, verbIndex).end);
+  const isToSelf = clause.some(
+    (token, index) => hasRole(token, 'selfObject') && (index === 1 || hasRole(clause[index - 1], 'recipientMarker'))
+  );
+  if (isToSelf && isTransfer) return 'income';
+  if (!isPerson(subject) || hasRole(tokens[verbIndex + 1], 'recipientMarker')) return 'expense';
+  if (isTransfer && (hasRole(subject, 'incomeSource') || !hasRole(verb, 'payVerb'))) return 'income';
+  return isTransfer || hasRole(verb, 'buyVerb') ? 'unclear' : 'expense';
+}
+
+function classifyByVerb(segment: Segment, verbIndex: number): Direction {
+  const { tokens } = segment;
+  const verb = tokens[verbIndex];
+  if (hasRole(verb, 'sellVerb')) {
+    // Egyptian "بعت" is both "I sold" and "I sent".
+    const isSent = hasRole(verb, 'transferVerb') && !tokens.slice(verbIndex, segment.amountIndex).some(isExpenseItem);
+    const hasParty = hasPersonAfter(tokens, 'recipientMarker') || isPerson(tokens[verbIndex - 1]);
+    return isSent && hasParty ? classifyOutgoingVerb(segment, verbIndex) : 'income';
+  }
+  if (hasRole(verb, 'incomeVerb')) {
+    const isBillReceived = containsRole(tokens.slice(0, segment.amountIndex + 2), 'charge');
+    const isRefund = containsRole(tokens, 'incomeNoun', 'reimbursement', 'repayment', 'incomeSource');
+    return isBillReceived && !isRefund && !hasPersonAfter(tokens, 'sourceMarker') ? 'expense' : 'income';
+  }
+  return hasRole(verb, 'getVerb') ? classifyGetVerb(segment, verbIndex) : classifyOutgoingVerb(segment, verbIndex);
+}
+
+/** True for "zorba 45"; false for "my cat is 12" and a bare "45". */
+function isTerseEntry({ tokens, money }: Segment): boolean {
+  const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.when).length;
+  if (!tokens.some(isNoun)) return false;
+  if (money.hasCurrency || containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
+  return wordCount <= MAX_TERSE_WORD_COUNT && !containsRole(tokens, 'copula', 'self');
+}
+
+function hasPlusSign({ tokens, amountIndex }: Segment): boolean {
+  return amountIndex === 1 && tokens[0]?.key === '+';
+}
+
+/** Decides between income and expense. `previous` is the entry before this one in the message, if any. */
+export function classifyIntent(segment: Segment, previous?: { segment: Segment; direction: Direction }): Direction {
+  const { tokens } = segment;
+  if (containsRole(tokens, 'ownTransfer') && !tokens.some(hasCategory)) return 'unclear';
+  const verbIndex = findVerbIndex(segment);
+  if (verbIndex !== -1) return classifyByVerb(segment, verbIndex);
+
+  const byNouns = hasPlusSign(segment) ? 'income' : classifyByNouns(tokens);
+  if (byNouns) return byNouns;
+  const namesExpense = tokens.some(isExpenseItem);
+  if (previous?.direction === 'income') {
+    const continuesIncome = containsRole(previous.segment.tokens, 'sellVerb') || containsRole(tokens, 'sourceMarker');
+    if (continuesIncome) return 'income';
+    return namesExpense ? 'expense' : 'unclear';
+  }
+  if (previous && tokens.some((token) => isNoun(token) || token.when?.date)) return previous.direction;
+  return tokens.some(hasCategory) || containsRole(tokens, 'workCost') || isTerseEntry(segment) ? 'expense' : 'unclear';
+}
+
+/** True for a work cost, or for the reimbursement of one. */
+export function isExcluded(tokens: Tokens, direction: TransactionType): boolean {
+  if (containsRole(tokens, 'personalCost')) return false;
+  const isAffirmed = (role: 'workCost' | 'reimbursement'): boolean =>
+    tokens.some(
+      (token, index) => hasRole(token, role) && !containsRole(tokens.slice(Math.max(0, index - 2), index), 'negator')
+    );
+  const isRepaidByEmployer = containsRole(tokens, 'repayment') && containsRole(tokens, 'employer', 'workCost');
+  return isAffirmed('reimbursement') || isRepaidByEmployer || (direction === 'expense' && isAffirmed('workCost'));
+}

@@ -1,0 +1,57 @@
+import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
+import { findCategoryTermIndex } from './classifyCategory';
+import { hasCategory, hasRole, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from './token';
+
+/** A note extends at most this many tokens to either side of the word that names the item. */
+const MAX_TOKENS_BEFORE_ITEM = 3;
+const MAX_TOKENS_AFTER_ITEM = 5;
+
+function isNoteWord(token: Token | undefined): boolean {
+  if (!token || token.money || token.when || token.isDiscarded) return false;
+  return isNoun(token) || (token.term?.memberName !== undefined && token.term.roles === undefined);
+}
+
+function endsNote(tokens: Tokens, index: number): boolean {
+  const token = tokens[index];
+  if (!token || token.money || token.when || token.isDiscarded || isMoneyVerb(token)) return true;
+  // "milk and eggs" is one note.
+  if (hasRole(token, 'conjunction')) return !isNoteWord(tokens[index - 1]);
+  if (isNoteWord(token)) return false;
+  const endsPhrase = hasRole(token, 'copula', 'self', 'correction', 'hesitation', 'plan', 'negator', 'logCommand');
+  return endsPhrase || isSeparator(token) || hasRole(token, 'split', 'halves', 'amongMarker', 'exceptMarker');
+}
+
+function findItemIndex(tokens: Tokens): number {
+  const incomeIndex = tokens.findIndex((token) => hasRole(token, 'incomeNoun') && isNoteWord(token));
+  const categoryIndex = incomeIndex === -1 ? findCategoryTermIndex(tokens) : incomeIndex;
+  if (isNoteWord(tokens[categoryIndex])) return categoryIndex;
+  const verbIndex = tokens.findIndex(isMoneyVerb);
+  const afterVerbIndex = tokens.findIndex((token, index) => index > verbIndex && isNoun(token) && isNoteWord(token));
+  if (afterVerbIndex !== -1) return afterVerbIndex;
+  return tokens.findIndex((token) => isNoteWord(token) || (isMoneyVerb(token) && hasCategory(token)));
+}
+
+/** A count or model number stays in the note: "2 coffees", "iPhone 15". */
+function canBoundNote(token: Token | undefined): boolean {
+  return isNoteWord(token) || (token?.number !== undefined && !token.money);
+}
+
+/** Returns the phrase around the item, in the spelling of `text`, with its first letter capitalised. */
+export function extractNote(tokens: Tokens, text: string): string {
+  const itemIndex = findItemIndex(tokens);
+  let [firstIndex, lastIndex] = [itemIndex, itemIndex];
+  for (let index = itemIndex - 1; index >= itemIndex - MAX_TOKENS_BEFORE_ITEM && !endsNote(tokens, index); index -= 1) {
+    if (canBoundNote(tokens[index])) firstIndex = index;
+  }
+  for (let index = itemIndex + 1; index <= itemIndex + MAX_TOKENS_AFTER_ITEM && !endsNote(tokens, index); index += 1) {
+    if (canBoundNote(tokens[index])) lastIndex = index;
+  }
+
+  const [first, last] = [tokens[firstIndex], tokens[lastIndex]];
+  if (!first || !last) return '';
+  // The text of a word that had an attached prefix can be longer than its source: "للبقالة" gives "البقالة".
+  const elided = first.text.slice(0, Math.max(0, first.text.length - (first.end - first.start)));
+  const note = (elided + text.slice(first.start, last.end)).replace(/\s+/g, ' ').slice(0, MAX_NOTE_LENGTH);
+  const hasInnerCapital = /^\p{Ll}\p{Lu}/u.test(note);
+  return hasInnerCapital ? note : (note.charAt(0).toUpperCase() + note.slice(1)).slice(0, MAX_NOTE_LENGTH);
+}

@@ -1,0 +1,82 @@
+import { matchPhrase, mergeDefinitions, VOCABULARY, type Lexicon, type PhraseMatch } from './lexicon';
+import { hasRole, isArabic, joinTokens, type Token, type Tokens } from './token';
+import { ARABIC_ARTICLE } from './wordForms';
+
+interface Reading {
+  tokens: Token[];
+  wordCount: number;
+}
+
+const MAX_PHRASE_WORD_COUNT = 8;
+const MAX_PREFIX_COUNT = 2;
+/** "and", "with" and "for", which attach to any word. */
+const PREFIXES = ['و', 'ب', 'ل'];
+/** "in" and "on", which attach only before the article. */
+const ARTICLE_PREFIXES = ['ف', 'ع'];
+const FIRST_LETTER = /^.[\p{M}ـ]*/u;
+
+function matchLongestPhrase(words: Tokens, context: Lexicon): PhraseMatch | null {
+  const term = matchPhrase(VOCABULARY, words);
+  const name = matchPhrase(context, words);
+  if (!term || !name) return term ?? name;
+  if (term.wordCount !== name.wordCount) return term.wordCount > name.wordCount ? term : name;
+  return { definition: mergeDefinitions(term.definition, name.definition), wordCount: term.wordCount };
+}
+
+function hasArticleAfterPrefix(key: string): boolean {
+  return key.startsWith(ARABIC_ARTICLE, 1) || key.startsWith('لل');
+}
+
+/** Splits the first letter off an Arabic word when that letter can be an attached conjunction or preposition. */
+function splitPrefix(word: Token): [prefix: Token, stem: Token] | null {
+  const key = word.key.charAt(0);
+  const isPrefix = PREFIXES.includes(key) || (ARTICLE_PREFIXES.includes(key) && hasArticleAfterPrefix(word.key));
+  if (!isPrefix || !isArabic(word) || word.key.length < 2) return null;
+
+  const text = FIRST_LETTER.exec(word.text)?.[0] ?? '';
+  const boundary = word.start + text.length;
+  // The article loses its first letter after ل: "للبقالة" is ل and "البقالة".
+  const elided = word.key.startsWith('لل') ? 'ا' : '';
+  return [
+    { ...word, text, key, end: boundary, term: VOCABULARY.children?.get(key)?.definition },
+    { ...word, text: elided + word.text.slice(text.length), key: elided + word.key.slice(1), start: boundary },
+  ];
+}
+
+/** Reads the longest phrase that starts at `word`, and splits prefixes off only when that gives a longer one. */
+function readPhrase(word: Token, following: Tokens, context: Lexicon, prefixCount: number): Reading {
+  const match = matchLongestPhrase([word, ...following], context);
+  const wordCount = match?.wordCount ?? 0;
+  const parts = prefixCount < MAX_PREFIX_COUNT ? splitPrefix(word) : null;
+  if (parts) {
+    const stemReading = readPhrase(parts[1], following, context, prefixCount + 1);
+    const isUnknownWithArticle = !match && hasArticleAfterPrefix(word.key);
+    if (stemReading.wordCount > wordCount || isUnknownWithArticle) {
+      return { tokens: [parts[0], ...stemReading.tokens], wordCount: stemReading.wordCount };
+    }
+  }
+  if (!match) return { tokens: [word], wordCount };
+
+  const phrase = wordCount === 1 ? word : joinTokens(word, following.slice(0, wordCount - 1));
+  // A phrase that starts with digits, such as "7 eleven", is not a number.
+  const kind = phrase.kind === 'digits' ? 'word' : phrase.kind;
+  return { tokens: [{ ...phrase, kind, term: match.definition }], wordCount };
+}
+
+function isNoise(token: Token): boolean {
+  const isUnknownSymbol = token.kind === 'symbol' && !token.term;
+  return isUnknownSymbol || (hasRole(token, 'filler') && token.term?.memberName === undefined);
+}
+
+/** Attaches vocabulary and context definitions to words and phrases, and drops fillers and unknown symbols. */
+export function matchTerms(words: Tokens, context: Lexicon): Token[] {
+  const tokens: Token[] = [];
+  let nextIndex = 0;
+  for (const [index, word] of words.entries()) {
+    if (index < nextIndex) continue;
+    const reading = readPhrase(word, words.slice(index + 1, index + MAX_PHRASE_WORD_COUNT), context, 0);
+    tokens.push(...reading.tokens);
+    nextIndex = index + reading.wordCount;
+  }
+  return tokens.filter((token) => !isNoise(token));
+}

@@ -1,0 +1,96 @@
+import { addDays, getWeekday, type LocalDate } from '../../../domain/calendar';
+import { readCalendarDate, readNumericDate } from './calendarDates';
+import { MINUTES_PER_DAY, readClockTime, toMinuteOfDay } from './clockTimes';
+import type { LocalDateTime } from './timeZone';
+import { hasRole, mergeMatches, type DateReference, type Token, type TokenMatch, type Tokens } from './token';
+
+const MAX_DURATION_MINUTES = 366 * MINUTES_PER_DAY;
+
+/** Reads "3 days", "a week" and "يومين". */
+function readDuration(tokens: Tokens, index: number): { minutes: number; endIndex: number } | null {
+  const hasCount = tokens[index]?.number !== undefined || hasRole(tokens[index], 'article');
+  const unitIndex = hasCount ? index + 1 : index;
+  const unitMinutes = tokens[unitIndex]?.term?.durationMinutes;
+  if (unitMinutes === undefined) return null;
+  const minutes = Math.round((tokens[index]?.number?.value ?? 1) * unitMinutes);
+  return minutes <= MAX_DURATION_MINUTES ? { minutes, endIndex: unitIndex + 1 } : null;
+}
+
+function subtractDuration(minutes: number, now: LocalDateTime): DateReference {
+  if (minutes >= MINUTES_PER_DAY) return { date: addDays(now.date, -Math.round(minutes / MINUTES_PER_DAY)) };
+  const minuteOfDay = toMinuteOfDay(now.time) - minutes;
+  if (minuteOfDay >= 0) return { date: now.date, minuteOfDay };
+  return { date: addDays(now.date, -1), minuteOfDay: minuteOfDay + MINUTES_PER_DAY };
+}
+
+/** Reads "3 days ago" and "قبل يومين". */
+function readElapsedTime(tokens: Tokens, index: number, now: LocalDateTime): TokenMatch | null {
+  const hasPrefix = hasRole(tokens[index], 'agoPrefix');
+  const duration = readDuration(tokens, hasPrefix ? index + 1 : index);
+  if (!duration || (!hasPrefix && !hasRole(tokens[duration.endIndex], 'agoSuffix'))) return null;
+  const endIndex = hasPrefix ? duration.endIndex : duration.endIndex + 1;
+  return { endIndex, fields: { when: subtractDuration(duration.minutes, now) } };
+}
+
+function resolveWeekday(weekday: number, modifier: Token | undefined, today: LocalDate): DateReference {
+  if (hasRole(modifier, 'next', 'future')) return { problem: 'plan' };
+  const dayDifference = getWeekday(today) - weekday;
+  if (modifier?.term?.period === 'lastWeek') return { date: addDays(today, -dayDifference - 7) };
+  const dayCount = (dayDifference + 7) % 7;
+  return { date: addDays(today, dayCount === 0 && hasRole(modifier, 'previous') ? -7 : -dayCount) };
+}
+
+function isWeekdayModifier(token: Token | undefined): boolean {
+  return hasRole(token, 'previous', 'next') || token?.term?.period === 'lastWeek';
+}
+
+/** Reads "Monday", "last Monday", "last week on Monday" and "الخميس اللي فات". */
+function readWeekday(tokens: Tokens, index: number, today: LocalDate): TokenMatch | null {
+  const hasPrefix = isWeekdayModifier(tokens[index]);
+  const prefixLength = hasRole(tokens[index + 1], 'purposeMarker') ? 2 : 1;
+  const weekdayIndex = hasPrefix ? index + prefixLength : index;
+  const term = tokens[weekdayIndex]?.term;
+  if (term?.weekday === undefined || term.memberName !== undefined) return null;
+
+  const hasSuffix = !hasPrefix && isWeekdayModifier(tokens[index + 1]);
+  const modifier = hasSuffix ? tokens[index + 1] : tokens[index];
+  const when = resolveWeekday(term.weekday, modifier, today);
+  return { endIndex: weekdayIndex + (hasSuffix ? 2 : 1), fields: { when } };
+}
+
+function readRelativeDay(tokens: Tokens, index: number, today: LocalDate): TokenMatch | null {
+  const token = tokens[index];
+  const dayOffset = token?.term?.dayOffset;
+  const endIndex = index + 1;
+  if (dayOffset !== undefined) return { endIndex, fields: { when: { date: addDays(today, dayOffset) } } };
+  if (hasRole(token, 'future')) return { endIndex, fields: { when: { problem: 'plan' } } };
+  if (hasRole(token, 'vaguePast')) return { endIndex, fields: { when: { problem: 'unclearDate' } } };
+  return hasRole(token, 'dayPart') ? { endIndex, fields: { when: {} } } : null;
+}
+
+/** True for a date that describes the item, not the payment: "tickets for Friday", "last month's rent". */
+function describesItem(tokens: Tokens, index: number): boolean {
+  const token = tokens[index];
+  const previous = tokens[index - 1];
+  if (token?.term?.dayOffset !== undefined || token?.when?.minuteOfDay !== undefined) return false;
+  if (hasRole(previous, 'beneficiaryMarker')) return true;
+  const isPeriodicItem = previous?.term?.category === 'bills' || previous?.term?.category === 'salary';
+  return hasRole(token, 'vaguePast') && (isPeriodicItem || token?.key.endsWith("'s") === true);
+}
+
+/** Merges each date and clock time into one token with a `when`, so that its numbers are not read as amounts. */
+export function parseDates(tokens: Tokens, now: LocalDateTime): Token[] {
+  const merged = mergeMatches(
+    tokens,
+    (index) =>
+      readElapsedTime(tokens, index, now) ??
+      readWeekday(tokens, index, now.date) ??
+      readNumericDate(tokens, index, now.date) ??
+      readCalendarDate(tokens, index, now.date) ??
+      readClockTime(tokens, index) ??
+      readRelativeDay(tokens, index, now.date)
+  );
+  return merged.map((token, index) =>
+    token.when ? { ...token, number: undefined, when: describesItem(merged, index) ? {} : token.when } : token
+  );
+}

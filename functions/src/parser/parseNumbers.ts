@@ -1,0 +1,87 @@
+import { parseDecimalText } from '../../../domain/amountText';
+import { toMajorUnits } from '../../../domain/money';
+import { extendNumber, getNumberValue, startNumber, type PartialNumber } from './numberWords';
+import { areAdjacent, hasRole, mergeMatches, type Token, type TokenMatch, type Tokens } from './token';
+
+const LEADING_DIGIT_GROUP = /^[1-9]\d{0,2}$/;
+const FOLLOWING_DIGIT_GROUP = /^\d{3}([.,٫]\d{1,2})?$/;
+
+function createMatch(number: PartialNumber, isSpelled: boolean): TokenMatch {
+  return { endIndex: number.endIndex, fields: { number: { value: getNumberValue(number), isSpelled } } };
+}
+
+/** Returns the index after digits that are grouped by spaces: "12 500". */
+function findDigitsEnd(tokens: Tokens, index: number): number {
+  const canStartGroups = LEADING_DIGIT_GROUP.test(tokens[index]?.key ?? '');
+  if (!canStartGroups || hasRole(tokens[index - 1], 'numberedName', 'modelName', 'label')) return index + 1;
+  if (tokens[index - 1]?.term?.month !== undefined || hasRole(tokens[index - 1], 'hourMarker', 'dayMarker')) {
+    return index + 1;
+  }
+  let endIndex = index + 1;
+  while (FOLLOWING_DIGIT_GROUP.test(tokens[endIndex]?.key ?? '') && !hasRole(tokens[endIndex + 1], 'unit')) {
+    endIndex += 1;
+  }
+  return endIndex;
+}
+
+function readDigits(tokens: Tokens, index: number, currency: string): TokenMatch | null {
+  if (tokens[index]?.kind !== 'digits') return null;
+  const endIndex = findDigitsEnd(tokens, index);
+  const keys = tokens.slice(index, endIndex).map(({ key }) => key);
+  const result = parseDecimalText(keys.join(' '), currency);
+  if (!result.isValid) return { endIndex, fields: { number: { value: 0, isSpelled: false, error: result.error } } };
+
+  const value = toMajorUnits(result.amount);
+  if (hasRole(tokens[endIndex], 'ordinalSuffix') && areAdjacent(tokens[index], tokens[endIndex])) {
+    return { endIndex: endIndex + 1, fields: { number: { value, isSpelled: false, isOrdinal: true } } };
+  }
+  return createMatch(extendNumber({ total: 0, group: value, scale: Infinity, endIndex }, tokens), false);
+}
+
+/** Reads "third" and "twenty first". */
+function readOrdinal(tokens: Tokens, index: number): TokenMatch | null {
+  const value = tokens[index]?.term?.value;
+  if (value === undefined) return null;
+  const hasTens = (value === 20 || value === 30) && hasRole(tokens[index + 1], 'ordinal');
+  if (!hasTens && !hasRole(tokens[index], 'ordinal')) return null;
+  const units = hasTens ? (tokens[index + 1]?.term?.value ?? 0) : 0;
+  const number = { value: value + units, isSpelled: true, isOrdinal: true };
+  return { endIndex: index + (hasTens ? 2 : 1), fields: { number } };
+}
+
+/** A fraction is a number only before what it divides: "half a million", "ربع دينار". */
+function readLeadingFraction(tokens: Tokens, index: number): TokenMatch | null {
+  const fraction = tokens[index]?.term?.fraction;
+  if (fraction === undefined) return null;
+  const endIndex = index + (hasRole(tokens[index + 1], 'article') ? 2 : 1);
+  const next = tokens[endIndex];
+  if (!hasRole(next, 'scale', 'unit') && next?.term?.currencies === undefined) return null;
+  return createMatch(extendNumber(startNumber(fraction, endIndex), tokens), true);
+}
+
+function readNumberWords(tokens: Tokens, index: number): TokenMatch | null {
+  const token = tokens[index];
+  const isArticleBeforeScale = hasRole(token, 'article') && hasRole(tokens[index + 1], 'scale');
+  const value = isArticleBeforeScale ? 1 : token?.term?.value;
+  if (value === undefined || hasRole(token, 'needsCoefficient') || token?.term?.memberName) return null;
+  return createMatch(extendNumber(startNumber(value, index + 1), tokens), true);
+}
+
+/** Merges each number, in digits or words, into one token with a `number`. */
+export function parseNumbers(tokens: Tokens, currency: string): Token[] {
+  return mergeMatches(
+    tokens,
+    (index) =>
+      readDigits(tokens, index, currency) ??
+      readOrdinal(tokens, index) ??
+      readLeadingFraction(tokens, index) ??
+      readNumberWords(tokens, index)
+  );
+}
+
+/** Returns the token's value when it is an integer from `min` to `max`. */
+export function readInteger(token: Token | undefined, min: number, max: number): number | null {
+  const number = token?.number;
+  if (!number || number.error || !Number.isInteger(number.value)) return null;
+  return number.value >= min && number.value <= max ? number.value : null;
+}

@@ -1,0 +1,154 @@
+import type { AmountTextError } from '../../../domain/amountText';
+import type { UnclearReason } from '../../../domain/api/parseMessage';
+import type { LocalDate } from '../../../domain/calendar';
+import type { Amount } from '../../../domain/money';
+import type { Role } from './vocabulary/role';
+import type { Definition } from './vocabulary/termTable';
+
+export interface ParsedNumber {
+  value: number;
+  isSpelled: boolean;
+  isOrdinal?: boolean;
+  error?: AmountTextError;
+}
+
+export interface Money {
+  amount: Amount;
+  hasCurrency: boolean;
+  /** The other reading of a spoken pair: 1250 for "twelve fifty". */
+  hundredsReading?: Amount;
+  /** Why the amount cannot be logged. */
+  problem?: UnclearReason;
+}
+
+export interface DateReference {
+  date?: LocalDate;
+  minuteOfDay?: number;
+  /** The clock time has no am or pm. */
+  isHalfDayAmbiguous?: boolean;
+  problem?: 'plan' | 'unclearDate';
+}
+
+/** A span of the message. Each stage merges tokens or annotates them, and keeps their source offsets. */
+export interface Token {
+  kind: 'word' | 'digits' | 'numericDate' | 'clockTime' | 'symbol';
+  /** The original spelling. */
+  text: string;
+  /** The normalized spelling. */
+  key: string;
+  start: number;
+  end: number;
+  /** Absent for a word that the vocabulary lacks. */
+  term?: Definition;
+  number?: ParsedNumber;
+  money?: Money;
+  when?: DateReference;
+  /** Superseded by a self-correction, or folded into another amount. */
+  isDiscarded?: boolean;
+}
+
+export type Tokens = readonly Token[];
+
+/** The result of reading a construct that ends before `endIndex`. */
+export interface TokenMatch {
+  endIndex: number;
+  fields: Pick<Token, 'number' | 'money' | 'when'>;
+}
+
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+
+export const MONEY_VERB_ROLES: readonly Role[] = [
+  'payVerb',
+  'buyVerb',
+  'getVerb',
+  'transferVerb',
+  'incomeVerb',
+  'sellVerb',
+];
+const NOUN_ROLES: readonly Role[] = [
+  'incomeNoun',
+  'person',
+  'incomeSource',
+  'employer',
+  'employee',
+  'charge',
+  'modelName',
+];
+
+export function hasRole(token: Token | undefined, ...roles: readonly Role[]): boolean {
+  return token?.term?.roles?.some((role) => roles.includes(role)) ?? false;
+}
+
+export function containsRole(tokens: Tokens, ...roles: readonly Role[]): boolean {
+  return tokens.some((token) => hasRole(token, ...roles));
+}
+
+export function isArabic(token: Token | undefined): boolean {
+  return ARABIC_LETTER.test(token?.key ?? '');
+}
+
+export function isMoneyVerb(token: Token | undefined): boolean {
+  return hasRole(token, ...MONEY_VERB_ROLES);
+}
+
+export function isSeparator(token: Token | undefined): boolean {
+  return hasRole(token, 'separator', 'conjunction', 'sentenceBreak', 'questionMark');
+}
+
+export function isUnknownWord(token: Token | undefined): boolean {
+  return token?.kind === 'word' && !token.term && !token.number && !token.money && !token.when;
+}
+
+export function hasCategory(token: Token | undefined): boolean {
+  return (token?.term?.category ?? token?.term?.customCategory) !== undefined;
+}
+
+/** True for a word that can name what an entry is for. */
+export function isNoun(token: Token | undefined): boolean {
+  return isUnknownWord(token) || (hasCategory(token) && !isMoneyVerb(token)) || hasRole(token, ...NOUN_ROLES);
+}
+
+/** True when no space lies between the tokens. */
+export function areAdjacent(left: Token | undefined, right: Token | undefined): boolean {
+  return left !== undefined && left.end === right?.start;
+}
+
+export function findIndexes(tokens: Tokens, predicate: (token: Token, index: number) => boolean): number[] {
+  return tokens.flatMap((token, index) => (predicate(token, index) ? [index] : []));
+}
+
+export function findAmountIndexes(tokens: Tokens): number[] {
+  return findIndexes(tokens, (token) => token.money !== undefined);
+}
+
+/** Returns the clause around `index`, without its separators. `end` is exclusive. */
+export function findClauseBounds(tokens: Tokens, index: number): { start: number; end: number } {
+  let start = index;
+  while (start > 0 && !isSeparator(tokens[start - 1])) start -= 1;
+  let end = index + 1;
+  while (end < tokens.length && !isSeparator(tokens[end])) end += 1;
+  return { start, end };
+}
+
+export function joinTokens(first: Token, rest: Tokens): Token {
+  const key = [first, ...rest].map((token) => token.key).join(' ');
+  const text = rest.reduce(
+    (joined, token, index) => joined + (areAdjacent(rest[index - 1] ?? first, token) ? '' : ' ') + token.text,
+    first.text
+  );
+  return { kind: first.kind, text, key, start: first.start, end: (rest.at(-1) ?? first).end };
+}
+
+/** Scans left to right and replaces each match of `readMatch` with one token. A one-token match keeps its term. */
+export function mergeMatches(tokens: Tokens, readMatch: (index: number) => TokenMatch | null): Token[] {
+  const result: Token[] = [];
+  let nextIndex = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < nextIndex) continue;
+    const match = readMatch(index);
+    nextIndex = match?.endIndex ?? index + 1;
+    const merged = nextIndex === index + 1 ? token : joinTokens(token, tokens.slice(index + 1, nextIndex));
+    result.push(match ? { ...merged, ...match.fields } : merged);
+  }
+  return result;
+}

@@ -1,0 +1,38 @@
+import { normalizeText } from '../../../domain/text';
+import { areAdjacent, type Token } from './token';
+
+const DIGIT = '[0-9٠-٩۰-۹０-９]';
+
+/** In order of precedence. */
+const TOKEN_PATTERNS: readonly [Token['kind'], string][] = [
+  ['numericDate', `${DIGIT}{4}[-/]${DIGIT}{1,2}[-/]${DIGIT}{1,2}`],
+  ['numericDate', `${DIGIT}{1,2}[-/.]${DIGIT}{1,2}[-/.]${DIGIT}{4}`],
+  ['numericDate', `${DIGIT}{1,2}/${DIGIT}{1,2}(?:/${DIGIT}{2})?(?![.,]?${DIGIT})`],
+  ['clockTime', `${DIGIT}{1,2}:${DIGIT}{2}(?!${DIGIT})`],
+  ['digits', `(?:(?<![\\p{L}.])[.٫])?${DIGIT}+(?:[.,،٫٬'’]${DIGIT}+)*`],
+  // A digit between Latin letters is a letter of Arabic written in Latin script: "dafa3t".
+  ['word', `\\p{L}(?:[\\p{L}\\p{M}\\u200c\\u200d]|['’](?=\\p{L})|(?<=[a-z])\\d(?=[a-z]))*`],
+  ['symbol', `[^\\s\\p{M}\\p{Cf}\\p{Emoji_Modifier}]|\\n`],
+];
+const TOKEN_PATTERN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'giu');
+
+function createToken(match: RegExpExecArray): Token {
+  const [text] = match;
+  const kind = TOKEN_PATTERNS.find((_, index) => match[index + 1] !== undefined)?.[0] ?? 'symbol';
+  const key = text === '\n' ? ';' : normalizeText(text);
+  return { kind, text, key, start: match.index, end: match.index + text.length };
+}
+
+/** True for the hyphen of "t-shirt" or "7-eleven", and the period of "ر.س" or "Rs.50". */
+function isInsideWord(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
+  if (!areAdjacent(previous, token) || !areAdjacent(token, next)) return false;
+  if (token.key === '-') return previous?.kind === 'word' || next?.kind === 'word';
+  return token.key === '.' && previous?.kind === 'word' && previous.key.length <= 2;
+}
+
+/** Splits the text into words, numbers and symbols, each with its normalized key and its source offsets. */
+export function tokenizeText(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), createToken).filter(
+    (token, index, tokens) => token.key !== '' && !isInsideWord(token, tokens[index - 1], tokens[index + 1])
+  );
+}

@@ -1,0 +1,117 @@
+/** What a term does in a sentence. A term has every role under which a table lists it. */
+export type Role = GrammarRole | NumberRole | TimeRole | DirectionRole | RestraintRole | SplitRole | ChatRole;
+
+type GrammarRole =
+  | 'filler' // Removed before parsing: "um".
+  | 'stopword' // Has no effect, and never starts or ends a note: "the".
+  | 'article' // "a".
+  | 'separator' // Ends a clause: ",".
+  | 'conjunction' // Ends a clause, or joins the parts of a number: "and".
+  | 'sentenceBreak' // The preferred boundary between entries: "then".
+  | 'purposeMarker' // Introduces what an amount was for: "on".
+  | 'beneficiaryMarker' // "for".
+  | 'recipientMarker' // "to".
+  | 'sourceMarker'; // "from".
+
+type NumberRole =
+  | 'scale' // Multiplies the number before it: "thousand".
+  | 'needsCoefficient' // A scale that is not a number on its own: "k".
+  | 'ordinal' // "third".
+  | 'ordinalSuffix' // "th".
+  | 'decimalPoint' // "point".
+  | 'minus' // Subtracts a fraction: "إلا".
+  | 'dash'
+  | 'rangeMarker' // "or".
+  | 'percent'
+  | 'unit' // The number before it is a quantity: "kg".
+  | 'label' // The number after it is an identifier: "size".
+  | 'modelName' // A small number after it is a model: "iphone".
+  | 'numberedName' // The number after it is an identifier when an amount follows: "bus".
+  | 'pricePrefix' // The number after it is an amount: "came to".
+  | 'referencePrefix' // The amount after it was not paid: "instead of".
+  | 'referenceSuffix' // The amount before it was not paid: "off".
+  | 'includedPrefix' // The amount after it is part of the previous one: "including".
+  | 'surcharge' // Adds to the previous amount: "tip".
+  | 'addition' // "plus".
+  | 'total'
+  | 'each' // Marks a unit price that needs a count.
+  | 'rate' // Marks a unit price whose count may be 1: "per".
+  | 'times' // "x".
+  | 'correction' // "I mean".
+  | 'hesitation' // A correction only when nothing but a new value follows: "no".
+  | 'costly'; // Rarely costs under 100, so "twelve fifty" may be 1250.
+
+type TimeRole =
+  | 'hourMarker' // "الساعة".
+  | 'timePreposition' // "at".
+  | 'clockSuffix' // "pm".
+  | 'dayPart' // "morning".
+  | 'dayMarker' // The number after it is a day of the month: "يوم".
+  | 'agoPrefix'
+  | 'agoSuffix'
+  | 'previous' // "last".
+  | 'next'
+  | 'future' // "tomorrow".
+  | 'vaguePast'; // "last week".
+
+type DirectionRole =
+  | 'payVerb' // Its object is money: "spent".
+  | 'buyVerb' // Its object is goods: "ordered".
+  | 'getVerb' // Income when its object is money, else an expense: "got".
+  | 'transferVerb' // Its direction depends on its subject and object: "sent".
+  | 'incomeVerb' // "earned".
+  | 'sellVerb'
+  | 'thirdPerson' // An Arabic verb whose subject may follow it: "دفع".
+  | 'firstPerson' // An Arabic verb that is also "I": "دفعت".
+  | 'incomeNoun' // "bonus".
+  | 'expenseNoun' // "expense".
+  | 'charge' // Receiving one is an expense: "bill".
+  | 'ownTransfer' // Neither income nor an expense: "withdrew".
+  | 'selfObject' // "me".
+  | 'person' // "brother".
+  | 'incomeSource' // A person who pays the user: "client".
+  | 'employer' // "the company".
+  | 'employee' // A person whom the user pays: "maid".
+  | 'workCost' // "business trip".
+  | 'reimbursement'
+  | 'personalCost'; // "not for work".
+
+type RestraintRole =
+  | 'plan' // "going to".
+  | 'negator' // Negates a verb that follows: "never".
+  | 'cancellation' // Negates the entry on its own: "waived".
+  | 'statement' // Introduces a figure that is not a transaction: "budget".
+  | 'copula' // "is".
+  | 'question'
+  | 'amountQuestion' // "how much".
+  | 'questionMark'
+  | 'logCommand'; // "add".
+
+type SplitRole =
+  | 'split'
+  | 'weakSplit' // A split only when people are named: "shared".
+  | 'halves' // A split between two: "50/50".
+  | 'unequalShare'
+  | 'self' // "I".
+  | 'payerPronoun' // "him".
+  | 'us'
+  | 'everyone'
+  | 'amongMarker' // Lists all who share: "between".
+  | 'withMarker' // Lists who shares besides the payer.
+  | 'exceptMarker'
+  | 'absence' // Excludes the name before it: "wasn't there".
+  | 'payerPrefix' // "paid by".
+  | 'headCount' // The number before it counts people: "ways".
+  | 'repayment';
+
+type ChatRole =
+  | 'undo'
+  | 'edit' // "make that".
+  | 'backReference' // "that was".
+  | 'remaining'
+  | 'affordability'
+  | 'debt'
+  | 'report' // "summary".
+  | 'greeting'
+  | 'thanks'
+  | 'help';

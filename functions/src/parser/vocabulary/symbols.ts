@@ -1,0 +1,33 @@
+import type { TermTable } from './termTable';
+
+export const SYMBOLS: TermTable = [
+  { roles: ['separator'], terms: `،, |, /` },
+  { roles: ['sentenceBreak'], terms: `., ;, ؛, !, •` },
+  { roles: ['conjunction'], terms: `&, +` },
+  { roles: ['addition'], terms: `+` },
+  { roles: ['questionMark'], terms: `?, ؟` },
+  { roles: ['dash'], terms: `-, –, —, −` },
+  { roles: ['percent'], terms: `%, ٪` },
+  { roles: ['label'], terms: `#` },
+  { roles: ['times'], terms: `x, ×, *` },
+  { roles: ['rate', 'pricePrefix'], terms: `@` },
+  { roles: ['pricePrefix'], terms: `=` },
+  { roles: ['filler'], terms: `..., .., …, 24/7` },
+  { roles: ['halves'], terms: `50/50, 50-50, 50 50` },
+  { fraction: 0.5, terms: `½, 1/2` },
+  { fraction: 0.25, terms: `¼, 1/4` },
+  { fraction: 0.75, terms: `¾, 3/4` },
+  { roles: ['thanks'], terms: `👍, 🙏, ❤` },
+  { roles: ['greeting'], terms: `👋` },
+  { category: 'groceries', terms: `🛒, 🥛, 🥚, 🍞, 🥖, 🍎, 🍌, 🍇, 🍉, 🍅, 🥦, 🥕, 🥬, 🥑, 🥩, 🧀, 🧻` },
+  {
+    category: 'dining',
+    terms: `☕, 🍕, 🍔, 🍟, 🌭, 🌮, 🌯, 🥙, 🥪, 🍣, 🍜, 🍝, 🍛, 🍱, 🥗, 🍗, 🍩, 🍰, 🍦, 🥐, 🧋, 🥤, 🍵, 🍺, 🍻, 🍷, 🍸, 🍹, 🍽`,
+  },
+  { category: 'transport', terms: `🚕, 🚖, 🚗, 🚙, 🚌, 🚎, 🚇, 🚆, 🚊, 🚂, ⛽, ✈, 🛵, 🚲, 🛴, 🅿` },
+  { category: 'bills', terms: `💡, ⚡, 🏠, 📶, 🧾, 🚰` },
+  { category: 'shopping', terms: `🛍, 👕, 👖, 👗, 👟, 👠, 👜, 🧥, 💄, ⌚, 💻, 📱, 🎧, 🎁, 📚, 💐` },
+  { category: 'health', terms: `💊, 🏥, 🩺, 🦷, 💉, 🏋` },
+  { category: 'fun', terms: `🎬, 🍿, 🎮, 🎳, 🎟, 🎫, 🎭, 🎢, 🎤, ⚽, 🎾` },
+  { category: 'other', terms: `💇, 💈, 💅` },
+];

@@ -1,0 +1,41 @@
+import type { TermTable } from './termTable';
+import { ARABIC_CONVERSATION } from './ar/conversation';
+import { ARABIC_DIRECTION } from './ar/direction';
+import { ARABIC_FOOD } from './ar/food';
+import { ARABIC_GRAMMAR } from './ar/grammar';
+import { ARABIC_LEISURE } from './ar/leisure';
+import { ARABIC_LIVING } from './ar/living';
+import { ARABIC_NUMBERS } from './ar/numbers';
+import { ARABIC_TIME } from './ar/time';
+import { ENGLISH_CONVERSATION } from './en/conversation';
+import { ENGLISH_DIRECTION } from './en/direction';
+import { ENGLISH_FOOD } from './en/food';
+import { ENGLISH_GRAMMAR } from './en/grammar';
+import { ENGLISH_LEISURE } from './en/leisure';
+import { ENGLISH_LIVING } from './en/living';
+import { ENGLISH_NUMBERS } from './en/numbers';
+import { ENGLISH_TIME } from './en/time';
+import { CURRENCIES } from './currencies';
+import { SYMBOLS } from './symbols';
+
+/** Every table of the vocabulary. A term that several rows list has all of their definitions. */
+export const TERM_TABLES: readonly TermTable[] = [
+  SYMBOLS,
+  CURRENCIES,
+  ENGLISH_GRAMMAR,
+  ENGLISH_NUMBERS,
+  ENGLISH_TIME,
+  ENGLISH_DIRECTION,
+  ENGLISH_CONVERSATION,
+  ENGLISH_FOOD,
+  ENGLISH_LIVING,
+  ENGLISH_LEISURE,
+  ARABIC_GRAMMAR,
+  ARABIC_NUMBERS,
+  ARABIC_TIME,
+  ARABIC_DIRECTION,
+  ARABIC_CONVERSATION,
+  ARABIC_FOOD,
+  ARABIC_LIVING,
+  ARABIC_LEISURE,
+];
