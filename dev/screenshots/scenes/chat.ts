@@ -1,3 +1,138 @@
-import type { Scene } from '../scene';
+import type { Page } from '@playwright/test';
 
-export const chatScenes: Scene[] = [];
+import { MAX_MESSAGE_LENGTH } from '../../../domain/api/parseMessage';
+import { createAmount } from '../../../domain/money';
+import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
+import { appendReply } from '../../../src/services/chat/replies';
+import { addTransaction, createDailyCapSettings } from '../../../tests/support/builders';
+import type { Scene, SceneContext } from '../scene';
+
+const PARSE_URL = '**/parseMessage';
+const TEXTS = {
+  en: {
+    income: 'got 450 for the logo project yesterday',
+    expense: 'uber to the office 14',
+    several: 'coffee 4.50 and shoes 80',
+    unclear: 'bought a charger',
+    correction: 'make that 25',
+    otherLanguage: 'غداء 35',
+    frequentNote: 'coffee',
+  },
+  ar: {
+    income: 'استلمت 900 من مشروع تصميم أمس',
+    expense: 'عبّيت بنزين بأربعة عشر',
+    several: 'قهوة 15 وحذاء 280',
+    unclear: 'اشتريت شاحن',
+    correction: 'خليها 25',
+    otherLanguage: 'lunch 35',
+    frequentNote: 'قهوة',
+  },
+};
+
+async function submitText(page: Page, text: string): Promise<void> {
+  await page.getByTestId('chat-composer').fill(text);
+  await page.getByTestId('chat-send').click();
+  await page.getByTestId('chat-send').waitFor({ state: 'detached' });
+}
+
+async function sendAndWait({ page, t }: SceneContext, text: string): Promise<void> {
+  const response = page.waitForResponse(PARSE_URL);
+  await submitText(page, text);
+  await response;
+  await page.getByText(t('chat.status.idle')).waitFor();
+}
+
+async function failNextRequest(page: Page, status: number): Promise<void> {
+  const json = { error: { code: 'scene', message: `status=${status}` } };
+  await page.route(PARSE_URL, (route) => route.fulfill({ status, json }), { times: 1 });
+}
+
+export const chatScenes: Scene[] = [
+  {
+    name: 'chat-conversation',
+    async seed(session, language) {
+      const { budget } = session.settingsStore.getState();
+      await session.settingsStore.update({ budget: { ...budget, ...createDailyCapSettings(60).budget } });
+      for (const localDate of ['2027-01-11', '2027-01-12']) {
+        await addTransaction(session, { note: TEXTS[language].frequentNote, amount: createAmount(4.5), localDate });
+      }
+    },
+    async run(context) {
+      const { page, t, language, openTab, capture } = context;
+      const texts = TEXTS[language];
+      await openTab('Chat');
+      await capture('chat-welcome');
+
+      await sendAndWait(context, texts.income);
+      await sendAndWait(context, texts.expense);
+      await capture('chat-entries');
+
+      await sendAndWait(context, texts.unclear);
+      await sendAndWait(context, '45');
+      await sendAndWait(context, texts.correction);
+      await capture('chat-correction');
+
+      await sendAndWait(context, t('chat.chips.remainingToday'));
+      await sendAndWait(context, texts.several);
+      await page.getByText(t('common.undo'), { exact: true }).last().click();
+      await capture('chat-undone');
+
+      await sendAndWait(context, texts.otherLanguage);
+      await page.getByTestId('chat-composer').fill(texts.several.repeat(3));
+      await capture('chat-keyboard', { keyboard: true });
+    },
+  },
+  {
+    name: 'chat-queue',
+    async run(context) {
+      const { page, t, language, openTab, capture } = context;
+      const texts = TEXTS[language];
+      await openTab('Chat');
+      await page.context().setOffline(true);
+      await submitText(page, texts.expense);
+      await submitText(page, texts.unclear);
+      await capture('chat-offline');
+
+      await page.context().setOffline(false);
+      await page.getByText(t('chat.message.pending')).last().waitFor({ state: 'detached' });
+      await capture('chat-reconnected');
+
+      await failNextRequest(page, 400);
+      await sendAndWait(context, texts.income);
+      await page.route(PARSE_URL, () => undefined);
+      await submitText(page, texts.several);
+      await capture('chat-thinking');
+      await page.getByText(t('chat.reply.timeout')).waitFor();
+      await capture('chat-timeout');
+
+      await page.route(PARSE_URL, (route) => route.fulfill({ body: '<html></html>' }));
+      await sendAndWait(context, texts.expense);
+      await page.getByTestId('chat-composer').fill(texts.several.padEnd(MAX_MESSAGE_LENGTH + 24, ` ${texts.several}`));
+      await capture('chat-stalled');
+    },
+  },
+  {
+    name: 'chat-long-text',
+    async seed(session, language) {
+      const { budget } = session.settingsStore.getState();
+      await session.settingsStore.update({
+        currency: 'LBP',
+        budget: { ...budget, ...createDailyCapSettings(250_000_000).budget },
+      });
+      const note = ''.padEnd(MAX_NOTE_LENGTH, `${TEXTS[language].unclear} `);
+      const { id } = await addTransaction(session, { note, amount: createAmount(125_000_000), categoryId: 'shopping' });
+      await session.database.write((executor) =>
+        appendReply(
+          session,
+          executor,
+          { text: note, mood: 'concerned', attachments: [{ kind: 'entry', transactionId: id }] },
+          language
+        )
+      );
+    },
+    async run({ openTab, capture }) {
+      await openTab('Chat');
+      await capture('chat-long-text');
+    },
+  },
+];

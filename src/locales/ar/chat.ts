@@ -41,7 +41,7 @@ export default {
   card: {
     edit: 'تعديل {{item}}',
     undo: 'تراجع عن {{item}}',
-    undone: 'أُلغيت: {{item}}',
+    undone: 'أُلغيت · {{amount}}',
     restore: 'استعادة',
     deleted: 'حُذفت هذه العملية',
   },

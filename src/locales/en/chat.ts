@@ -41,7 +41,7 @@ export default {
   card: {
     edit: 'Edit {{item}}',
     undo: 'Undo {{item}}',
-    undone: 'Undone: {{item}}',
+    undone: 'Undone · {{amount}}',
     restore: 'Restore',
     deleted: 'This entry was deleted',
   },

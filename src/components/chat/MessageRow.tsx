@@ -1,0 +1,29 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ChatRow } from '../../services/chat/chatPage';
+import { SPACING } from '../../theme/tokens';
+import { Text } from '../ui/Text';
+import { ReplyMessage } from './ReplyMessage';
+import { UserMessage } from './UserMessage';
+
+export const MessageRow = memo(function MessageRow({ row, isNew }: { row: ChatRow; isNew: boolean }): ReactNode {
+  const { formatRelativeDay } = useFormatters();
+
+  return (
+    <View style={styles.row}>
+      {row.separatorDate !== null && (
+        <Text role="heading" variant="caption" color="textSecondary" align="center" style={styles.separator}>
+          {formatRelativeDay(row.separatorDate, 'full')}
+        </Text>
+      )}
+      {row.message.role === 'user' ? <UserMessage row={row} /> : <ReplyMessage row={row} isNew={isNew} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+  separator: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { formatDecimal } from '../../../domain/money';
+import { useFrequentEntries } from '../../hooks/chat/useFrequentEntries';
+import { useFormatters } from '../../hooks/useFormatters';
+import { capitalizeFirstLetter } from '../../locales/capitalize';
+import { SPACING } from '../../theme/tokens';
+import { Chip } from '../ui/Chip';
+
+interface SuggestionChipsProps {
+  /** Receives text that the user may want to change before sending. */
+  onFill: (text: string) => void;
+  onAsk: (question: string) => void;
+}
+
+export function SuggestionChips({ onFill, onAsk }: SuggestionChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = useFormatters();
+  const entryTexts = useFrequentEntries().map(
+    ({ note, amount }) => `${capitalizeFirstLetter(note)} ${formatDecimal(amount, currency).replace(/\.0+$/, '')}`
+  );
+  const remainingQuestion = t('chat.chips.remainingToday');
+  const totalQuestion = t('chat.chips.monthTotal');
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {entryTexts.map((text) => (
+        <Chip key={text} label={text} onPress={() => onFill(text)} />
+      ))}
+      <Chip label={remainingQuestion} onPress={() => onAsk(remainingQuestion)} />
+      <Chip label={t('chat.chips.split')} onPress={() => onFill(t('chat.chips.splitDraft'))} />
+      <Chip label={totalQuestion} onPress={() => onAsk(totalQuestion)} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,65 @@
+import { createAmount } from '../../../domain/money';
+import { addTransaction, createDailyCapSettings } from '../../../tests/support/builders';
+import { respondWithAction } from '../../../tests/support/parseResults';
+import { createTestChat } from '../../../tests/support/testChat';
+
+/** Returns the answer on day 1 of a 30-day month with a daily cap of 50. */
+async function askAfterSpending(spentAmount, action) {
+  const chat = await createTestChat({ settings: createDailyCapSettings(50) });
+  await addTransaction(chat.session, { amount: createAmount(spentAmount) });
+  return (await chat.send('question', respondWithAction(action))).text;
+}
+
+it.each([
+  [20, 'today', 'You have $30 left today, out of $50.'],
+  [20, 'month', 'You have $1,480 left this month, out of $1,500.'],
+  [200, 'today', 'Stop spending for today: you’re $150 over. The month still has $1,300.'],
+  [1600, 'today', 'This month is over budget by $100. Time to float for a while.'],
+])('after spending %d, answers what is left for period %s', async (spentAmount, period, expectedText) => {
+  expect(await askAfterSpending(spentAmount, { kind: 'remainingQuery', period })).toBe(expectedText);
+});
+
+it.each([
+  [30, 'Yes. After $30 you’d still have $0 today.'],
+  [80, 'Not from today’s allowance: it’s $50 too much. The month would have $1,400 left.'],
+  [2000, 'I wouldn’t. $2,000 would leave this month over budget by $520.'],
+])('with 30 left today, answers whether %d is affordable', async (amount, expectedText) => {
+  expect(await askAfterSpending(20, { kind: 'affordabilityQuery', amount })).toBe(expectedText);
+});
+
+it('says that no budget is set instead of giving a figure', async () => {
+  const chat = await createTestChat();
+
+  const reply = await chat.send('what is left', respondWithAction({ kind: 'remainingQuery', period: 'today' }));
+
+  expect(reply.text).toContain('no budget yet');
+});
+
+it('totals one category over one month', async () => {
+  const chat = await createTestChat();
+  await addTransaction(chat.session, { categoryId: 'dining', amount: createAmount(12.5) });
+  await addTransaction(chat.session, { categoryId: 'dining', localDate: '2027-03-31' });
+  await addTransaction(chat.session, { categoryId: 'fun' });
+
+  const action = { kind: 'totalQuery', type: 'expense', category: 'dining', period: 'month' };
+  const reply = await chat.send('how much on dining', respondWithAction(action));
+
+  expect(reply.text).toBe('You spent $12.50 on Dining this month.');
+});
+
+it('sends no ledger data with a question', async () => {
+  const chat = await createTestChat({ settings: createDailyCapSettings(50) });
+  await addTransaction(chat.session, { note: 'private' });
+
+  await chat.send('what is left', respondWithAction({ kind: 'remainingQuery', period: 'today' }));
+
+  expect(chat.parseMessage.mock.calls[0][0]).toEqual({
+    text: 'what is left',
+    nowIso: '2027-04-01T09:00:00.000Z',
+    tz: 'Asia/Riyadh',
+    currency: 'USD',
+    memberNames: ['Me'],
+    groupNames: [],
+    categoryNames: [],
+  });
+});

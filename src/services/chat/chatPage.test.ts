@@ -1,0 +1,48 @@
+import { deleteTransaction } from '../../../db/queries/transactions';
+import { createTestChat } from '../../../tests/support/testChat';
+import { updateTransaction } from '../transactions';
+import { loadChatPage } from './chatPage';
+
+it('returns the newest rows, oldest first, and reports that older ones exist', async () => {
+  const chat = await createTestChat();
+  await chat.queueOffline('first', 'second', 'third');
+
+  const page = await chat.session.database.read((executor) => loadChatPage(executor, 2));
+
+  expect(page.rows.map(({ message }) => message.text)).toEqual(['second', 'third']);
+  expect(page.hasOlderRows).toBe(true);
+});
+
+it('puts a separator on the first message of each local day', async () => {
+  const chat = await createTestChat({ now: '2027-04-01T23:59:00+03:00' });
+  await chat.send('tea');
+  chat.dependencies.clock.setNow('2027-04-02T00:01:00+03:00');
+  await chat.send('taxi');
+
+  expect((await chat.listRows()).map(({ separatorDate }) => separatorDate)).toEqual([
+    '2027-04-01',
+    null,
+    '2027-04-02',
+    null,
+  ]);
+});
+
+it('shows an entry as it is after an edit', async () => {
+  const chat = await createTestChat();
+  const [{ transactionId }] = (await chat.send('tea')).attachments;
+
+  await chat.session.database.write((executor) =>
+    updateTransaction(chat.session, executor, transactionId, { amount: 7000 })
+  );
+
+  expect((await chat.listRows())[1].entries).toMatchObject([{ transaction: { amount: 7000 } }]);
+});
+
+it('omits an entry after it is deleted', async () => {
+  const chat = await createTestChat();
+  const [{ transactionId }] = (await chat.send('tea')).attachments;
+
+  await chat.session.database.write((executor) => deleteTransaction(executor, transactionId));
+
+  expect((await chat.listRows())[1].entries).toEqual([]);
+});

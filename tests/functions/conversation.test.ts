@@ -1,0 +1,44 @@
+import { createStubModelClient } from '../../dev/functions/stubModelClient';
+import { createAmount } from '../../domain/money';
+import { resolveMessage } from '../../functions/src/resolveMessage';
+import { createTestChat } from '../support/testChat';
+
+/** Sends each text through the real queue and the real rule parser, and returns the resulting entries. */
+async function logMessages(texts, currency = 'USD') {
+  const chat = await createTestChat({ settings: { currency } });
+  const modelClient = createStubModelClient();
+  chat.parseMessage.mockImplementation(async (request) => ({
+    isOk: true,
+    response: await resolveMessage(request, { modelClient }),
+  }));
+  for (const text of texts) await chat.send(text);
+  return chat.listTransactions();
+}
+
+it.each([
+  ['KWD', ['parking 0.375', 'tea 1.125'], [375, 1125]],
+  ['EUR', ['bakery 7,40'], [7400]],
+  ['KWD', ['بنزين ٦٫٧٥٠'], [6750]],
+])('stores exact thousandths in %s for %j', async (currency, texts, expectedAmounts) => {
+  expect((await logMessages(texts, currency)).map(({ amount }) => amount)).toEqual(expectedAmounts);
+});
+
+it.each([
+  ['bought a charger', '45', 'charger'],
+  ['اشتريت شاحن', '٤٥', 'شاحن'],
+])('completes "%s" with the answer "%s"', async (text, answer, item) => {
+  expect(await logMessages([text, answer])).toMatchObject([
+    { amount: createAmount(45), note: expect.stringContaining(item) },
+  ]);
+});
+
+it.each([[['taxi 20', 'make that 25', 'that was yesterday']], [['تاكسي 20', 'خليها 25', 'كانت امبارح']]])(
+  'corrects the amount and the date in %j',
+  async (texts) => {
+    expect(await logMessages(texts)).toMatchObject([{ amount: createAmount(25), localDate: '2027-03-31' }]);
+  }
+);
+
+it.each([[['taxi 20', 'undo']], [['تاكسي 20', 'تراجع']]])('leaves no entry after %j', async (texts) => {
+  expect(await logMessages(texts)).toEqual([]);
+});
