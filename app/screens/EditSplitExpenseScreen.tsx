@@ -11,7 +11,7 @@ export function EditSplitExpenseScreen({ route }: RootScreenProps<'EditSplitExpe
   const { t } = useTranslation();
   const query = useSplitFormData(groupId, splitExpenseId);
 
-  if (query.data) return <SplitExpenseEditor {...query.data} />;
+  if (query.data) return <SplitExpenseEditor key={query.data.expense?.id} {...query.data} />;
   return splitExpenseId === undefined ? (
     <UnavailableScreen title={t('groups.expense.add')} query={query} subject="detail" />
   ) : (

@@ -1,3 +1,184 @@
-import type { Scene } from '../scene';
+import type { GroupWithMembers } from '../../../domain/group';
+import type { Language } from '../../../domain/text';
+import type { Session } from '../../../src/services/session';
+import { addGroup, addSplitExpense, payTransfer } from '../../../tests/support/groupBuilders';
+import type { Scene, SceneContext } from '../scene';
 
-export const groupScenes: Scene[] = [];
+const SAMPLES = {
+  en: {
+    trip: 'Dahab trip',
+    flat: 'Flat 4',
+    names: ['Lina', 'Sam', 'Omar', 'Sarah', 'Yousef'],
+    descriptions: ['Beach cabins', 'Snorkel boat', 'Fish dinner', 'Taxi from the airport'],
+    longGroup: 'The great summer road trip across Jordan',
+    longName: 'Abdulrahman Al-Khwarizmi Jr.',
+    split: 'Lina paid 45 for pizza, split between everyone except Sam',
+    misspelledSplit: 'I paid 60 for fuel, split with Yousif',
+    ambiguousSplit: 'I paid 30 for coffee, split with Omar',
+    debtQuery: 'Who owes me?',
+    repayment: 'I paid Lina back',
+  },
+  ar: {
+    trip: 'رحلة دهب',
+    flat: 'الشقة',
+    names: ['لينا', 'سامي', 'عمر', 'سارة', 'يوسف'],
+    descriptions: ['أكواخ الشاطئ', 'رحلة القارب', 'عشاء سمك', 'تاكسي المطار'],
+    longGroup: 'رحلة الصيف الكبرى من عمّان إلى العقبة',
+    longName: 'عبد الرحمن بن محمد الخوارزمي',
+    split: 'لينا دفعت 45 بيتزا، اقسمها على الكل إلا سامي',
+    misspelledSplit: 'دفعت 60 بنزين بالنص بيني وبين يوسيف',
+    ambiguousSplit: 'دفعت 30 قهوة بالنص بيني وبين عمر',
+    debtQuery: 'مين عليه فلوس لي؟',
+    repayment: 'رجعت فلوس لينا',
+  },
+} as const;
+
+async function seedTrip(session: Session, language: Language): Promise<void> {
+  const { trip, flat, names, descriptions } = SAMPLES[language];
+  const [lina, sam, omar, sarah] = names;
+  const flatGroup: GroupWithMembers = await addGroup(session, [omar], flat);
+  await addSplitExpense(session, flatGroup, { amount: 84, sharedBy: undefined, description: '', categoryId: 'bills' });
+
+  const group: GroupWithMembers = await addGroup(session, names, trip);
+  const expenses = [
+    { amount: 420, payer: lina, categoryId: 'bills', occurredAt: '2027-01-09T15:00:00' },
+    { amount: 150, payer: sarah, categoryId: 'fun', occurredAt: '2027-01-11T10:00:00' },
+    { amount: 100, payer: 'Me', categoryId: 'dining', occurredAt: '2027-01-12T20:00:00' },
+    { amount: 36, payer: sam, categoryId: 'transport', sharedBy: [sam, omar] },
+  ];
+  for (const [index, expense] of expenses.entries()) {
+    await addSplitExpense(session, group, { sharedBy: undefined, ...expense, description: descriptions[index] });
+  }
+  await payTransfer(session, group, omar, lina);
+}
+
+async function pressButton({ page }: SceneContext, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function openGroupTab({ page, t }: SceneContext, tab: 'balances' | 'expenses' | 'members'): Promise<void> {
+  const control = page.getByRole('tab', { name: t(`groups.detail.tabs.${tab}`) });
+  await control.click();
+  await control.evaluate((element) => element.scrollIntoView());
+}
+
+async function sendMessage({ page }: SceneContext, text: string): Promise<void> {
+  await page.getByTestId('chat-composer').fill(text);
+  const response = page.waitForResponse((candidate) => candidate.request().method() === 'POST');
+  await page.getByTestId('chat-send').click();
+  await response;
+}
+
+export const groupScenes: Scene[] = [
+  {
+    name: 'groups-first',
+    async run(context) {
+      const { page, t, language, openTab, capture } = context;
+      const { trip, names } = SAMPLES[language];
+      await openTab('Groups');
+      await capture('groups-empty');
+      await pressButton(context, t('groups.form.newGroup'));
+      const memberField = page.getByLabel(t('groups.form.memberName'));
+      await memberField.fill(names.join(', '));
+      await memberField.press('Enter');
+      await memberField.fill(names[0]);
+      await pressButton(context, t('groups.form.create'));
+      await capture('groups-new-invalid');
+      await memberField.fill('');
+      await page.getByLabel(t('groups.form.groupName')).fill(trip);
+      await capture('groups-new-keyboard', { keyboard: true });
+      await pressButton(context, t('groups.form.create'));
+      await page.getByText(t('groups.detail.noExpenses')).waitFor();
+      await capture('groups-detail-empty');
+      await pressButton(context, t('groups.expense.add'));
+      await pressButton(context, t('groups.expense.selectNone'));
+      await pressButton(context, t('common.save'));
+      await capture('groups-expense-invalid');
+    },
+  },
+  {
+    name: 'groups-trip',
+    seed: seedTrip,
+    async run(context) {
+      const { t, language, openTab, capture } = context;
+      const { trip, names, descriptions } = SAMPLES[language];
+      await openTab('Groups');
+      await capture('groups-list');
+      await pressButton(context, trip);
+      await capture('groups-detail');
+      await pressButton(context, t('groups.transfer.undoLabel', { transfer: '' }));
+      await capture('groups-undo-payment');
+      await pressButton(context, t('common.cancel'));
+      await openGroupTab(context, 'balances');
+      await capture('groups-balances');
+      await openGroupTab(context, 'members');
+      await capture('groups-members');
+      await pressButton(context, names[1]);
+      await capture('groups-edit-member');
+      await pressButton(context, t('common.close'));
+      await pressButton(context, t('groups.detail.delete'));
+      await capture('groups-delete');
+      await pressButton(context, t('common.cancel'));
+      await openGroupTab(context, 'expenses');
+      await capture('groups-expenses');
+      await pressButton(context, descriptions[2]);
+      await capture('groups-edit-expense');
+    },
+  },
+  {
+    name: 'groups-long',
+    async seed(session, language) {
+      const { longGroup, longName, names, descriptions } = SAMPLES[language];
+      await session.settingsStore.update({ currency: 'LBP' });
+      const group: GroupWithMembers = await addGroup(session, [longName, names[0]], longGroup);
+      const description = `${descriptions.join(' ')} `.repeat(3);
+      await addSplitExpense(session, group, { amount: 375_000_000, payer: longName, sharedBy: undefined, description });
+    },
+    async run(context) {
+      const { language, openTab, capture } = context;
+      await openTab('Groups');
+      await capture('groups-long-list');
+      await pressButton(context, SAMPLES[language].longGroup);
+      await capture('groups-long-detail');
+      await openGroupTab(context, 'balances');
+      await capture('groups-long-balances');
+      await openGroupTab(context, 'expenses');
+      await capture('groups-long-expenses');
+      await pressButton(context, SAMPLES[language].descriptions[0]);
+      await capture('groups-long-edit-expense');
+    },
+  },
+  {
+    name: 'groups-chat',
+    seed: seedTrip,
+    async run(context) {
+      const { language, openTab, capture } = context;
+      const samples = SAMPLES[language];
+      await openTab('Chat');
+      await sendMessage(context, samples.split);
+      await capture('groups-chat-split');
+      await sendMessage(context, samples.misspelledSplit);
+      await sendMessage(context, samples.ambiguousSplit);
+      await capture('groups-chat-questions');
+      await pressButton(context, samples.flat);
+      await capture('groups-chat-answered');
+      await sendMessage(context, samples.debtQuery);
+      await capture('groups-chat-debts');
+      await sendMessage(context, samples.repayment);
+      await capture('groups-chat-repayment');
+    },
+  },
+  {
+    name: 'groups-chat-first',
+    async run(context) {
+      const { t, language, openTab, capture } = context;
+      await openTab('Chat');
+      await sendMessage(context, SAMPLES[language].ambiguousSplit);
+      await capture('groups-chat-no-group');
+      await pressButton(context, t('groupChat.choices.createGroup'));
+      await capture('groups-chat-new-group');
+      await pressButton(context, t('groups.form.create'));
+      await capture('groups-chat-first-split');
+    },
+  },
+];

@@ -13,24 +13,16 @@ interface GroupAttachmentViewProps extends AttachmentLocation {
   language: Language;
 }
 
-/** The keys reset a card's query and state when the message list recycles its row for another message. */
 export function GroupAttachmentView({ attachment, language, ...location }: GroupAttachmentViewProps): ReactNode {
   switch (attachment.kind) {
     case 'splitExpense':
-      return <SplitExpenseCard key={attachment.splitExpenseId} id={attachment.splitExpenseId} language={language} />;
+      return <SplitExpenseCard id={attachment.splitExpenseId} language={language} />;
     case 'splitQuestion':
-      return (
-        <SplitChoiceButtons
-          key={location.messageId}
-          location={location}
-          choices={attachment.choices}
-          language={language}
-        />
-      );
+      return <SplitChoiceButtons location={location} choices={attachment.choices} language={language} />;
     case 'splitAnswer':
       return <SplitAnswerBadge choice={attachment.choice} language={language} />;
     case 'transferOffer':
-      return <TransferOfferCard key={attachment.settlementId} id={attachment.settlementId} language={language} />;
+      return <TransferOfferCard id={attachment.settlementId} language={language} />;
     case 'groupLink':
       return <GroupLinkCard groupId={attachment.groupId} language={language} />;
   }

@@ -13,7 +13,7 @@ export function GroupLinkCard({ groupId, language }: { groupId: string; language
   const navigation = useNavigation();
 
   return (
-    <CardQueryBoundary query={useGroupSummaries()} height={102}>
+    <CardQueryBoundary query={useGroupSummaries()} height={102} language={language}>
       {(groups) => {
         const group = groups.find(({ id }) => id === groupId);
         return group === undefined ? (

@@ -65,7 +65,7 @@ export function SplitExpenseCard({ id, language }: { id: string; language: Langu
   const { t } = useTranslation(undefined, { lng: language });
 
   return (
-    <CardQueryBoundary query={useSplitExpenseDetail(id)} height={270}>
+    <CardQueryBoundary query={useSplitExpenseDetail(id)} height={270} language={language}>
       {(detail) =>
         detail === null ? (
           <Banner tone="neutral" icon="arrow-undo-outline" message={t('groupChat.card.removed')} />

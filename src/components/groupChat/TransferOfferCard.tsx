@@ -17,7 +17,7 @@ export function TransferOfferCard({ id, language }: { id: string; language: Lang
   const { t } = useTranslation(undefined, { lng: language });
 
   return (
-    <CardQueryBoundary query={useSettlementDetail(id)} height={170}>
+    <CardQueryBoundary query={useSettlementDetail(id)} height={170} language={language}>
       {(transfer) =>
         transfer === null ? (
           <Banner tone="neutral" icon="swap-horizontal" message={t('groupChat.repayment.outdated')} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { MemberBreakdown } from '../../../domain/groupOverview';
 import type { Amount } from '../../../domain/money';
@@ -23,15 +24,18 @@ function BalanceRow({ breakdown }: { breakdown: MemberBreakdown }): ReactNode {
     t('groups.detail.breakdown', { paid: formatFigure(paid), share: formatFigure(share) }),
     repaid !== 0 && t(repaid > 0 ? 'groups.detail.sent' : 'groups.detail.received', { amount: formatFigure(repaid) }),
     member.isArchived && t('groups.member.archived'),
-  ];
+  ].filter(Boolean);
+  const name = getMemberName(member, language);
 
   return (
-    <ListRow
-      leading={<MemberAvatar member={member} language={language} />}
-      title={getMemberName(member, language)}
-      subtitle={lines.filter(Boolean).join('\n')}
-      trailing={<AmountText amount={balance} maxFontSizeMultiplier={1.3} />}
-    />
+    <View accessible accessibilityLabel={[name, formatAmount(balance, { sign: 'always' }), ...lines].join(', ')}>
+      <ListRow
+        leading={<MemberAvatar member={member} language={language} />}
+        title={name}
+        subtitle={lines.join('\n')}
+        trailing={<AmountText amount={balance} maxFontSizeMultiplier={1.3} />}
+      />
+    </View>
   );
 }
 

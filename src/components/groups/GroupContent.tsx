@@ -1,18 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SplitExpense } from '../../../domain/group';
 import type { GroupOverview } from '../../../domain/groupOverview';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createStyles } from '../../theme/createStyles';
-import { RADII, SPACING } from '../../theme/tokens';
-import { Divider } from '../ui/Divider';
+import { SPACING } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { GradientOverlap } from '../ui/GradientHeader';
-import { LIST_ROW_INSET } from '../ui/ListRow';
+import { ListGroupItem } from '../ui/ListGroupItem';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { BalanceList } from './BalanceList';
 import { GroupActions } from './GroupActions';
@@ -39,13 +37,12 @@ interface GroupContentProps {
 export function GroupContent({ group, onOpenExpense, onDeleted }: GroupContentProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const styles = useStyles();
   const { data: categories } = useCategories();
   const [tab, setTab] = useState(selectInitialTab(group));
   const { expenses, members } = group;
 
   const header = (
-    <View style={styles.header}>
+    <View style={styles.section}>
       <GradientOverlap>
         <GroupBalanceCard group={group} />
       </GradientOverlap>
@@ -59,7 +56,7 @@ export function GroupContent({ group, onOpenExpense, onDeleted }: GroupContentPr
   );
 
   const footer = (
-    <View style={[styles.footer, tab === 'expenses' && styles.spacedFooter]}>
+    <View style={[styles.section, tab === 'expenses' && styles.spacedSection]}>
       {tab === 'balances' && <BalanceList breakdowns={group.breakdowns} />}
       {tab === 'members' && <MemberList group={group} />}
       {tab === 'expenses' && expenses.length === 0 && (
@@ -74,8 +71,7 @@ export function GroupContent({ group, onOpenExpense, onDeleted }: GroupContentPr
       data={tab === 'expenses' ? expenses : []}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <View style={[styles.item, index === 0 && styles.firstItem, index === expenses.length - 1 && styles.lastItem]}>
-          {index > 0 && <Divider inset={LIST_ROW_INSET} />}
+        <ListGroupItem isFirst={index === 0} isLast={index === expenses.length - 1}>
           <SplitExpenseRow
             expense={item}
             members={members}
@@ -83,28 +79,20 @@ export function GroupContent({ group, onOpenExpense, onDeleted }: GroupContentPr
             language={language}
             onPress={onOpenExpense}
           />
-        </View>
+        </ListGroupItem>
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
-  spacedFooter: { paddingTop: SPACING.md },
-  item: {
-    marginHorizontal: SPACING.gutter,
-    borderStartWidth: 1,
-    borderEndWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  firstItem: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastItem: { borderBottomWidth: 1, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-}));
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter },
+  section: { gap: SPACING.md, paddingBottom: SPACING.md },
+  spacedSection: { paddingTop: SPACING.md },
+});

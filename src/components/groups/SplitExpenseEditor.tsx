@@ -41,7 +41,9 @@ export function SplitExpenseEditor({ group, expense }: SplitFormData): ReactNode
 
   const context = { expense, currency };
   const { control, formState, handleSubmit } = useForm<SplitFormValues, unknown, SplitFormOutput>({
-    defaultValues: createSplitFormValues(context, group.members, today),
+    // The first render may get a cached expense, so unedited fields follow the query.
+    values: createSplitFormValues(context, group.members, today),
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(createSplitFormSchema(context)),
   });
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(formState.isDirty);

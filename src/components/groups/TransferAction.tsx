@@ -17,13 +17,17 @@ import { Pressable } from '../ui/Pressable';
 
 function MarkPaidButton({ transfer, language }: { transfer: SettlementDetail; language: Language }): ReactNode {
   const { t } = useTranslation(undefined, { lng: language });
+  const { formatAmount } = useFormatters(language);
   const { device } = useDependencies();
   const markPaid = useDatabaseMutation(markTransferPaid);
 
   return (
     <Button
       label={t('groups.transfer.markPaid')}
-      accessibilityLabel={t('groups.transfer.markPaidLabel', { transfer: formatTransfer(transfer, language) })}
+      accessibilityLabel={t('groups.transfer.markPaidLabel', {
+        transfer: formatTransfer(transfer, language),
+        amount: formatAmount(transfer.amount),
+      })}
       size="small"
       onPress={() => {
         device.playHaptic('success');
@@ -35,11 +39,11 @@ function MarkPaidButton({ transfer, language }: { transfer: SettlementDetail; la
 
 /** Undoing asks first, because the badge appears under the finger that may still double-tap "Mark paid". */
 function PaidBadge({ transfer, language }: { transfer: SettlementDetail; language: Language }): ReactNode {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { t } = useTranslation(undefined, { lng: language });
+  const { formatAmount } = useFormatters(language);
   const [isConfirming, setIsConfirming] = useState(false);
   const undoPayment = useDatabaseMutation(undoTransferPayment);
-  const transferText = formatTransfer(transfer, formatters.language);
+  const transferText = formatTransfer(transfer, language);
 
   return (
     <>
@@ -48,16 +52,17 @@ function PaidBadge({ transfer, language }: { transfer: SettlementDetail; languag
         onPress={() => setIsConfirming(true)}
         style={styles.target}
       >
-        <Badge label={t('groups.transfer.paidBadge', { lng: language })} tone="positive" icon="checkmark-circle" />
+        <Badge label={t('groups.transfer.paidBadge')} tone="positive" icon="checkmark-circle" />
       </Pressable>
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('groups.transfer.undoTitle')}
         message={t('groups.transfer.undoMessage', {
           transfer: transferText,
-          amount: formatters.formatAmount(transfer.amount),
+          amount: formatAmount(transfer.amount),
         })}
         confirmLabel={t('groups.transfer.undoConfirm')}
+        cancelLabel={t('common.cancel')}
         onConfirm={() => {
           setIsConfirming(false);
           undoPayment.mutate(transfer.id);

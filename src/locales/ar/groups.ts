@@ -77,7 +77,7 @@ export default {
     open: { fromSelf: 'منك إلى {{to}}', toSelf: 'من {{from}} إليك', betweenOthers: 'من {{from}} إلى {{to}}' },
     paid: { fromSelf: 'منك إلى {{to}}', toSelf: 'من {{from}} إليك', betweenOthers: 'من {{from}} إلى {{to}}' },
     markPaid: 'سجّل الدفع',
-    markPaidLabel: 'سجّل الدفع: {{transfer}}',
+    markPaidLabel: 'سجّل الدفع: {{transfer}}، {{amount}}',
     paidBadge: 'مدفوع',
     undoLabel: 'التراجع عن الدفع: {{transfer}}',
     undoTitle: 'التراجع عن هذه الدفعة؟',

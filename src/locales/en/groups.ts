@@ -64,7 +64,7 @@ export default {
     open: { fromSelf: 'You pay {{to}}', toSelf: '{{from}} pays you', betweenOthers: '{{from}} pays {{to}}' },
     paid: { fromSelf: 'You paid {{to}}', toSelf: '{{from}} paid you', betweenOthers: '{{from}} paid {{to}}' },
     markPaid: 'Mark paid',
-    markPaidLabel: 'Mark paid: {{transfer}}',
+    markPaidLabel: 'Mark paid: {{transfer}}, {{amount}}',
     paidBadge: 'Paid',
     undoLabel: 'Undo payment: {{transfer}}',
     undoTitle: 'Mark as unpaid?',
