@@ -5,7 +5,7 @@ import type { GroupFormOutput } from '../../domain/groupForms';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { GroupCard } from '../../src/components/groups/GroupCard';
 import { GroupsEmptyState } from '../../src/components/groups/GroupsEmptyState';
-import { GroupTotalsCard } from '../../src/components/groups/GroupTotalsCard';
+import { GroupTotals } from '../../src/components/groups/GroupTotals';
 import { NewGroupSheet } from '../../src/components/groups/NewGroupSheet';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { Screen } from '../../src/components/ui/Screen';
@@ -47,7 +47,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactNod
             <GroupsEmptyState onCreateGroup={() => setIsCreating(true)} />
           ) : (
             <>
-              <GroupTotalsCard groups={groups} />
+              <GroupTotals groups={groups} />
               <SectionHeader title={t('groups.listTitle')} />
               {groups.map((group) => (
                 <GroupCard key={group.id} group={group} language={language} onPress={() => openGroup(group.id)} />

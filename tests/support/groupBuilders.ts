@@ -18,7 +18,8 @@ export function addGroup(session, memberNames, name = 'Trip') {
 }
 
 /** `payer` and `sharedBy` are names, and `amount` is in major units. By default the user pays for everyone, now. */
-export async function addSplitExpense(session, group, { amount, payer = 'Me', sharedBy, ...fields }) {
+export async function addSplitExpense(session, group, options) {
+  const { amount, payer = 'Me', sharedBy, ...fields } = options;
   const members = await session.database.read((executor) => listMembers(executor, group.id));
   const participants = sharedBy?.map((name) => getMemberByName(members, name)) ?? listActiveMembers(members);
   const occurredAt = new Date(fields.occurredAt ?? session.dependencies.clock.getNow());

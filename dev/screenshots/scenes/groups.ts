@@ -37,7 +37,7 @@ async function seedTrip(session: Session, language: Language): Promise<void> {
   const { trip, flat, names, descriptions } = SAMPLES[language];
   const [lina, sam, omar, sarah] = names;
   const flatGroup: GroupWithMembers = await addGroup(session, [omar], flat);
-  await addSplitExpense(session, flatGroup, { amount: 84, sharedBy: undefined, description: '', categoryId: 'bills' });
+  await addSplitExpense(session, flatGroup, { amount: 84, description: '', categoryId: 'bills' });
 
   const group: GroupWithMembers = await addGroup(session, names, trip);
   const expenses = [
@@ -47,7 +47,7 @@ async function seedTrip(session: Session, language: Language): Promise<void> {
     { amount: 36, payer: sam, categoryId: 'transport', sharedBy: [sam, omar] },
   ];
   for (const [index, expense] of expenses.entries()) {
-    await addSplitExpense(session, group, { sharedBy: undefined, ...expense, description: descriptions[index] });
+    await addSplitExpense(session, group, { ...expense, description: descriptions[index] });
   }
   await payTransfer(session, group, omar, lina);
 }
@@ -69,7 +69,20 @@ async function sendMessage({ page }: SceneContext, text: string): Promise<void> 
   await response;
 }
 
+function createFaultScene(name: string, databaseFault: Scene['databaseFault']): Scene {
+  return {
+    name,
+    databaseFault,
+    async run({ openTab, capture }) {
+      await openTab('Groups');
+      await capture(name);
+    },
+  };
+}
+
 export const groupScenes: Scene[] = [
+  createFaultScene('groups-loading', 'readStall'),
+  createFaultScene('groups-error', 'readError'),
   {
     name: 'groups-first',
     async run(context) {
@@ -123,6 +136,8 @@ export const groupScenes: Scene[] = [
       await capture('groups-expenses');
       await pressButton(context, descriptions[2]);
       await capture('groups-edit-expense');
+      await context.page.getByRole('radiogroup').last().scrollIntoViewIfNeeded();
+      await capture('groups-edit-expense-end');
     },
   },
   {
@@ -132,7 +147,7 @@ export const groupScenes: Scene[] = [
       await session.settingsStore.update({ currency: 'LBP' });
       const group: GroupWithMembers = await addGroup(session, [longName, names[0]], longGroup);
       const description = `${descriptions.join(' ')} `.repeat(3);
-      await addSplitExpense(session, group, { amount: 375_000_000, payer: longName, sharedBy: undefined, description });
+      await addSplitExpense(session, group, { amount: 375_000_000, payer: longName, description });
     },
     async run(context) {
       const { language, openTab, capture } = context;

@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getMemberName } from '../../locales/formatMembers';
 import { AmountText } from '../common/AmountText';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import { AmountRowContent } from './AmountRowContent';
 import { MemberAvatar } from './MemberAvatar';
 
 function BalanceRow({ breakdown }: { breakdown: MemberBreakdown }): ReactNode {
@@ -29,11 +29,11 @@ function BalanceRow({ breakdown }: { breakdown: MemberBreakdown }): ReactNode {
 
   return (
     <View accessible accessibilityLabel={[name, formatAmount(balance, { sign: 'always' }), ...lines].join(', ')}>
-      <ListRow
+      <AmountRowContent
         leading={<MemberAvatar member={member} language={language} />}
         title={name}
-        subtitle={lines.join('\n')}
-        trailing={<AmountText amount={balance} maxFontSizeMultiplier={1.3} />}
+        caption={lines.join('\n')}
+        amount={<AmountText amount={balance} maxFontSizeMultiplier={1.3} />}
       />
     </View>
   );

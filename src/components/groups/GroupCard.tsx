@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { BALANCE_COLORS, getBalanceStatus } from './balanceStatus';
 import { MemberAvatar } from './MemberAvatar';
 
-const MAX_AVATAR_COUNT = 4;
+const MAX_AVATAR_COUNT = 3;
 
 interface GroupCardProps {
   group: GroupSummary;

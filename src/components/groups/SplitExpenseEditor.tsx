@@ -118,10 +118,10 @@ export function SplitExpenseEditor({ group, expense }: SplitFormData): ReactNode
         preview={previewSplit(context, { amountText, payerMemberId: payer.value, sharedBy: sharedBy.value })}
         isInvalid={formState.errors.sharedBy !== undefined}
       />
-      <CategorySelector type="expense" value={categoryId.value} onChange={categoryId.onChange} />
       <ListGroup>
         <DateRow date={date.value} onChange={date.onChange} maximumDate={date.value > today ? date.value : today} />
       </ListGroup>
+      <CategorySelector type="expense" value={categoryId.value} onChange={categoryId.onChange} />
       {discardDialog}
     </Screen>
   );

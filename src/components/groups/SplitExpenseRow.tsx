@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '../../../domain/category';
 import { getMember, getSelfMember, type Member, type SplitExpense } from '../../../domain/group';
@@ -9,11 +8,10 @@ import type { Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeFirstLetter } from '../../locales/capitalize';
 import { isolateName } from '../../locales/formatMembers';
-import { SPACING } from '../../theme/tokens';
 import { CategoryTile } from '../common/CategoryTile';
-import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { AmountRowContent } from './AmountRowContent';
 
 interface SplitExpenseRowProps {
   expense: SplitExpense;
@@ -53,44 +51,18 @@ export const SplitExpenseRow = memo(function SplitExpenseRow({
     <Pressable
       accessibilityLabel={[title, amountText, subtitle, shareText].join(', ')}
       onPress={() => onPress(expense)}
-      style={styles.row}
     >
-      {category && <CategoryTile category={category} />}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="label" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
+      <AmountRowContent
+        leading={category && <CategoryTile category={category} />}
+        title={title}
+        amount={
           <Text variant="label" maxFontSizeMultiplier={1.3}>
             {amountText}
           </Text>
-        </View>
-        <View style={[styles.line, styles.captions]}>
-          <Text variant="caption" color="textSecondary" style={styles.subtitle}>
-            {subtitle}
-          </Text>
-          {isSelfShareShown && (
-            <Text variant="caption" color="textSecondary">
-              {shareText}
-            </Text>
-          )}
-        </View>
-      </View>
+        }
+        caption={subtitle}
+        endCaption={isSelfShareShown ? shareText : undefined}
+      />
     </Pressable>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: LIST_ROW_INSET,
-    paddingVertical: 11,
-  },
-  lines: { flex: 1 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
-  title: { flex: 1 },
-  captions: { flexWrap: 'wrap' },
-  subtitle: { flexShrink: 1 },
 });

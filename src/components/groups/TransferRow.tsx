@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { toLocalDate } from '../../../domain/calendar';
 import type { SettlementDetail } from '../../../domain/group';
@@ -8,6 +9,9 @@ import { formatTransfer } from '../../locales/formatMembers';
 import { ListRow } from '../ui/ListRow';
 import { MemberAvatar } from './MemberAvatar';
 
+/** Below this window width, at the default text size, the text needs the avatar's space beside a button. */
+const MIN_WIDTH_WITH_AVATAR = 360;
+
 interface TransferRowProps {
   transfer: SettlementDetail;
   language: Language;
@@ -16,12 +20,14 @@ interface TransferRowProps {
 
 export function TransferRow({ transfer, language, trailing }: TransferRowProps): ReactNode {
   const { formatAmount, formatRelativeDay } = useFormatters(language);
-  const amountText = formatAmount(transfer.amount);
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = trailing === undefined || width >= MIN_WIDTH_WITH_AVATAR * fontScale;
+  const amountText = formatAmount(transfer.amount, { symbol: 'short' });
   const paidDate = transfer.paidAt === null ? null : toLocalDate(new Date(transfer.paidAt));
 
   return (
     <ListRow
-      leading={<MemberAvatar member={transfer.fromMember} language={language} />}
+      leading={hasAvatar ? <MemberAvatar member={transfer.fromMember} language={language} /> : <></>}
       title={formatTransfer(transfer, language)}
       subtitle={paidDate === null ? amountText : `${amountText} · ${formatRelativeDay(paidDate)}`}
       trailing={trailing}

@@ -20,7 +20,7 @@ export default {
   form: {
     newGroup: 'مجموعة جديدة',
     groupName: 'اسم المجموعة',
-    groupNamePlaceholder: 'رحلة الصيف، الشقة…',
+    groupNamePlaceholder: 'رحلة الصيف أو الشقة',
     memberName: 'من معك فيها؟',
     memberNamePlaceholder: 'اكتب اسمًا',
     memberHint: 'لا يحتاجون إلى حساب، ويمكنك إضافة آخرين لاحقًا.',
@@ -105,7 +105,7 @@ export default {
     amount: 'المبلغ',
     description: 'على ماذا؟',
     descriptionTooLong: 'أقصى طول للوصف {{maxLength}} حرف.',
-    descriptionPlaceholder: 'عشاء، تاكسي، إيجار…',
+    descriptionPlaceholder: 'عشاء أو تاكسي أو إيجار',
     saved: 'حُفظ المصروف',
     paidBy: 'من دفع؟',
     paidBySelf: 'دفعتَها أنت',
