@@ -56,6 +56,11 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{app,db,dev,domain,functions,src,tests}/**/*.test.ts'],
+      transform: {
+        // music-metadata loads its parsers with import(), which Jest's CommonJS runtime does not support.
+        '/music-metadata/.+\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+        '\\.[jt]sx?$': 'babel-jest',
+      },
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_SERVER_PACKAGES.join('|')})`],
       setupFiles: ['<rootDir>/tests/support/setupNode.ts'],
     },

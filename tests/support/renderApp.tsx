@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../app/App';
 import { openSession } from '../../src/services/session';
@@ -42,10 +42,7 @@ export async function renderSignedInApp({ now, settings, seed, dependencies: ove
       await screen.findAllByRole('tab');
     },
     /** Runs a query on the user's database. */
-    async read(operation) {
-      const session = await openSession(dependencies, user, 'en');
-      return session.database.read(operation);
-    },
+    read: (operation) => act(async () => (await openSession(dependencies, user, 'en')).database.read(operation)),
   };
 }
 
