@@ -8,9 +8,11 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { createBrowserNotifier } from './browserNotifier';
 import { createBrowserSpeaker } from './browserSpeaker';
+import { adaptTextInputsToBrowser } from './browserTextInputs';
 import { applySceneFixture } from './sceneFixture';
 
 export async function createBrowserDependencies(firebaseAuth: Auth, functionsUrl: string): Promise<AppDependencies> {
+  adaptTextInputsToBrowser();
   const commonDependencies = createCommonDependencies(firebaseAuth, functionsUrl);
   const dependencies: AppDependencies = {
     ...commonDependencies,

@@ -1,9 +1,9 @@
 const COMPOSER_SELECTOR = '[data-testid="chat-composer"]';
 
-/** On a phone a multiline input grows with its text and its return key sends. react-native-web does neither. */
-export function adaptComposerToBrowser(): void {
+/** On a phone a multiline input grows with its text and the composer's return key sends. react-native-web does neither. */
+export function adaptTextInputsToBrowser(): void {
   const style = document.createElement('style');
-  style.textContent = `${COMPOSER_SELECTOR} { field-sizing: content; }`;
+  style.textContent = 'textarea { field-sizing: content; }';
   document.head.append(style);
 
   document.addEventListener(
