@@ -41,7 +41,7 @@ async function applyVariant(page: Page, { colorScheme, viewport }: Variant, hasK
 /** Returns false when the scene throws. Console warnings and errors are printed once each. */
 async function runScene(browser: Browser, scene: Scene, language: Language, variants: Variant[]): Promise<boolean> {
   const problems = new Set<string>();
-  const page = await openScenePage(browser, scene, language, (text) => problems.add(text));
+  const page = await openScenePage(browser, { setup: scene, language, onConsoleProblem: (text) => problems.add(text) });
   const t = getTranslator(language);
 
   async function capture(name: string, { keyboard = false } = {}): Promise<void> {

@@ -15,6 +15,16 @@ const BROWSER_LOCALES = { en: 'en-US', ar: 'ar-SA' };
 const ACTION_TIMEOUT_MS = 30_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
 
+type SceneSetup = Omit<Scene, 'name' | 'run'>;
+
+interface ScenePageOptions {
+  setup: SceneSetup;
+  language: Language;
+  onConsoleProblem: (text: string) => void;
+  /** Loads bundles without React's development checks, for timing. */
+  isOptimized?: boolean;
+}
+
 async function createAccount(login: { email: string; password: string }): Promise<string> {
   const response = await fetch(
     `${getAuthEmulatorUrl()}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=emulator`,
@@ -27,17 +37,17 @@ async function createAccount(login: { email: string; password: string }): Promis
   return z.object({ localId: z.string() }).parse(await response.json()).localId;
 }
 
-async function createFixture(scene: Scene, language: Language): Promise<SceneFixture> {
-  const { nowIso = NODE_NOW_ISO, databaseFault } = scene;
+async function createFixture(setup: SceneSetup, language: Language): Promise<SceneFixture> {
+  const { nowIso = NODE_NOW_ISO, databaseFault } = setup;
   const login = { email: `user-${randomUUID().slice(0, 8)}@qirsh.test`, password: 'test-password' };
   const user = { uid: await createAccount(login), email: login.email };
   const { session, storageValues, databaseFiles } = await openNodeSession({ user, language, nowIso });
-  await scene.seed?.(session, language);
+  await setup.seed?.(session, language);
 
   return {
     nowIso,
     databaseFault,
-    login: scene.isSignedOut ? null : login,
+    login: setup.isSignedOut ? null : login,
     storageEntries: [...storageValues],
     databaseBase64: Buffer.from(await databaseFiles.exportFile(user.uid)).toString('base64'),
   };
@@ -46,9 +56,7 @@ async function createFixture(scene: Scene, language: Language): Promise<SceneFix
 /** Opens the preview in a new browser context with the scene's data. The caller closes the context. */
 export async function openScenePage(
   browser: Browser,
-  scene: Scene,
-  language: Language,
-  onConsoleProblem: (text: string) => void
+  { setup, language, onConsoleProblem, isOptimized = false }: ScenePageOptions
 ): Promise<Page> {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
@@ -61,10 +69,16 @@ export async function openScenePage(
     (fixture) => {
       window.sceneFixture = fixture;
     },
-    await createFixture(scene, language)
+    await createFixture(setup, language)
   );
   // Silences Metro's sockets, so that saving a file does not reload the page in the middle of a scene.
   await context.routeWebSocket(/.*/, () => undefined);
+  if (isOptimized) {
+    await context.route(`${PREVIEW_URL}/`, async (route) => {
+      const html = await (await route.fetch()).text();
+      await route.fulfill({ contentType: 'text/html', body: html.replace('dev=true', 'dev=false') });
+    });
+  }
 
   const page = await context.newPage();
   page.on('pageerror', (error) => onConsoleProblem(error.message));

@@ -11,7 +11,7 @@ for (const language of LANGUAGES) {
   test(`records from the fake microphone and logs the transcript, in language=${language}`, async ({ browser }) => {
     const t = getTranslator(language);
     const scene = { seed: (session) => session.settingsStore.update({ voiceLang: language }) };
-    const page = await openScenePage(browser, scene, language, () => {});
+    const page = await openScenePage(browser, { setup: scene, language, onConsoleProblem: () => {} });
     await page.getByRole('tab', { name: t('common.tabs.Chat') }).click();
 
     await page.getByRole('button', { name: t('voice.record') }).hover();
