@@ -9,7 +9,7 @@ import {
 } from './group';
 import { sumAmounts, type Amount } from './money';
 import { calculateNetReceipt, roundTransfers } from './settlement';
-import { calculateMemberTotals, type MemberTotals } from './split';
+import { calculateMemberShare, calculateMemberTotals, type MemberTotals } from './split';
 
 /**
  * The open transfers clear every balance, so a displayed balance is the net of the member's rounded open transfers.
@@ -33,6 +33,8 @@ export interface GroupOverview extends GroupSummary {
   transfers: SettlementDetail[];
   expenses: SplitExpense[];
   totalSpent: Amount;
+  /** The number of expenses that logged a share transaction. */
+  selfShareCount: number;
   /** In member order, archived members included. */
   breakdowns: MemberBreakdown[];
 }
@@ -77,7 +79,15 @@ export function createGroupOverview(
     repaid: 0 - calculateNetReceipt(paidTransfers, memberId),
     balance: calculateNetReceipt(summary.openTransfers, memberId),
   }));
-  return { ...summary, transfers, expenses, breakdowns, totalSpent: sumAmounts(expenses.map(({ amount }) => amount)) };
+  const selfId = getSelfMember(group.members).id;
+  return {
+    ...summary,
+    transfers,
+    expenses,
+    breakdowns,
+    selfShareCount: expenses.filter((expense) => calculateMemberShare(expense, selfId) > 0).length,
+    totalSpent: sumAmounts(expenses.map(({ amount }) => amount)),
+  };
 }
 
 /** Both totals are non-negative. Groups are not netted against each other. */

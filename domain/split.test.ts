@@ -30,9 +30,13 @@ describe('calculateShares', () => {
   it('charges nobody the remainder when the payer does not share', () => {
     expect(listShares(50, 'USD', 'Me', ['A', 'B', 'C'])).toEqual([16.66, 16.66, 16.66]);
   });
+});
 
+describe('divideEqually', () => {
   it('throws when sharedBy is empty', () => {
-    expect(() => listShares(50, 'USD', 'Me', [])).toThrow('sharedBy must hold at least 1 member id');
+    expect(() => divideEqually({ amount: 50, currency: 'USD', payerMemberId: 'Me', sharedBy: [] })).toThrow(
+      'sharedBy must hold at least 1 member id'
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Split, SplitExpense } from './group';
 import { getMinorUnit, roundAmount, type Amount } from './money';
 
-export interface Share {
+interface Share {
   memberId: string;
   amount: Amount;
 }
@@ -19,18 +19,16 @@ export function divideEqually({ amount, currency, sharedBy }: Split): { equalSha
   return { equalShare: (amount - remainder) / sharedBy.length, remainder };
 }
 
-/** Returns the shares in `sharedBy` order. The payer's share includes the remainder. */
-export function calculateShares(split: Split): Share[] {
+/** The payer's share includes the remainder. Returns 0 for a member who does not share. */
+export function calculateMemberShare(split: Split, memberId: string): Amount {
+  if (!split.sharedBy.includes(memberId)) return 0;
   const { equalShare, remainder } = divideEqually(split);
-  return split.sharedBy.map((memberId) => ({
-    memberId,
-    amount: memberId === split.payerMemberId ? equalShare + remainder : equalShare,
-  }));
+  return memberId === split.payerMemberId ? equalShare + remainder : equalShare;
 }
 
-/** Returns 0 for a member who does not share. */
-export function calculateMemberShare(split: Split, memberId: string): Amount {
-  return calculateShares(split).find((share) => share.memberId === memberId)?.amount ?? 0;
+/** Returns the shares in `sharedBy` order. */
+export function calculateShares(split: Split): Share[] {
+  return split.sharedBy.map((memberId) => ({ memberId, amount: calculateMemberShare(split, memberId) }));
 }
 
 /** A new amount is rounded to `currency` and split in it. The amount of `previous` keeps its own currency. */

@@ -1,4 +1,4 @@
-import { count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Split, SplitExpense } from '../../domain/group';
 import type { Transaction } from '../../domain/transaction';
@@ -46,22 +46,14 @@ export async function findShareTransaction(executor: Executor, splitExpenseId: s
   return (await query.get()) ?? null;
 }
 
-function isShareInGroup(executor: Executor, groupId: string): SQL {
-  return inArray(
-    transactions.splitExpenseId,
-    executor.select({ id: splitExpenses.id }).from(splitExpenses).where(eq(splitExpenses.groupId, groupId))
-  );
-}
-
-export async function countShareTransactions(executor: Executor, groupId: string): Promise<number> {
-  const query = executor.select({ rowCount: count() }).from(transactions).where(isShareInGroup(executor, groupId));
-  return (await query.get())?.rowCount ?? 0;
-}
-
 /** Turns the group's share transactions into manual entries. */
 export async function detachShareTransactions(executor: Executor, groupId: string): Promise<void> {
+  const expenseIds = executor
+    .select({ id: splitExpenses.id })
+    .from(splitExpenses)
+    .where(eq(splitExpenses.groupId, groupId));
   await executor
     .update(transactions)
     .set({ splitExpenseId: null, source: 'manual' })
-    .where(isShareInGroup(executor, groupId));
+    .where(inArray(transactions.splitExpenseId, expenseIds));
 }

@@ -13,10 +13,10 @@ const SAMPLES = {
     longGroup: 'The great summer road trip across Jordan',
     longName: 'Abdulrahman Al-Khwarizmi Jr.',
     split: 'Lina paid 45 for pizza, split between everyone except Sam',
-    misspelledSplit: 'I paid 60 for fuel, split with Yousif',
+    misspelledSplit: 'I paid 60 for fuel in Dahab trip, split with Yousif',
     ambiguousSplit: 'I paid 30 for coffee, split with Omar',
     debtQuery: 'Who owes me?',
-    repayment: 'I paid Lina back',
+    repayment: 'Omar paid me back 57',
   },
   ar: {
     trip: 'رحلة دهب',
@@ -26,10 +26,10 @@ const SAMPLES = {
     longGroup: 'رحلة الصيف الكبرى من عمّان إلى العقبة',
     longName: 'عبد الرحمن بن محمد الخوارزمي',
     split: 'لينا دفعت 45 بيتزا، اقسمها على الكل إلا سامي',
-    misspelledSplit: 'دفعت 60 بنزين بالنص بيني وبين يوسيف',
+    misspelledSplit: 'دفعت 60 بنزين في رحلة دهب بالنص بيني وبين يوسيف',
     ambiguousSplit: 'دفعت 30 قهوة بالنص بيني وبين عمر',
     debtQuery: 'مين عليه فلوس لي؟',
-    repayment: 'رجعت فلوس لينا',
+    repayment: 'عمر رجع لي 57',
   },
 } as const;
 
@@ -62,11 +62,15 @@ async function openGroupTab({ page, t }: SceneContext, tab: 'balances' | 'expens
   await control.evaluate((element) => element.scrollIntoView());
 }
 
-async function sendMessage({ page }: SceneContext, text: string): Promise<void> {
-  await page.getByTestId('chat-composer').fill(text);
-  const response = page.waitForResponse((candidate) => candidate.request().method() === 'POST');
-  await page.getByTestId('chat-send').click();
-  await response;
+async function waitForButton({ page }: SceneContext, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().waitFor();
+}
+
+/** Resolves once the reply shows a button named `expectedButton`. */
+async function sendMessage(context: SceneContext, text: string, expectedButton: string): Promise<void> {
+  await context.page.getByTestId('chat-composer').fill(text);
+  await context.page.getByTestId('chat-send').click();
+  await waitForButton(context, expectedButton);
 }
 
 function createFaultScene(name: string, databaseFault: Scene['databaseFault']): Scene {
@@ -167,20 +171,24 @@ export const groupScenes: Scene[] = [
     name: 'groups-chat',
     seed: seedTrip,
     async run(context) {
-      const { language, openTab, capture } = context;
+      const { t, language, openTab, capture } = context;
       const samples = SAMPLES[language];
       await openTab('Chat');
-      await sendMessage(context, samples.split);
+      await sendMessage(context, samples.split, t('groupChat.card.openGroup', { group: samples.trip }));
       await capture('groups-chat-split');
-      await sendMessage(context, samples.misspelledSplit);
-      await sendMessage(context, samples.ambiguousSplit);
-      await capture('groups-chat-questions');
+      await sendMessage(context, samples.ambiguousSplit, samples.flat);
+      await capture('groups-chat-which-group');
       await pressButton(context, samples.flat);
+      await waitForButton(context, t('groupChat.card.openGroup', { group: samples.flat }));
       await capture('groups-chat-answered');
-      await sendMessage(context, samples.debtQuery);
+      await sendMessage(context, samples.debtQuery, t('groups.memberCount', { count: 2 }));
       await capture('groups-chat-debts');
-      await sendMessage(context, samples.repayment);
+      await sendMessage(context, samples.repayment, t('groups.transfer.markPaid'));
       await capture('groups-chat-repayment');
+      await pressButton(context, t('groups.transfer.markPaid'));
+      await waitForButton(context, t('groups.transfer.undoLabel', { transfer: '' }));
+      await sendMessage(context, samples.misspelledSplit, samples.names[4]);
+      await capture('groups-chat-similar-name');
     },
   },
   {
@@ -188,11 +196,12 @@ export const groupScenes: Scene[] = [
     async run(context) {
       const { t, language, openTab, capture } = context;
       await openTab('Chat');
-      await sendMessage(context, SAMPLES[language].ambiguousSplit);
+      await sendMessage(context, SAMPLES[language].ambiguousSplit, t('groupChat.choices.createGroup'));
       await capture('groups-chat-no-group');
       await pressButton(context, t('groupChat.choices.createGroup'));
       await capture('groups-chat-new-group');
       await pressButton(context, t('groups.form.create'));
+      await waitForButton(context, t('common.undo'));
       await capture('groups-chat-first-split');
     },
   },

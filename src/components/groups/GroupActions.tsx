@@ -2,23 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupOverview } from '../../../domain/groupOverview';
-import { useGroupSummaries } from '../../hooks/groups/useGroupSummaries';
-import { useShareTransactionCount } from '../../hooks/groups/useShareTransactionCount';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
-import { deleteGroup, renameGroup } from '../../services/groups/groups';
+import { deleteGroup } from '../../services/groups/groups';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { NameForm } from './NameForm';
+import { RenameGroupForm } from './RenameGroupForm';
 
 /** The rows that rename and delete the group. */
 export function GroupActions({ group, onDeleted }: { group: GroupOverview; onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();
   const [visibleModal, setVisibleModal] = useState<'rename' | 'delete' | null>(null);
-  const otherGroups = useGroupSummaries().data?.filter(({ id }) => id !== group.id) ?? [];
-  const shareCount = useShareTransactionCount(group.id).data;
-  const rename = useDatabaseMutation(renameGroup);
   const remove = useDatabaseMutation(deleteGroup);
 
   function closeModal(): void {
@@ -28,8 +23,9 @@ export function GroupActions({ group, onDeleted }: { group: GroupOverview; onDel
   const deleteSentences = [
     t('groups.deleteDialog.message'),
     group.openTransfers.length > 0 && t('groups.deleteDialog.openTransfers', { count: group.openTransfers.length }),
-    shareCount === 0 && t('groups.deleteDialog.noShares'),
-    shareCount && t('groups.deleteDialog.shares', { count: shareCount }),
+    group.selfShareCount === 0
+      ? t('groups.deleteDialog.noShares')
+      : t('groups.deleteDialog.shares', { count: group.selfShareCount }),
   ];
 
   return (
@@ -44,14 +40,7 @@ export function GroupActions({ group, onDeleted }: { group: GroupOverview; onDel
         />
       </ListGroup>
       <Sheet isVisible={visibleModal === 'rename'} title={t('groups.detail.rename')} onClose={closeModal}>
-        <NameForm
-          kind="group"
-          autoFocus
-          initialName={group.name}
-          existingNames={otherGroups.map(({ name }) => name)}
-          onSubmit={(name) => rename.mutateAsync({ id: group.id, name })}
-          onSaved={closeModal}
-        />
+        <RenameGroupForm group={group} onDone={closeModal} />
       </Sheet>
       <ConfirmDialog
         isVisible={visibleModal === 'delete'}

@@ -25,6 +25,7 @@ export function TransferRow({ transfer, language, trailing }: TransferRowProps):
   const amountText = formatAmount(transfer.amount, { symbol: 'short' });
   const paidDate = transfer.paidAt === null ? null : toLocalDate(new Date(transfer.paidAt));
 
+  // An empty `leading` keeps the row's medium title weight.
   return (
     <ListRow
       leading={hasAvatar ? <MemberAvatar member={transfer.fromMember} language={language} /> : <></>}

@@ -1,8 +1,9 @@
 export default {
-  loggedWithShare: 'قسمتها في «{{group}}»، وحصتك {{share}}.',
+  logged: 'قسمت {{amount}} في «{{group}}» وسجّلت حصتك.',
+  loggedWithShare: 'قسمت {{amount}} في «{{group}}»، وحصتك {{share}}.',
   loggedWithoutShare: 'قسمت {{amount}} في «{{group}}» ولا شيء منها عليك. هذه أحلى الفواتير.',
   questions: {
-    noGroup: 'لأقسم {{amount}} أحتاج إلى مجموعة، وليست لديك واحدة بعد. ننشئها الآن؟',
+    noGroup: 'قسمة {{amount}} تحتاج إلى مجموعة، وليست لديك واحدة بعد. ننشئها الآن؟',
     whichGroup: 'في أي مجموعة أقسم {{amount}}؟',
     similarName: 'لا أجد {{name}} في «{{group}}». هل تقصد {{suggestion}}؟',
     newNames: 'لا أجد {{names}} في «{{group}}». أضيف من ينقص وأقسم {{amount}}؟',

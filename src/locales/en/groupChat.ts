@@ -1,5 +1,6 @@
 export default {
-  loggedWithShare: 'Split in {{group}}. Your share is {{share}}.',
+  logged: '{{amount}} split in {{group}}. Your share’s logged.',
+  loggedWithShare: '{{amount}} split in {{group}}. Your share is {{share}}.',
   loggedWithoutShare: '{{amount}} split in {{group}}, and none of it is yours. My favourite kind of bill.',
   questions: {
     noGroup: 'Splitting {{amount}} needs a group, and you don’t have one yet. Shall we start one?',

@@ -39,18 +39,18 @@ async function logSplit(
 /** The mood and the comment follow the user's share, as for any other expense. */
 async function confirmSplit(context: ReplyContext, expense: SplitExpense, groupName: string): Promise<ReplyDraft> {
   const { executor, language, t, formatMoney } = context;
-  const group = isolateName(groupName, language);
+  const values = { group: isolateName(groupName, language), amount: formatMoney(expense.amount) };
   const attachments: ReplyDraft['attachments'] = [{ kind: 'splitExpense', splitExpenseId: expense.id }];
-  const share = await findShareTransaction(executor, expense.id);
-  if (share === null) {
-    const text = t('groupChat.loggedWithoutShare', { group, amount: formatMoney(expense.amount) });
-    return { text, mood: 'happy', attachments };
-  }
+  const transaction = await findShareTransaction(executor, expense.id);
+  if (transaction === null) return { text: t('groupChat.loggedWithoutShare', values), mood: 'happy', attachments };
 
-  const loggedShare = await classifyEntry(context, share);
-  const confirmation = t('groupChat.loggedWithShare', { group, share: formatMoney(share.amount) });
-  const text = joinReplySentences([confirmation, await renderComment(context, loggedShare)]);
-  return { text, mood: loggedShare.mood, attachments };
+  const loggedShare = await classifyEntry(context, transaction);
+  const comment = await renderComment(context, loggedShare);
+  const share = formatMoney(transaction.amount);
+  const confirmation = comment.includes(share)
+    ? t('groupChat.logged', values)
+    : t('groupChat.loggedWithShare', { ...values, share });
+  return { text: joinReplySentences([confirmation, comment]), mood: loggedShare.mood, attachments };
 }
 
 /** Logs the split, asks the next question about it, or refuses it. Only logging changes any data. */
