@@ -1,14 +1,15 @@
-import { applySelfCorrections } from './applySelfCorrections';
-import { applyMultiplicationSigns, combineAmounts, markRanges } from './combineAmounts';
-import { excludeNonAmounts } from './excludeNonAmounts';
-import type { Lexicon } from './lexicon';
-import { matchTerms } from './matchTerms';
-import { parseAmounts } from './parseAmounts';
-import { parseDates } from './parseDates';
-import { parseNumbers } from './parseNumbers';
+import { applySelfCorrections } from './amounts/applySelfCorrections';
+import { applyMultiplicationSigns, combineAmounts, markRanges } from './amounts/combineAmounts';
+import { excludeNonAmounts } from './amounts/excludeNonAmounts';
+import { parseAmounts } from './amounts/parseAmounts';
+import { parseNumbers } from './amounts/parseNumbers';
+import { parseDates } from './dates/parseDates';
 import type { LocalDateTime } from './timeZone';
 import type { Token, Tokens } from './token';
-import { tokenizeText } from './tokenizeText';
+import { disambiguateNames } from './words/disambiguateNames';
+import type { Lexicon } from './words/lexicon';
+import { matchTerms } from './words/matchTerms';
+import { tokenizeText } from './words/tokenizeText';
 
 export interface AnalysisContext {
   /** The request's member, group and category names. */
@@ -25,7 +26,7 @@ export function selectAmounts(candidates: Tokens, currency: string): Token[] {
 
 /** Turns text into tokens annotated with vocabulary, dates and amounts. */
 export function analyzeText(text: string, { names, currency, now }: AnalysisContext): Token[] {
-  const terms = matchTerms(tokenizeText(text), names);
+  const terms = disambiguateNames(matchTerms(tokenizeText(text), names));
   const dated = parseDates(parseNumbers(terms, currency), now);
   return selectAmounts(parseAmounts(dated, currency), currency);
 }

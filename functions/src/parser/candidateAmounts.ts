@@ -1,10 +1,10 @@
 import { MAX_AMOUNT, roundAmount, sumAmounts, toMajorUnits, type Amount } from '../../../domain/money';
+import { parseAmounts } from './amounts/parseAmounts';
+import { parseNumbers } from './amounts/parseNumbers';
 import { selectAmounts } from './analyzeText';
-import { matchTerms } from './matchTerms';
-import { parseAmounts } from './parseAmounts';
-import { parseNumbers } from './parseNumbers';
 import { hasRole, type Tokens } from './token';
-import { tokenizeText } from './tokenizeText';
+import { matchTerms } from './words/matchTerms';
+import { tokenizeText } from './words/tokenizeText';
 
 /** Arithmetic is quadratic in the number of operands, so it uses only the first ones. */
 const MAX_OPERAND_COUNT = 20;

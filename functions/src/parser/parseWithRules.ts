@@ -6,37 +6,20 @@ import {
   type ParseRequest,
 } from '../../../domain/api/parseMessage';
 import { analyzeText } from './analyzeText';
-import { buildEntries, createRejection, type EntryDraft, type Rejection } from './buildEntries';
-import { classifyChatAction } from './classifyChatAction';
-import { completeMessage } from './completeMessage';
-import { correctTypos } from './correctTypos';
-import { extractNote } from './extractNote';
-import { buildContextLexicon, type Lexicon } from './lexicon';
+import { classifyChatAction } from './conversation/classifyChatAction';
+import { completeMessage } from './conversation/completeMessage';
+import { buildEntries, type EntryDraft } from './entries/buildEntries';
+import { extractNote } from './entries/extractNote';
+import { rejectWithoutAmount, type Rejection } from './entries/rejection';
 import type { RuleResult } from './ruleResult';
 import { getLocalNow } from './timeZone';
-import { containsRole, hasCategory, hasRole, isMoneyVerb, isNoun, type Tokens } from './token';
+import type { Tokens } from './token';
+import { buildContextLexicon, type Lexicon } from './words/lexicon';
 
 interface Interpretation {
   text: string;
   tokens: Tokens;
   outcome: EntryDraft[] | ChatAction | Rejection;
-}
-
-function rejectWithoutAmount(rawTokens: Tokens): Rejection {
-  const tokens = correctTypos(rawTokens);
-  if (containsRole(tokens, 'question', 'questionMark', 'edit', 'undo')) return createRejection('notUnderstood', []);
-  if (containsRole(tokens, 'split') && !tokens.some(hasCategory)) {
-    const namesPeople = tokens.some((token) => token.term?.memberName !== undefined || hasRole(token, 'everyone'));
-    if (!namesPeople || !tokens.some(isNoun)) return { reason: 'unclearParticipants', isCertain: true, tokens: [] };
-  }
-  if (!tokens.some((token) => hasCategory(token) || isMoneyVerb(token) || hasRole(token, 'incomeNoun'))) {
-    return createRejection('notUnderstood', []);
-  }
-  if (containsRole(tokens, 'negator', 'cancellation')) return createRejection('negation', tokens);
-  if (containsRole(tokens, 'plan', 'future')) return createRejection('plan', tokens);
-  // A number that was read as a count or a time may have been the amount.
-  const hasNumber = tokens.some((token) => token.number !== undefined || token.when?.minuteOfDay !== undefined);
-  return { reason: 'missingAmount', isCertain: !hasNumber, tokens };
 }
 
 function interpretMessage(request: ParseRequest, names: Lexicon): Interpretation {

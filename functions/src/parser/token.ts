@@ -152,3 +152,8 @@ export function mergeMatches(tokens: Tokens, readMatch: (index: number) => Token
   }
   return result;
 }
+
+/** Returns the token without a meaning, so that it is no amount, category or part of a note. */
+export function discardToken({ text, key, start, end }: Token): Token {
+  return { kind: 'symbol', text, key, start, end, isDiscarded: true };
+}

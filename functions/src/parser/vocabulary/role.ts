@@ -25,6 +25,7 @@ type NumberRole =
   | 'percent'
   | 'unit' // The number before it is a quantity: "kg".
   | 'label' // The number after it is an identifier: "size".
+  | 'account' // Four digits after it identify a card: "card".
   | 'modelName' // A small number after it is a model: "iphone".
   | 'numberedName' // The number after it is an identifier when an amount follows: "bus".
   | 'pricePrefix' // The number after it is an amount: "came to".
@@ -36,6 +37,7 @@ type NumberRole =
   | 'total'
   | 'each' // Marks a unit price that needs a count.
   | 'rate' // Marks a unit price whose count may be 1: "per".
+  | 'ratePrefix' // Marks the amount after it as a unit price: "@".
   | 'times' // "x".
   | 'correction' // "I mean".
   | 'hesitation' // A correction only when nothing but a new value follows: "no".
@@ -73,14 +75,19 @@ type DirectionRole =
   | 'employer' // "the company".
   | 'employee' // A person whom the user pays: "maid".
   | 'workCost' // "business trip".
+  | 'workPurpose' // "للشغل".
   | 'reimbursement'
   | 'personalCost'; // "not for work".
 
 type RestraintRole =
   | 'plan' // "going to".
   | 'negator' // Negates a verb that follows: "never".
+  | 'approximator' // Negates a verb, but only rounds an amount: "almost".
   | 'cancellation' // Negates the entry on its own: "waived".
   | 'statement' // Introduces a figure that is not a transaction: "budget".
+  | 'habit' // "usually".
+  | 'completedVerb' // Reports one payment even beside a `habit`: "paid".
+  | 'presentCopula' // Before an amount, states a price: "is".
   | 'copula' // "is".
   | 'question'
   | 'amountQuestion' // "how much".
@@ -92,6 +99,7 @@ type SplitRole =
   | 'weakSplit' // A split only when people are named: "shared".
   | 'halves' // A split between two: "50/50".
   | 'unequalShare'
+  | 'partOfAmount' // "of it".
   | 'self' // "I".
   | 'payerPronoun' // "him".
   | 'us'

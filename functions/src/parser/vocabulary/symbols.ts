@@ -10,7 +10,7 @@ export const SYMBOLS: TermTable = [
   { roles: ['percent'], terms: `%, ٪` },
   { roles: ['label'], terms: `#` },
   { roles: ['times'], terms: `x, ×, *` },
-  { roles: ['rate', 'pricePrefix'], terms: `@` },
+  { roles: ['ratePrefix', 'pricePrefix'], terms: `@` },
   { roles: ['pricePrefix'], terms: `=` },
   { roles: ['filler'], terms: `..., .., …, 24/7` },
   { roles: ['halves'], terms: `50/50, 50-50, 50 50` },

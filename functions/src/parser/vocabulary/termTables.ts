@@ -1,4 +1,3 @@
-import type { TermTable } from './termTable';
 import { ARABIC_CONVERSATION } from './ar/conversation';
 import { ARABIC_DIRECTION } from './ar/direction';
 import { ARABIC_FOOD } from './ar/food';
@@ -7,6 +6,7 @@ import { ARABIC_LEISURE } from './ar/leisure';
 import { ARABIC_LIVING } from './ar/living';
 import { ARABIC_NUMBERS } from './ar/numbers';
 import { ARABIC_TIME } from './ar/time';
+import { CURRENCIES } from './currencies';
 import { ENGLISH_CONVERSATION } from './en/conversation';
 import { ENGLISH_DIRECTION } from './en/direction';
 import { ENGLISH_FOOD } from './en/food';
@@ -15,8 +15,8 @@ import { ENGLISH_LEISURE } from './en/leisure';
 import { ENGLISH_LIVING } from './en/living';
 import { ENGLISH_NUMBERS } from './en/numbers';
 import { ENGLISH_TIME } from './en/time';
-import { CURRENCIES } from './currencies';
 import { SYMBOLS } from './symbols';
+import type { TermTable } from './termTable';
 
 /** Every table of the vocabulary. A term that several rows list has all of their definitions. */
 export const TERM_TABLES: readonly TermTable[] = [

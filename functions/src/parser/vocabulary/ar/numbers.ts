@@ -33,6 +33,8 @@ const HUNDREDS_STEMS = ['ثلاث تلت تلات ثلث', 'اربع ربع', '�
 const HUNDRED_ENDINGS = ['مية', 'مائة', 'مئة', 'ميت', 'مئه', 'مياه'];
 /** The stems of 3,000 to 10,000, when they are written as one word with "الاف". */
 const THOUSANDS_STEMS = ['تلات تلت ثلاث', 'اربع', 'خمس', 'ست س', 'سبع', 'تمن تمان', 'تسع', 'عشر'];
+/** "the three of us" to "the six of us". */
+const HEAD_COUNTS = ['الثلاثة, التلاتة, ثلاثتنا', 'الاربعة, اربعتنا', 'الخمسة, خمستنا', 'الستة'];
 const ORDINALS = 'الاول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر'.split(' ');
 
 function combineStems(stems: string, endings: readonly string[]): string {
@@ -42,10 +44,16 @@ function combineStems(stems: string, endings: readonly string[]): string {
     .join(', ');
 }
 
+function addArticle(terms: string): string {
+  return terms.replace(/(^|, )/g, '$1ال');
+}
+
 export const ARABIC_NUMBERS: TermTable = [
   ...UNITS.map((terms, value) => ({ terms, value })),
   ...TEEN_STEMS.map((stems, index) => ({ terms: combineStems(stems, TEEN_ENDINGS), value: index + 11 })),
   ...TENS_STEMS.map((stems, index) => ({ terms: combineStems(stems, ['ين', 'ون']), value: (index + 2) * 10 })),
+  ...TENS_STEMS.map((stems, index) => ({ terms: addArticle(combineStems(stems, ['ين'])), value: (index + 2) * 10 })),
+  ...HEAD_COUNTS.map((terms, index) => ({ terms, value: index + 3, roles: ['headCount'] as const })),
   ...HUNDREDS_STEMS.map((stems, index) => ({ terms: combineStems(stems, HUNDRED_ENDINGS), value: (index + 3) * 100 })),
   ...THOUSANDS_STEMS.map((stems, index) => ({
     terms: combineStems(stems, ['تلاف', 'تالاف', 'الاف']),
@@ -55,7 +63,7 @@ export const ARABIC_NUMBERS: TermTable = [
   { value: 11, roles: ['ordinal'], terms: `الحادي عشر, الحادية عشرة, الحادية عشر` },
   { value: 12, roles: ['ordinal'], terms: `الثاني عشر, الثانية عشرة, الثانية عشر` },
   { value: 100, roles: ['scale'], terms: `مية, مائة, مئة, ميت, امية, مايه` },
-  { value: 200, terms: `ميتين, مئتين, مائتين, مئتان, مائتان, مئتا, مائتا, مئتي, مائتي, متين, ميتن, ماتين` },
+  { value: 200, terms: `ميتين, الميتين, مئتين, مائتين, مئتان, مائتان, مئتا, مائتا, مئتي, مائتي, متين, ميتن, ماتين` },
   { value: 1000, roles: ['scale'], terms: `الف, الفا, الاف, تلاف, تالاف` },
   { value: 2000, terms: `الفين, الفان, الفي` },
   { value: 1_000_000, roles: ['scale'], terms: `مليون, ملايين, مليونا` },
@@ -70,9 +78,10 @@ export const ARABIC_NUMBERS: TermTable = [
   { roles: ['percent'], terms: `بالمية, بالمئة, بالمائة, في المية, في المئة, في المائة` },
   {
     roles: ['unit'],
-    terms: `كيلو, كيلوات, كجم, كغ, كغم, جرام, غرام, لتر, ليتر, مل, متر, امتار, سم, بوصة, انش, جيجا, قيقا, غيغا, ميجا, حبة, حبات, قطعة, قطع,
-      علبة, علب, كرتون, كرتونة, كراتين, كيس, اكياس, ربطة, ربطات, باكيت, زجاجة, ازايز, قناني, اكواب, كاسات, درزن, دستة, اشخاص, شخص, انفار,
-      نفر, افراد, اشهر, شهور, سنة, سنين, سنوات, ليالي, ليال, مرات, حصص, جلسات, نجوم`,
+    terms: `كيلو, كيلوات, كجم, كغ, كغم, جرام, غرام, لتر, ليتر, مل, متر, امتار, سم, بوصة, انش, جيجا, قيقا, غيغا, ميجا,
+      حبة, حبات, قطعة, قطع, علبة, علب, كرتون, كرتونة, كراتين, كيس, اكياس, ربطة, ربطات, باكيت, زجاجة, ازايز, قناني,
+      اكواب, كاسات, درزن, دستة, اشخاص, شخص, انفار, نفر, افراد, اشهر, شهور, سنة, سنين, سنوات, ليالي, ليال, مرات, حصص,
+      جلسات, نجوم`,
   },
   {
     roles: ['label'],
@@ -85,7 +94,8 @@ export const ARABIC_NUMBERS: TermTable = [
   { roles: ['numberedName'], terms: `بنزين, بانزين, بترول, وقود, باص, اتوبيس, حافلة, رحلة, شقة, طلب, سوني` },
   {
     roles: ['pricePrefix'],
-    terms: `ب, بسعر, بمبلغ, بقيمة, بثمن, بحوالي, الحساب, كلف, كلفني, كلفتني, كلفنا, كلفت, طلع, طلعت, طلعوا, المجموع, الاجمالي, b, bi, be`,
+    terms: `ب, بسعر, بمبلغ, بقيمة, بثمن, بحوالي, الحساب, كلف, كلفني, كلفتني, كلفنا, كلفت, طلع, طلعت, طلعوا, المجموع,
+      الاجمالي, b, bi, be`,
   },
   {
     roles: ['referencePrefix'],
@@ -98,8 +108,8 @@ export const ARABIC_NUMBERS: TermTable = [
   { roles: ['total'], terms: `المجموع, مجموع, الاجمالي, اجمالي, كلهم, كله, التوتال` },
   {
     roles: ['each'],
-    terms: `كل واحد, كل واحدة, كل وحدة, كل حبة, كل تذكرة, كل قطعة, الواحد, الواحدة, الوحدة, الحبة, القطعة, للواحد, للواحدة, للوحدة, للحبة,
-      للقطعة, للشخص, للفرد, للنفر, لكل واحد, لكل واحدة, لكل وحدة, لكل منها, لكل منهما`,
+    terms: `كل واحد, كل واحدة, كل وحدة, كل حبة, كل تذكرة, كل قطعة, الواحد, الواحدة, الوحدة, الحبة, القطعة, للواحد,
+      للواحدة, للوحدة, للحبة, للقطعة, للشخص, للفرد, للنفر, لكل واحد, لكل واحدة, لكل وحدة, لكل منها, لكل منهما`,
   },
   { roles: ['rate'], terms: `لكل, الكيلو, للكيلو, اللتر, للتر, لليلة, العلبة, للعلبة, المتر, للمتر` },
   { roles: ['times'], terms: `ضرب` },
@@ -108,4 +118,5 @@ export const ARABIC_NUMBERS: TermTable = [
     terms: `قصدي, اقصد, بقصد, لا استنى, لا لا, بل, لا لحظة, غلطت, تصحيح, بالاحرى, الصح, الصحيح`,
   },
   { roles: ['hesitation'], terms: `لا, لاء, لأ, استنى, لحظة, عفوا, اسف, اسفة, سوري, معلش, غلط, ثواني, اصبر` },
+  { roles: ['account', 'stopword'], terms: `بطاقة, البطاقة, بطاقتك, حسابك, مدى, المنتهية, المنتهي` },
 ];

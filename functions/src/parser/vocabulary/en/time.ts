@@ -31,7 +31,8 @@ export const ENGLISH_TIME: TermTable = [
   {
     dayOffset: -1,
     period: 'yesterday',
-    terms: `yesterday, yday, yest, ystrdy, yesterdy, yesturday, yestarday, yeserday, last night, last nite, last evening`,
+    terms: `yesterday, yday, yest, ystrdy, yesterdy, yesturday, yestarday, yeserday, last night, last nite,
+      last evening`,
   },
   { dayOffset: -2, terms: `day before yesterday, night before last, two nights ago, 2 nights ago` },
   { dayOfMonth: 1, terms: `first of the month, start of the month, beginning of the month, 1st of the month` },
@@ -72,7 +73,8 @@ export const ENGLISH_TIME: TermTable = [
   { period: 'lastMonth', roles: ['vaguePast'], terms: `last month` },
   {
     roles: ['vaguePast'],
-    terms: `the other day, few days ago, few days back, few weeks ago, a while ago, a while back, last year, month ago,
-      months ago, year ago, years ago, last weekend, over the weekend, earlier this week, earlier this month`,
+    terms: `the other day, few days ago, few days back, few weeks ago, a while ago, a while back, last year,
+      month ago, months ago, year ago, years ago, last weekend, over the weekend, earlier this week,
+      earlier this month`,
   },
 ];

@@ -1,5 +1,4 @@
-import type { TransactionType } from '../../../domain/transaction';
-import type { Segment } from './splitSegments';
+import type { TransactionType } from '../../../../domain/transaction';
 import {
   containsRole,
   findClauseBounds,
@@ -9,7 +8,9 @@ import {
   isNoun,
   type Token,
   type Tokens,
-} from './token';
+} from '../token';
+import { correctTypos } from '../words/correctTypos';
+import type { Segment } from './splitSegments';
 
 export type Direction = TransactionType | 'unclear';
 
@@ -78,15 +79,20 @@ function classifyOutgoingVerb({ tokens }: Segment, verbIndex: number): Direction
   return isTransfer || hasRole(verb, 'buyVerb') ? 'unclear' : 'expense';
 }
 
+/** "returned" and the Egyptian "بعت" are income when their object is goods, and a transfer when it is money. */
+function classifySellVerb(segment: Segment, verbIndex: number): Direction {
+  const { tokens, amountIndex } = segment;
+  const hasPrice = hasRole(tokens[amountIndex - 1], 'pricePrefix', 'beneficiaryMarker');
+  const hasGoods = tokens.slice(0, amountIndex).some(isExpenseItem);
+  if (!hasRole(tokens[verbIndex], 'transferVerb') || hasPrice || hasGoods) return 'income';
+  const hasParty = tokens.some(isPerson) || containsRole(tokens, 'recipientMarker', 'selfObject');
+  return hasParty ? classifyOutgoingVerb(segment, verbIndex) : 'unclear';
+}
+
 function classifyByVerb(segment: Segment, verbIndex: number): Direction {
   const { tokens } = segment;
   const verb = tokens[verbIndex];
-  if (hasRole(verb, 'sellVerb')) {
-    // Egyptian "بعت" is both "I sold" and "I sent".
-    const isSent = hasRole(verb, 'transferVerb') && !tokens.slice(verbIndex, segment.amountIndex).some(isExpenseItem);
-    const hasParty = hasPersonAfter(tokens, 'recipientMarker') || isPerson(tokens[verbIndex - 1]);
-    return isSent && hasParty ? classifyOutgoingVerb(segment, verbIndex) : 'income';
-  }
+  if (hasRole(verb, 'sellVerb')) return classifySellVerb(segment, verbIndex);
   if (hasRole(verb, 'incomeVerb')) {
     const isBillReceived = containsRole(tokens.slice(0, segment.amountIndex + 2), 'charge');
     const isRefund = containsRole(tokens, 'incomeNoun', 'reimbursement', 'repayment', 'incomeSource');
@@ -107,8 +113,7 @@ function hasPlusSign({ tokens, amountIndex }: Segment): boolean {
   return amountIndex === 1 && tokens[0]?.key === '+';
 }
 
-/** Decides between income and expense. `previous` is the entry before this one in the message, if any. */
-export function classifyIntent(segment: Segment, previous?: { segment: Segment; direction: Direction }): Direction {
+function classifyIntent(segment: Segment, previous?: { segment: Segment; direction: Direction }): Direction {
   const { tokens } = segment;
   if (containsRole(tokens, 'ownTransfer') && !tokens.some(hasCategory)) return 'unclear';
   const verbIndex = findVerbIndex(segment);
@@ -126,13 +131,12 @@ export function classifyIntent(segment: Segment, previous?: { segment: Segment; 
   return tokens.some(hasCategory) || containsRole(tokens, 'workCost') || isTerseEntry(segment) ? 'expense' : 'unclear';
 }
 
-/** True for a work cost, or for the reimbursement of one. */
-export function isExcluded(tokens: Tokens, direction: TransactionType): boolean {
-  if (containsRole(tokens, 'personalCost')) return false;
-  const isAffirmed = (role: 'workCost' | 'reimbursement'): boolean =>
-    tokens.some(
-      (token, index) => hasRole(token, role) && !containsRole(tokens.slice(Math.max(0, index - 2), index), 'negator')
-    );
-  const isRepaidByEmployer = containsRole(tokens, 'repayment') && containsRole(tokens, 'employer', 'workCost');
-  return isAffirmed('reimbursement') || isRepaidByEmployer || (direction === 'expense' && isAffirmed('workCost'));
+/** Decides between income and expense for each segment. One without a verb can continue the one before it. */
+export function classifyIntents(segments: readonly Segment[]): Direction[] {
+  let previous: { segment: Segment; direction: Direction } | undefined;
+  return segments.map((rawSegment) => {
+    const segment = { ...rawSegment, tokens: correctTypos(rawSegment.tokens) };
+    previous = { segment, direction: classifyIntent(segment, previous) };
+    return previous.direction;
+  });
 }

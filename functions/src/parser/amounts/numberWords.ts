@@ -1,4 +1,4 @@
-import { hasRole, isArabic, type Token, type Tokens } from './token';
+import { hasRole, isArabic, type Token, type Tokens } from '../token';
 
 /** A number under construction: `total` holds the completed thousands and millions, and `group` the rest. */
 export interface PartialNumber {

@@ -1,6 +1,6 @@
-import type { UnclearReason } from '../../../domain/api/parseMessage';
-import type { Rejection } from './buildEntries';
-import { containsRole, hasRole, isNoun, type Token, type Tokens } from './token';
+import type { UnclearReason } from '../../../../domain/api/parseMessage';
+import type { Rejection } from '../entries/rejection';
+import { containsRole, hasRole, isNoun, type Token, type Tokens } from '../token';
 
 const MAX_ANSWER_TOKEN_COUNT = 12;
 const AMOUNT_REASONS: readonly UnclearReason[] = [

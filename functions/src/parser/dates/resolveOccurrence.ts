@@ -1,7 +1,7 @@
-import { addDays, type LocalDate } from '../../../domain/calendar';
+import { addDays, type LocalDate } from '../../../../domain/calendar';
+import type { LocalDateTime } from '../timeZone';
+import { containsRole, findIndexes, hasRole, type DateReference, type Tokens } from '../token';
 import { formatMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from './clockTimes';
-import type { LocalDateTime } from './timeZone';
-import { containsRole, findIndexes, hasRole, type DateReference, type Tokens } from './token';
 
 /** A null field is not stated in the text. */
 export interface Occurrence {

@@ -1,8 +1,8 @@
-import { addDays, getWeekday, type LocalDate } from '../../../domain/calendar';
+import { addDays, getWeekday, type LocalDate } from '../../../../domain/calendar';
+import type { LocalDateTime } from '../timeZone';
+import { hasRole, mergeMatches, type DateReference, type Token, type TokenMatch, type Tokens } from '../token';
 import { readCalendarDate, readNumericDate } from './calendarDates';
 import { MINUTES_PER_DAY, readClockTime, toMinuteOfDay } from './clockTimes';
-import type { LocalDateTime } from './timeZone';
-import { hasRole, mergeMatches, type DateReference, type Token, type TokenMatch, type Tokens } from './token';
 
 const MAX_DURATION_MINUTES = 366 * MINUTES_PER_DAY;
 
@@ -50,7 +50,7 @@ function readWeekday(tokens: Tokens, index: number, today: LocalDate): TokenMatc
   const prefixLength = hasRole(tokens[index + 1], 'purposeMarker') ? 2 : 1;
   const weekdayIndex = hasPrefix ? index + prefixLength : index;
   const term = tokens[weekdayIndex]?.term;
-  if (term?.weekday === undefined || term.memberName !== undefined) return null;
+  if (term?.weekday === undefined) return null;
 
   const hasSuffix = !hasPrefix && isWeekdayModifier(tokens[index + 1]);
   const modifier = hasSuffix ? tokens[index + 1] : tokens[index];

@@ -1,7 +1,7 @@
-import { OTHER_CATEGORY_ID } from '../../../domain/category';
-import type { TransactionType } from '../../../domain/transaction';
-import { findClauseBounds, hasCategory, hasRole, isArabic, isUnknownWord, type Token, type Tokens } from './token';
-import type { Evidence } from './vocabulary/termTable';
+import { OTHER_CATEGORY_ID } from '../../../../domain/category';
+import type { TransactionType } from '../../../../domain/transaction';
+import { findClauseBounds, hasCategory, hasRole, isArabic, isUnknownWord, type Token, type Tokens } from '../token';
+import type { Evidence } from '../vocabulary/termTable';
 
 export interface CategoryChoice {
   /** A seeded category id or a custom category name. */

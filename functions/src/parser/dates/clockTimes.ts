@@ -1,5 +1,5 @@
-import { readInteger } from './parseNumbers';
-import { hasRole, isNoun, type Token, type TokenMatch, type Tokens } from './token';
+import { readInteger } from '../amounts/parseNumbers';
+import { hasRole, isNoun, type Token, type TokenMatch, type Tokens } from '../token';
 
 export const MINUTES_PER_DAY = 24 * 60;
 const NOON = 12;

@@ -1,21 +1,22 @@
+import type { UnclearReason } from '../../../../domain/api/parseMessage';
+import { containsRole, findClauseBounds, hasRole, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
 import type { Segment } from './splitSegments';
-import { containsRole, findClauseBounds, hasRole, isMoneyVerb, type Token, type Tokens } from './token';
 
 /** Why a segment with an amount reports no completed transaction. */
-export type Restraint = 'plan' | 'negation' | 'question' | 'statement';
+export type Restraint = Extract<UnclearReason, 'plan' | 'negation' | 'notUnderstood'>;
 
-/** How many tokens after a negator the verb that it negates can be: "didn't end up buying". */
-const NEGATION_WINDOW = 2;
-
-function isNegation(tokens: Tokens, index: number): boolean {
-  if (hasRole(tokens[index], 'cancellation')) return true;
-  if (!hasRole(tokens[index], 'negator')) return false;
-  const { end } = findClauseBounds(tokens.slice(index, index + 1 + NEGATION_WINDOW), 0);
-  return tokens.slice(index + 1, index + end).some((token) => isMoneyVerb(token) || token.money !== undefined);
+/** True for "waived", and for a negator whose object is a money verb or an amount: "didn't end up buying". */
+export function isNegation(tokens: Tokens, index: number): boolean {
+  if (!hasRole(tokens[index], 'negator')) return hasRole(tokens[index], 'cancellation');
+  const next = tokens[index + 1];
+  const object = hasRole(next, 'stopword', 'hesitation', 'recipientMarker') ? tokens[index + 2] : next;
+  return isMoneyVerb(object) || (object?.money !== undefined && !hasRole(tokens[index], 'approximator'));
 }
 
-function isPlan(token: Token): boolean {
-  return hasRole(token, 'plan') && token.term?.memberName === undefined;
+function isPlan(tokens: Tokens, index: number): boolean {
+  if (!hasRole(tokens[index], 'plan')) return false;
+  // "ابي" is "I want" at the start of a message and before an item, and otherwise "my father".
+  return !hasRole(tokens[index], 'person') || (index === 0 && isNoun(tokens[1]));
 }
 
 /** True when a later clause, up to the amount's own, has a verb: "wanted pizza but bought a salad for 9". */
@@ -38,7 +39,8 @@ function isQuestion({ tokens, amountIndex }: Segment): boolean {
   if (containsRole(tokens.slice(0, amountIndex), 'logCommand')) return false;
   const hasVerb = tokens.slice(0, end).some(isMoneyVerb);
   const endsWithQuestion = hasRole(tokens.at(-1), 'questionMark') && !hasVerb && containsRole(tokens, 'copula');
-  return hasRole(tokens[start], 'question') || hasRole(tokens[end], 'questionMark') || endsWithQuestion;
+  const opensWithQuestion = hasRole(tokens[start], 'question') || (start === 0 && hasRole(tokens[0], 'presentCopula'));
+  return opensWithQuestion || hasRole(tokens[end], 'questionMark') || endsWithQuestion;
 }
 
 function isNegated(segment: Segment): boolean {
@@ -54,30 +56,33 @@ function isNegated(segment: Segment): boolean {
 
 function isPlanned(segment: Segment): boolean {
   const { tokens, amountIndex } = segment;
-  if (governsAmount(segment, isPlan)) return true;
+  if (governsAmount(segment, (_, index) => isPlan(tokens, index))) return true;
   if (tokens.slice(0, amountIndex).some(isMoneyVerb)) return false;
   if (containsRole(tokens, 'workCost', 'reimbursement', 'repayment', 'split', 'halves')) return false;
   if (tokens.some((token) => token.when?.problem === 'plan')) return true;
 
   const { end } = findClauseBounds(tokens, amountIndex);
   const isPlannedPayment = (token: Token, index: number): boolean =>
-    isPlan(token) && (index < end || isMoneyVerb(token) || isMoneyVerb(tokens[index + 1]));
+    isPlan(tokens, index) && (index < end || isMoneyVerb(token) || isMoneyVerb(tokens[index + 1]));
   return tokens.some((token, index) => index > amountIndex && isPlannedPayment(token, index));
 }
 
-function isStatement(segment: Segment): boolean {
-  const { tokens, amountIndex } = segment;
-  const isMarker = (token: Token): boolean => hasRole(token, 'statement', 'remaining', 'debt');
-  if (governsAmount(segment, isMarker)) return true;
+/** True for a balance, a price or a debt: "I have 200 left", "my rent is 1200". */
+function isStatement({ tokens, amountIndex }: Segment): boolean {
   const { start, end } = findClauseBounds(tokens, amountIndex);
   const clause = tokens.slice(start, end);
-  return !clause.some(isMoneyVerb) && clause.some(isMarker);
+  // A clause that is only an amount belongs to the words before it: "they quoted me a lot, 900".
+  const scope = clause.some((token) => isNoun(token) || isMoneyVerb(token)) ? clause : tokens.slice(0, end);
+  if (containsRole(scope, 'habit')) return !containsRole(scope, 'completedVerb');
+  const isCurrentPrice = hasRole(tokens[amountIndex - 1], 'presentCopula');
+  const hasMarker = isCurrentPrice || containsRole(scope, 'statement', 'remaining', 'debt');
+  return hasMarker && !tokens.slice(0, end).some(isMoneyVerb);
 }
 
 /** Returns why the segment must not be logged, or null when it reports a completed transaction. */
 export function findRestraint(segment: Segment): Restraint | null {
-  if (isQuestion(segment)) return 'question';
+  if (isQuestion(segment)) return 'notUnderstood';
   if (isNegated(segment)) return 'negation';
   if (isPlanned(segment)) return 'plan';
-  return isStatement(segment) ? 'statement' : null;
+  return isStatement(segment) ? 'notUnderstood' : null;
 }

@@ -1,5 +1,5 @@
+import { hasRole, isArabic, joinTokens, type Token, type Tokens } from '../token';
 import { matchPhrase, mergeDefinitions, VOCABULARY, type Lexicon, type PhraseMatch } from './lexicon';
-import { hasRole, isArabic, joinTokens, type Token, type Tokens } from './token';
 import { ARABIC_ARTICLE } from './wordForms';
 
 interface Reading {

@@ -1,9 +1,8 @@
-import { SELF_NAME, type ChatAction } from '../../../domain/api/parseMessage';
-import { toMajorUnits } from '../../../domain/money';
-import { findCategoryTermIndex } from './classifyCategory';
-import { readKnownName } from './nameLists';
-import { resolveOccurrence } from './resolveOccurrence';
-import type { LocalDateTime } from './timeZone';
+import { SELF_NAME, type ChatAction } from '../../../../domain/api/parseMessage';
+import { toMajorUnits } from '../../../../domain/money';
+import { resolveOccurrence } from '../dates/resolveOccurrence';
+import { findCategoryTermIndex } from '../entries/classifyCategory';
+import type { LocalDateTime } from '../timeZone';
 import {
   containsRole,
   findIndexes,
@@ -14,8 +13,10 @@ import {
   isUnknownWord,
   type Token,
   type Tokens,
-} from './token';
+} from '../token';
 
+/** "make that" can follow an opener such as "no, sorry, that one". */
+const MAX_OPENER_TOKEN_COUNT = 6;
 const SMALL_TALK_TOPICS = ['help', 'thanks', 'greeting'] as const;
 
 function listAmounts(tokens: Tokens): number[] {
@@ -38,16 +39,16 @@ function readUndo(tokens: Tokens): ChatAction | null {
 
 function readExcludedFlag(tokens: Tokens): boolean | null {
   if (containsRole(tokens, 'personalCost')) return false;
-  return containsRole(tokens, 'workCost', 'reimbursement') ? !containsRole(tokens, 'negator') : null;
+  return containsRole(tokens, 'workCost', 'workPurpose', 'reimbursement') ? !containsRole(tokens, 'negator') : null;
 }
 
 /** Reads "make that 25", "that was yesterday", "no, 25" and "put it under groceries". */
 function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction | null {
-  const isEdit = containsRole(tokens, 'edit');
+  const isEdit = containsRole(tokens.slice(0, MAX_OPENER_TOKEN_COUNT), 'edit');
   const opensWithMarker = hasRole(tokens[0], 'backReference', 'correction', 'hesitation');
   const rejectsAmount = tokens.some((token, index) => token.isDiscarded && hasRole(tokens[index - 1], 'negator'));
   if (!isEdit && !opensWithMarker && !rejectsAmount) return null;
-  if (containsRole(tokens, 'question', 'statement', 'plan') || (!isEdit && tokens.some(isMoneyVerb))) return null;
+  if (containsRole(tokens, 'question', 'statement', 'plan') || tokens.some(isMoneyVerb)) return null;
 
   const amounts = listAmounts(tokens);
   const affirmedTokens = tokens.filter((_, index) => !hasRole(tokens[index - 1], 'negator'));
@@ -65,7 +66,7 @@ function readRepayment(tokens: Tokens): ChatAction | null {
   const markerIndex = tokens.findIndex((token) => hasRole(token, 'repayment'));
   const isCompleted = !containsRole(tokens, 'plan', 'negator', 'question', 'questionMark', 'split');
   if (markerIndex === -1 || !isCompleted) return null;
-  const memberIndexes = findIndexes(tokens, (_, index) => ![null, SELF_NAME].includes(readKnownName(tokens, index)));
+  const memberIndexes = findIndexes(tokens, (token) => token.term?.memberName !== undefined);
   const [firstName, secondName] = memberIndexes.map((index) => tokens[index]?.term?.memberName);
   const [amount = null, ...otherAmounts] = listAmounts(tokens);
   if (firstName === undefined || otherAmounts.length > 0) return null;

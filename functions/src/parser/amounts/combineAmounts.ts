@@ -1,11 +1,22 @@
-import type { UnclearReason } from '../../../domain/api/parseMessage';
-import { sumAmounts, toMajorUnits } from '../../../domain/money';
-import { discardToken } from './applySelfCorrections';
+import type { UnclearReason } from '../../../../domain/api/parseMessage';
+import { sumAmounts, toMajorUnits } from '../../../../domain/money';
+import {
+  containsRole,
+  discardToken,
+  findAmountIndexes,
+  hasRole,
+  isNoun,
+  type Money,
+  type Token,
+  type Tokens,
+} from '../token';
+import { isPlural } from './excludeNonAmounts';
 import { createMoney } from './parseAmounts';
-import { containsRole, findAmountIndexes, hasRole, isNoun, type Money, type Token, type Tokens } from './token';
 
-/** How many tokens from an amount a marker such as "each" or "total" can be. */
+/** How many tokens before an amount "total" can be. */
 const MARKER_WINDOW = 2;
+/** A larger count is probably in a smaller unit than the price: "500 g at 12 per kg". */
+const MAX_UNIT_COUNT = 100;
 
 function replaceMoney(tokens: Token[], index: number, changes: Partial<Money>): void {
   const token = tokens[index];
@@ -77,10 +88,20 @@ function isCount(token: Token): boolean {
 }
 
 function findUnitPriceMarker(tokens: Tokens, index: number): Token | undefined {
-  const before = tokens.slice(Math.max(0, index - MARKER_WINDOW), index);
-  const isMarker = (token: Token | undefined): boolean => hasRole(token, 'each', 'rate');
-  const prefix = isNoun(before.at(-1)) || before.some((token) => token.money) ? undefined : before.find(isMarker);
-  return isMarker(tokens[index + 1]) ? tokens[index + 1] : prefix;
+  if (hasRole(tokens[index + 1], 'each', 'rate')) return tokens[index + 1];
+  const previous = tokens[index - 1];
+  if (hasRole(previous, 'each', 'rate', 'ratePrefix')) return previous;
+  const isAfterPreposition = hasRole(previous, 'pricePrefix', 'beneficiaryMarker', 'copula');
+  return isAfterPreposition && hasRole(tokens[index - 2], 'each', 'rate') ? tokens[index - 2] : undefined;
+}
+
+/** "at" marks a unit price only after a plural count: "3 coffees at 4.50", but not "dinner for 2 at 58". */
+function findCount(tokens: Tokens, marker: Token): number | undefined {
+  const isCounted = (token: Token, index: number): boolean =>
+    isCount(token) && !hasRole(tokens[index - 1], 'modelName', 'label');
+  const index = tokens.findIndex(isCounted);
+  const needsPlural = hasRole(marker, 'timePreposition');
+  return needsPlural && !tokens.slice(index + 1).some(isPlural) ? undefined : tokens[index]?.number?.value;
 }
 
 /** Multiplies "3 tickets at 80 each". */
@@ -92,9 +113,10 @@ function applyUnitPrices(tokens: Tokens, currency: string): Token[] {
     if (!marker) continue;
     const before = tokens.slice((indexes[position - 1] ?? -1) + 1, index);
     const after = indexes[position + 1] === undefined ? tokens.slice(index + 1) : [];
-    const count = (before.find(isCount) ?? after.find(isCount))?.number?.value;
-    if (count !== undefined) replaceValue(result, index, count * getValue(tokens[index]), currency);
-    else if (hasRole(marker, 'each')) replaceMoney(result, index, { problem: 'multipleAmounts' });
+    const count = findCount(before, marker) ?? (hasRole(marker, 'ratePrefix') ? undefined : findCount(after, marker));
+    const isUnclear = count === undefined ? hasRole(marker, 'each') : count > MAX_UNIT_COUNT;
+    if (isUnclear) replaceMoney(result, index, { problem: 'multipleAmounts' });
+    else if (count !== undefined) replaceValue(result, index, count * getValue(tokens[index]), currency);
   }
   return result;
 }
@@ -104,7 +126,7 @@ function applySurcharges(tokens: Tokens, currency: string): Token[] {
   const result = [...tokens];
   for (const [index, nextIndex] of listPairs(tokens).reverse()) {
     const between = tokens.slice(index + 1, nextIndex);
-    const isAddition = between.some((token) => token.term?.roles?.includes('addition'));
+    const isAddition = containsRole(between, 'addition');
     const isSurcharge = hasRole(tokens[nextIndex + 1], 'surcharge') || hasRole(between.at(-1), 'surcharge');
     const isBareSum = between.length === 1 && !isNoun(tokens[nextIndex + 1]) && isNoun(tokens[index - 1]);
     const isPlainTerm = isBareSum && !hasRole(tokens[nextIndex + 1], 'purposeMarker');
@@ -130,7 +152,19 @@ function applyStatedTotal(tokens: Tokens): Token[] {
   return result;
 }
 
+/** Marks "50 plus 20% tip" as unclear, because 50 is not what was paid. */
+function markPercentageSurcharges(tokens: Tokens): Token[] {
+  const result = [...tokens];
+  for (const index of findAmountIndexes(tokens)) {
+    const following = tokens.slice(index + 1, index + 5);
+    const isSurcharged = containsRole(following, 'percent') && containsRole(following, 'addition', 'conjunction');
+    if (isSurcharged) replaceMoney(result, index, { problem: 'multipleAmounts' });
+  }
+  return result;
+}
+
 /** Applies the arithmetic that the text states: unit prices, surcharges and totals. */
 export function combineAmounts(tokens: Tokens, currency: string): Token[] {
-  return applyStatedTotal(applySurcharges(applyUnitPrices(tokens, currency), currency));
+  const multiplied = applyUnitPrices(markPercentageSurcharges(tokens), currency);
+  return applyStatedTotal(applySurcharges(multiplied, currency));
 }

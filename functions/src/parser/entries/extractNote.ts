@@ -1,21 +1,20 @@
-import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
+import { MAX_NOTE_LENGTH } from '../../../../domain/transaction';
+import { hasRole, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from '../token';
 import { findCategoryTermIndex } from './classifyCategory';
-import { hasCategory, hasRole, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from './token';
 
 /** A note extends at most this many tokens to either side of the word that names the item. */
-const MAX_TOKENS_BEFORE_ITEM = 3;
-const MAX_TOKENS_AFTER_ITEM = 5;
+const MAX_ITEM_DISTANCE = 5;
 
 function isNoteWord(token: Token | undefined): boolean {
   if (!token || token.money || token.when || token.isDiscarded) return false;
-  return isNoun(token) || (token.term?.memberName !== undefined && token.term.roles === undefined);
+  return isNoun(token) || token.term?.memberName !== undefined;
 }
 
 function endsNote(tokens: Tokens, index: number): boolean {
   const token = tokens[index];
   if (!token || token.money || token.when || token.isDiscarded || isMoneyVerb(token)) return true;
   // "milk and eggs" is one note.
-  if (hasRole(token, 'conjunction')) return !isNoteWord(tokens[index - 1]);
+  if (hasRole(token, 'conjunction')) return !isNoteWord(tokens[index - 1]) || isMoneyVerb(tokens[index + 2]);
   if (isNoteWord(token)) return false;
   const endsPhrase = hasRole(token, 'copula', 'self', 'correction', 'hesitation', 'plan', 'negator', 'logCommand');
   return endsPhrase || isSeparator(token) || hasRole(token, 'split', 'halves', 'amongMarker', 'exceptMarker');
@@ -24,11 +23,11 @@ function endsNote(tokens: Tokens, index: number): boolean {
 function findItemIndex(tokens: Tokens): number {
   const incomeIndex = tokens.findIndex((token) => hasRole(token, 'incomeNoun') && isNoteWord(token));
   const categoryIndex = incomeIndex === -1 ? findCategoryTermIndex(tokens) : incomeIndex;
-  if (isNoteWord(tokens[categoryIndex])) return categoryIndex;
+  if (categoryIndex !== -1) return categoryIndex;
   const verbIndex = tokens.findIndex(isMoneyVerb);
   const afterVerbIndex = tokens.findIndex((token, index) => index > verbIndex && isNoun(token) && isNoteWord(token));
   if (afterVerbIndex !== -1) return afterVerbIndex;
-  return tokens.findIndex((token) => isNoteWord(token) || (isMoneyVerb(token) && hasCategory(token)));
+  return tokens.findIndex(isNoteWord);
 }
 
 /** A count or model number stays in the note: "2 coffees", "iPhone 15". */
@@ -40,10 +39,10 @@ function canBoundNote(token: Token | undefined): boolean {
 export function extractNote(tokens: Tokens, text: string): string {
   const itemIndex = findItemIndex(tokens);
   let [firstIndex, lastIndex] = [itemIndex, itemIndex];
-  for (let index = itemIndex - 1; index >= itemIndex - MAX_TOKENS_BEFORE_ITEM && !endsNote(tokens, index); index -= 1) {
+  for (let index = itemIndex - 1; index >= itemIndex - MAX_ITEM_DISTANCE && !endsNote(tokens, index); index -= 1) {
     if (canBoundNote(tokens[index])) firstIndex = index;
   }
-  for (let index = itemIndex + 1; index <= itemIndex + MAX_TOKENS_AFTER_ITEM && !endsNote(tokens, index); index += 1) {
+  for (let index = itemIndex + 1; index <= itemIndex + MAX_ITEM_DISTANCE && !endsNote(tokens, index); index += 1) {
     if (canBoundNote(tokens[index])) lastIndex = index;
   }
 

@@ -1,8 +1,8 @@
-import { SELF_NAME, type ParseRequest } from '../../../domain/api/parseMessage';
-import type { Tokens } from './token';
+import { SELF_NAME, type ParseRequest } from '../../../../domain/api/parseMessage';
+import type { Tokens } from '../token';
+import type { Definition } from '../vocabulary/termTable';
+import { TERM_TABLES } from '../vocabulary/termTables';
 import { tokenizeText } from './tokenizeText';
-import { TERM_TABLES } from './vocabulary/termTables';
-import type { Definition } from './vocabulary/termTable';
 import { listSpellings, listStems } from './wordForms';
 
 /** A trie of phrases, keyed by normalized word. */

@@ -1,9 +1,7 @@
-import type { AmountTextError } from '../../../domain/amountText';
-import type { UnclearReason } from '../../../domain/api/parseMessage';
-import { getCurrencyExponent, isCurrencyCode } from '../../../domain/currency';
-import { createAmount, MAX_MAJOR_UNITS, roundAmount } from '../../../domain/money';
-import { readFractionSuffix } from './numberWords';
-import { readInteger } from './parseNumbers';
+import type { AmountTextError } from '../../../../domain/amountText';
+import type { UnclearReason } from '../../../../domain/api/parseMessage';
+import { getCurrencyExponent, isCurrencyCode } from '../../../../domain/currency';
+import { createAmount, MAX_MAJOR_UNITS, roundAmount } from '../../../../domain/money';
 import {
   areAdjacent,
   hasRole,
@@ -14,8 +12,10 @@ import {
   type Token,
   type TokenMatch,
   type Tokens,
-} from './token';
-import { ARABIC_ARTICLE } from './wordForms';
+} from '../token';
+import { ARABIC_ARTICLE } from '../words/wordForms';
+import { readFractionSuffix } from './numberWords';
+import { readInteger } from './parseNumbers';
 
 /** An amount under construction, in major units. */
 interface Reading {

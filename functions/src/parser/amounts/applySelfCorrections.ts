@@ -1,11 +1,7 @@
-import { containsRole, findAmountIndexes, hasRole, isNoun, type Token, type Tokens } from './token';
+import { containsRole, discardToken, findAmountIndexes, hasRole, isNoun, type Token, type Tokens } from '../token';
 
 /** How many tokens before a corrected amount can hold the item that the correction repeats. */
 const REPEATED_ITEM_WINDOW = 6;
-
-export function discardToken(token: Token): Token {
-  return { ...token, term: undefined, number: undefined, money: undefined, kind: 'symbol', isDiscarded: true };
-}
 
 function isRepetition(first: Token, between: Tokens, second: Token): boolean {
   const isOnlyPunctuation = between.every((token) => hasRole(token, 'separator', 'pricePrefix'));

@@ -1,4 +1,3 @@
-import { readInteger } from './parseNumbers';
 import {
   areAdjacent,
   findAmountIndexes,
@@ -8,9 +7,11 @@ import {
   isMoneyVerb,
   isNoun,
   isSeparator,
+  isUnknownWord,
   type Token,
   type Tokens,
-} from './token';
+} from '../token';
+import { readInteger } from './parseNumbers';
 
 /** A candidate amount, with the indexes of the candidates on either side of it. */
 interface Candidate {
@@ -24,15 +25,18 @@ const MAX_SMALL_COUNT = 4;
 const MAX_COUNT = 12;
 const MAX_MODEL_NUMBER = 30;
 const MAX_DURATION_COUNT = 120;
-/** Longer digit strings without separators are phone or reference numbers. */
-const MAX_AMOUNT_DIGIT_COUNT = 10;
+const PHONE_NUMBER = /^0\d{4,}$/;
+const CARD_DIGITS = /^\d{4}$/;
+const LONG_DIGITS = /^\d{9,}$/;
 
 function isItem(token: Token | undefined): boolean {
   return hasCategory(token) && (token?.term?.evidence ?? 'item') === 'item';
 }
 
-function isPlural(token: Token | undefined): boolean {
-  return isNoun(token) && token?.term?.evidence !== 'venue' && /[^s']s$/.test(token?.key ?? '');
+export function isPlural(token: Token | undefined): boolean {
+  return (
+    (isNoun(token) || hasRole(token, 'unit')) && token?.term?.evidence !== 'venue' && /[^s']s$/.test(token?.key ?? '')
+  );
 }
 
 /** True when the amount comes before its item: "20 on lunch", "20 lunch". */
@@ -63,20 +67,25 @@ function isMeasurement({ tokens, index }: Candidate): boolean {
   return hasRole(next, 'unit', 'headCount');
 }
 
-/** "size 42", "iphone 15", "B12", and a phone number. */
+/** A phone or reference number, or the last digits of a card. */
+function isReferenceNumber({ tokens, index, previousIndex, nextIndex }: Candidate): boolean {
+  const key = tokens[index]?.key ?? '';
+  if (PHONE_NUMBER.test(key)) return true;
+  const isCardNumber = hasRole(tokens[index - 1], 'account') && CARD_DIGITS.test(key);
+  return (previousIndex ?? nextIndex) !== undefined && (isCardNumber || LONG_DIGITS.test(key));
+}
+
+/** "size 42", "iphone 15", "B12", and the "1." of a numbered list. */
 function isIdentifier({ tokens, index, previousIndex, nextIndex }: Candidate): boolean {
-  const [previous, token] = [tokens[index - 1], tokens[index]];
-  const hasOtherCandidate = (previousIndex ?? nextIndex) !== undefined;
-  const isPhoneNumber = /^0\d{4}/.test(token?.key ?? '') || /^\d+$/.exec(token?.key ?? '')?.[0].length === undefined;
-  if (isPhoneNumber && token?.kind === 'digits' && /^\d+$/.test(token.key)) return true;
-  if (hasOtherCandidate && (token?.key.length ?? 0) > MAX_AMOUNT_DIGIT_COUNT && token?.kind === 'digits') {
-    return /^\d+$/.test(token.key);
-  }
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (readInteger(token, 0, Infinity) === null) return false;
   if (hasRole(previous, 'modelName')) return readInteger(token, 0, MAX_MODEL_NUMBER) !== null;
-  if (hasRole(previous, 'label')) return hasOtherCandidate || !hasCategory(previous);
-  const isAttachedToLetter = areAdjacent(previous, token) && /^[a-wyz]$/.test(previous?.key ?? '');
-  return isAttachedToLetter;
+  if (hasRole(previous, 'label')) return (previousIndex ?? nextIndex) !== undefined || !hasCategory(previous);
+  const startsLine = previous === undefined || hasRole(previous, 'sentenceBreak');
+  if (startsLine && (next?.key === '.' || hasRole(next, 'dash'))) {
+    return nextIndex !== undefined && readInteger(token, 1, MAX_COUNT) !== null && !precedesItem(tokens, nextIndex);
+  }
+  return areAdjacent(previous, token) && isUnknownWord(previous) && /^[a-z]$/.test(previous?.key ?? '');
 }
 
 /** The 92 of "بنزين 92 ب 500" and the 501 of "Levi's 501 for $60": part of the item's name. */
@@ -103,6 +112,7 @@ function isPartySize(candidate: Candidate): boolean {
   const { tokens, index, previousIndex, nextIndex } = candidate;
   const previous = tokens[index - 1];
   if (readInteger(tokens[index], 2, MAX_COUNT) === null) return false;
+  if (hasRole(tokens[index], 'headCount')) return true;
   const isAfterSplit = hasRole(tokens[index - 2], 'split') && hasRole(previous, 'purposeMarker', 'stopword');
   if (isAfterSplit || hasRole(previous, 'amongMarker', 'us')) return (previousIndex ?? nextIndex) !== undefined;
   if (!hasRole(previous, 'beneficiaryMarker') || isArabic(previous)) return false;
@@ -117,6 +127,9 @@ function isItemCount(candidate: Candidate): boolean {
   const count = readInteger(tokens[index], 1, Infinity);
   if (count === null || !isNoun(next) || hasRole(previous, 'pricePrefix', 'payVerb', 'incomeVerb')) return false;
   if (hasRole(next, 'incomeNoun', 'surcharge')) return false;
+  // "the 73 bus" is a route.
+  const isAttribute = hasRole(previous, 'stopword') && !tokens.slice(index + 2, nextIndex).some(isItem);
+  if (isAttribute && nextIndex !== undefined && hasRole(next, 'numberedName')) return true;
 
   const isSmall = count <= MAX_COUNT;
   if (isSmall && (hasRole(previous, 'buyVerb', 'getVerb', 'sellVerb') || followsPurpose(candidate))) return true;
@@ -143,17 +156,14 @@ function followsPurpose({ tokens, index, previousIndex }: Candidate): boolean {
 }
 
 /** "one" and "واحد" are usually pronouns, and "مية" is also water. */
-function isOrdinaryWord({ tokens, index, previousIndex, nextIndex }: Candidate): boolean {
+function isOrdinaryWord(candidate: Candidate): boolean {
+  const { tokens, index, previousIndex, nextIndex } = candidate;
   const token = tokens[index];
   if (!token?.number?.isSpelled || hasRole(tokens[index - 1], 'pricePrefix', 'payVerb')) return false;
-  if (token.number.value <= 1) return true;
+  if (token.number.value <= 1) return !hasRole(tokens[index - 1], 'conjunction') || previousIndex !== index - 2;
   if (!hasCategory(token)) return false;
-  const isBeforeAmount = nextIndex !== undefined && !tokens.slice(index, nextIndex).some(isItemAfter(token));
-  return isBeforeAmount || (previousIndex !== undefined && index - previousIndex <= 2);
-}
-
-function isItemAfter(first: Token): (token: Token) => boolean {
-  return (token) => token !== first && isItem(token) && token.term?.category !== first.term?.category;
+  const isBeforeOwnPrice = nextIndex !== undefined && !listTokensToNext(candidate).some(isItem);
+  return isBeforeOwnPrice || (previousIndex !== undefined && index - previousIndex <= 2);
 }
 
 /** The 80 of "50 instead of 80" and the 10 of "10 off". */
@@ -164,7 +174,15 @@ function isReferencePrice({ tokens, index, previousIndex, nextIndex }: Candidate
   return hasPrefix || hasRole(tokens[index + 1], 'referenceSuffix');
 }
 
-const NON_AMOUNT_TESTS = [isMeasurement, isIdentifier, isOrdinaryWord, isPartySize, isItemCount, isPartOfName];
+const NON_AMOUNT_TESTS = [
+  isMeasurement,
+  isReferenceNumber,
+  isIdentifier,
+  isOrdinaryWord,
+  isPartySize,
+  isItemCount,
+  isPartOfName,
+];
 
 /** Removes `money` from candidates that are counts, measurements, identifiers or prices that were not paid. */
 export function excludeNonAmounts(tokens: Tokens): Token[] {

@@ -1,7 +1,7 @@
-import { parseDecimalText } from '../../../domain/amountText';
-import { toMajorUnits } from '../../../domain/money';
+import { parseDecimalText } from '../../../../domain/amountText';
+import { toMajorUnits } from '../../../../domain/money';
+import { areAdjacent, hasRole, mergeMatches, type Token, type TokenMatch, type Tokens } from '../token';
 import { extendNumber, getNumberValue, startNumber, type PartialNumber } from './numberWords';
-import { areAdjacent, hasRole, mergeMatches, type Token, type TokenMatch, type Tokens } from './token';
 
 const LEADING_DIGIT_GROUP = /^[1-9]\d{0,2}$/;
 const FOLLOWING_DIGIT_GROUP = /^\d{3}([.,٫]\d{1,2})?$/;
@@ -63,7 +63,7 @@ function readNumberWords(tokens: Tokens, index: number): TokenMatch | null {
   const token = tokens[index];
   const isArticleBeforeScale = hasRole(token, 'article') && hasRole(tokens[index + 1], 'scale');
   const value = isArticleBeforeScale ? 1 : token?.term?.value;
-  if (value === undefined || hasRole(token, 'needsCoefficient') || token?.term?.memberName) return null;
+  if (value === undefined || hasRole(token, 'needsCoefficient')) return null;
   return createMatch(extendNumber(startNumber(value, index + 1), tokens), true);
 }
 

@@ -1,5 +1,5 @@
-import { normalizeText } from '../../../domain/text';
-import { areAdjacent, type Token } from './token';
+import { normalizeText } from '../../../../domain/text';
+import { areAdjacent, type Token } from '../token';
 
 const DIGIT = '[0-9٠-٩۰-۹０-９]';
 

@@ -1,4 +1,4 @@
-import { precedesItem } from './excludeNonAmounts';
+import { precedesItem } from '../amounts/excludeNonAmounts';
 import {
   containsRole,
   findAmountIndexes,
@@ -10,7 +10,7 @@ import {
   isSeparator,
   type Money,
   type Tokens,
-} from './token';
+} from '../token';
 
 /** The tokens of one entry: an amount and the words that describe it. */
 export interface Segment {

@@ -1,8 +1,8 @@
 import { GB, strict } from 'chrono-node/en';
 
-import { addMonths, getDaysInMonth, getMonth, type LocalDate, type Month } from '../../../domain/calendar';
-import { readInteger } from './parseNumbers';
-import { hasRole, isArabic, isNoun, type DateReference, type TokenMatch, type Tokens } from './token';
+import { addMonths, getDaysInMonth, getMonth, type LocalDate, type Month } from '../../../../domain/calendar';
+import { readInteger } from '../amounts/parseNumbers';
+import { hasRole, isArabic, isNoun, type DateReference, type TokenMatch, type Tokens } from '../token';
 
 /** Two readings of "3/1" that both lie within this many months are equally plausible. */
 const RECENT_MONTH_COUNT = 1;

@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
+import { hasCategory, isArabic, isUnknownWord, type Token, type Tokens } from '../token';
+import type { Definition } from '../vocabulary/termTable';
 import { VOCABULARY } from './lexicon';
-import { hasCategory, isArabic, isUnknownWord, type Token, type Tokens } from './token';
-import type { Definition } from './vocabulary/termTable';
 import { ARABIC_ARTICLE } from './wordForms';
 
 /** Shorter words have too many neighbours at an edit distance of 1. */

@@ -1,0 +1,130 @@
+import type { ParsedEntry, ParseRequest, UnclearReason } from '../../../../domain/api/parseMessage';
+import type { LocalDate } from '../../../../domain/calendar';
+import { createAmount, toMajorUnits } from '../../../../domain/money';
+import { isForeignCurrency } from '../amounts/parseAmounts';
+import { resolveOccurrence } from '../dates/resolveOccurrence';
+import { hasUnequalShares, isSplit, listSplitTokens } from '../splits/detectSplits';
+import { discardParticipants, resolveParticipants } from '../splits/resolveParticipants';
+import { formatZonedInstant, type LocalDateTime } from '../timeZone';
+import { containsRole, hasCategory, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
+import { correctTypos } from '../words/correctTypos';
+import { classifyCategory } from './classifyCategory';
+import { classifyIntents, type Direction } from './classifyIntent';
+import { extractNote } from './extractNote';
+import { findRestraint, type Restraint } from './findRestraint';
+import { createRejection, type Rejection } from './rejection';
+import { splitSegments, type Segment } from './splitSegments';
+import { isExcluded } from './workCosts';
+
+export interface EntryDraft {
+  entry: ParsedEntry;
+  isCategoryCertain: boolean;
+}
+
+interface EntryContext {
+  request: ParseRequest;
+  now: LocalDateTime;
+  direction: Direction;
+  defaultDate: LocalDate | null;
+  /** The tokens that name the participants, or null when the entry is not a split. */
+  splitTokens: Tokens | null;
+}
+
+/** "one twenty" is as likely to be 120 as 1.20, except in the cheap categories. */
+const MIN_PLAUSIBLE_PAIR_AMOUNT = createAmount(3);
+const CHEAP_CATEGORIES = ['dining', 'transport'];
+
+/** Drops plans, negations and questions. A segment without a verb shares the restraint of the one before it. */
+function selectCompletedSegments(segments: readonly Segment[]): Segment[] | Rejection {
+  const completed: Segment[] = [];
+  let firstRejection: Rejection | undefined;
+  let restraint: Restraint | null = null;
+  for (const segment of segments) {
+    const isContinuation: boolean = restraint !== 'notUnderstood' && !segment.tokens.some(isMoneyVerb);
+    restraint = findRestraint(segment) ?? (isContinuation ? restraint : null);
+    if (restraint === null) completed.push(segment);
+    else firstRejection ??= createRejection(restraint, segment.tokens);
+  }
+  return completed.length === 0 && firstRejection ? firstRejection : completed;
+}
+
+/** True when an amount has no item, date or direction of its own, so it may restate or adjust another one. */
+function hasUnexplainedAmount(segments: readonly Segment[], directions: readonly Direction[]): boolean {
+  if (segments.length < 2) return false;
+  const isExplained = ({ tokens }: Segment, index: number): boolean => {
+    const neighbourDirection = directions[index === 0 ? 1 : index - 1];
+    const isDescribed = tokens.some((token) => isNoun(token) || hasCategory(token) || token.when?.date);
+    return isDescribed || tokens.some((token) => token.term?.memberName) || directions[index] !== neighbourDirection;
+  };
+  return directions.includes('unclear') || !segments.every(isExplained);
+}
+
+function findAmountProblem({ tokens, money }: Segment, category: string, currency: string): UnclearReason | null {
+  if (money.problem) return money.problem;
+  const isForeignName = (token: Token): boolean =>
+    token.key.length > 2 && isForeignCurrency(token.term?.currencies, currency);
+  if (!money.hasCurrency && tokens.some(isForeignName)) return 'foreignCurrency';
+  if (money.hundredsReading === undefined) return null;
+  const isTooSmall = money.amount < MIN_PLAUSIBLE_PAIR_AMOUNT && !CHEAP_CATEGORIES.includes(category);
+  return isTooSmall || containsRole(tokens, 'costly', 'incomeNoun') ? 'multipleAmounts' : null;
+}
+
+function buildEntry(segment: Segment, context: EntryContext): EntryDraft | Rejection {
+  const { request, now, direction, splitTokens } = context;
+  const participants = splitTokens && resolveParticipants(splitTokens, request.memberNames);
+  const tokens = correctTypos(participants ? discardParticipants(segment.tokens, participants) : segment.tokens);
+  const { category, isCertain } = classifyCategory(tokens, direction === 'income' ? 'income' : 'expense');
+  const { date, time, isUnclear } = resolveOccurrence(tokens, context.defaultDate, now);
+
+  const amountProblem = findAmountProblem(segment, category, request.currency);
+  if (amountProblem) return createRejection(amountProblem, segment.tokens);
+  if (direction === 'unclear') return createRejection('unclearDirection', segment.tokens);
+  if (isUnclear) return createRejection('unclearDate', segment.tokens);
+  if (splitTokens && !participants) return createRejection('unclearParticipants', segment.tokens);
+
+  const entry: ParsedEntry = {
+    intent: participants ? 'split' : direction,
+    amount: toMajorUnits(segment.money.amount),
+    category,
+    occurredAt: formatZonedInstant(date ?? now.date, time, request),
+    note: extractNote(tokens, request.text),
+    excluded: isExcluded(tokens, direction, category),
+    ...(participants ?? { payer: null, sharedBy: [], excludeNames: [], groupName: null }),
+  };
+  return { entry, isCategoryCertain: isCertain };
+}
+
+/** A date that closes the message covers every entry: "coffee 5 and lunch 12 yesterday". */
+function findClosingDate(segments: readonly Segment[]): LocalDate | null {
+  const { tokens = [], amountIndex = 0 } = segments.at(-1) ?? {};
+  if (tokens.slice(0, amountIndex).some(isMoneyVerb)) return null;
+  return tokens.slice(amountIndex).find((token) => token.when?.date)?.when?.date ?? null;
+}
+
+/** Builds one entry per completed amount, or rejects the whole message when any of them is unclear. */
+export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDateTime): EntryDraft[] | Rejection {
+  const allSegments = splitSegments(tokens);
+  if (isSplit(tokens, request.memberNames) && hasUnequalShares(tokens, allSegments)) {
+    return createRejection('unequalSplit', allSegments[0]?.tokens ?? []);
+  }
+  const segments = selectCompletedSegments(allSegments);
+  if (!Array.isArray(segments)) return segments;
+
+  const splitTokenLists = listSplitTokens(segments, request.memberNames);
+  const directions = classifyIntents(segments).map((direction, index) =>
+    splitTokenLists[index] && direction === 'unclear' ? 'expense' : direction
+  );
+  if (hasUnexplainedAmount(segments, directions)) return createRejection('multipleAmounts', tokens);
+
+  const drafts: EntryDraft[] = [];
+  let defaultDate = findClosingDate(segments);
+  for (const [index, segment] of segments.entries()) {
+    const direction = directions[index] ?? 'unclear';
+    const splitTokens = direction === 'income' ? null : (splitTokenLists[index] ?? null);
+    const draft = buildEntry(segment, { request, now, direction, defaultDate, splitTokens });
+    if ('reason' in draft) return draft;
+    drafts.push(draft);
+    defaultDate = segment.tokens.findLast((token) => token.when?.date)?.when?.date ?? defaultDate;
+  }
+  return drafts;
+}

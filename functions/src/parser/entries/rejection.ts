@@ -1,0 +1,41 @@
+import type { UnclearReason } from '../../../../domain/api/parseMessage';
+import { containsRole, hasCategory, hasRole, isMoneyVerb, type Tokens } from '../token';
+import { correctTypos } from '../words/correctTypos';
+import { isNegation } from './findRestraint';
+
+/** Why a message logs nothing. */
+export interface Rejection {
+  reason: UnclearReason;
+  /** False when a model might still find entries. */
+  isCertain: boolean;
+  /** The tokens of the entry at fault. */
+  tokens: Tokens;
+}
+
+/** A model can resolve these from context that the rules do not read. */
+const MODEL_REASONS: readonly UnclearReason[] = [
+  'multipleAmounts',
+  'unclearDate',
+  'unclearDirection',
+  'unclearParticipants',
+  'notUnderstood',
+];
+
+export function createRejection(reason: UnclearReason, tokens: Tokens): Rejection {
+  return { reason, isCertain: !MODEL_REASONS.includes(reason), tokens };
+}
+
+/** Explains a message that holds no amount. */
+export function rejectWithoutAmount(rawTokens: Tokens): Rejection {
+  const tokens = correctTypos(rawTokens);
+  if (containsRole(tokens, 'question', 'questionMark', 'edit', 'undo')) return createRejection('notUnderstood', []);
+  const isSplitRequest = containsRole(tokens, 'split');
+  if (isSplitRequest && tokens.length === 1) return { reason: 'unclearParticipants', isCertain: true, tokens: [] };
+  const reportsEntry = tokens.some((token) => hasCategory(token) || isMoneyVerb(token) || hasRole(token, 'incomeNoun'));
+  if (!reportsEntry && !isSplitRequest) return createRejection('notUnderstood', []);
+  if (tokens.some((_, index) => isNegation(tokens, index))) return createRejection('negation', tokens);
+  if (containsRole(tokens, 'plan', 'future')) return createRejection('plan', tokens);
+  // A number that was read as a count or a time may have been the amount.
+  const hasNumber = tokens.some((token) => token.number !== undefined || token.when?.minuteOfDay !== undefined);
+  return { reason: 'missingAmount', isCertain: !hasNumber, tokens };
+}

@@ -1,0 +1,61 @@
+import { SELF_NAME } from '../../../../domain/api/parseMessage';
+import type { Segment } from '../entries/splitSegments';
+import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
+import { findPayer } from './findPayer';
+import { findNameList, readKnownName } from './nameLists';
+
+function namesMember(tokens: Tokens): boolean {
+  return tokens.some((token) => token.term?.memberName !== undefined);
+}
+
+/** True when the tokens describe a cost that is shared with other people. */
+export function isSplit(tokens: Tokens, memberNames: readonly string[]): boolean {
+  if (containsRole(tokens, 'split', 'halves')) return true;
+  const isForEveryone = (token: Token, index: number): boolean =>
+    hasRole(token, 'everyone', 'us') && (isArabic(token) || hasRole(tokens[index - 1], 'purposeMarker', 'amongMarker'));
+  const namesEveryone = memberNames.length > 1 && tokens.some(isForEveryone);
+  if (containsRole(tokens, 'weakSplit', 'amongMarker') && namesMember(tokens)) return true;
+
+  const payer = findPayer(tokens, false);
+  if (payer && payer.name !== SELF_NAME) return !hasRole(tokens[payer.index + 2], 'selfObject');
+  const beneficiaries = findNameList(tokens, ['purposeMarker'], { payerName: SELF_NAME, needsKnownName: true });
+  return namesEveryone || (beneficiaries.length > 1 && namesMember(tokens));
+}
+
+/** True for an amount that is one person's part of a split, not an entry: "…, I had 30 of it". */
+function isShare({ tokens, amountIndex }: Segment): boolean {
+  if (containsRole(tokens, 'debt')) return true;
+  const namesPerson = tokens.some((token) => readKnownName(token) !== null || hasRole(token, 'payerPronoun'));
+  return namesPerson && !tokens.slice(0, amountIndex + 3).some(isNoun);
+}
+
+/** True for "split 60/40", "70% on me" and "I had 30 of it". */
+export function hasUnequalShares(tokens: Tokens, segments: readonly Segment[]): boolean {
+  const hasRatio = tokens.some((token) => token.kind === 'numericDate' && token.when?.problem === 'unclearDate');
+  const hasPercentage = containsRole(tokens, 'percent') && !containsRole(tokens, 'surcharge', 'referenceSuffix');
+  const hasStatedShare = segments.length > 1 && containsRole(tokens, 'partOfAmount');
+  const hasShareSegment = segments.slice(1).some(isShare);
+  return hasRatio || hasPercentage || hasStatedShare || hasShareSegment || containsRole(tokens, 'unequalShare');
+}
+
+/**
+ * Returns, for each segment, the tokens that name its participants, or null when it is not a split.
+ * A closing "split between…" covers earlier amounts of the same statement, and those that name their own payer.
+ */
+export function listSplitTokens(segments: readonly Segment[], memberNames: readonly string[]): (Tokens | null)[] {
+  const [first, last] = [segments[0], segments.at(-1)];
+  const openingTokens = first?.tokens.slice(0, first.amountIndex) ?? [];
+  const closingTokens = last?.tokens.slice(last.amountIndex + 1) ?? [];
+  const hasClosingSplit = containsRole(closingTokens, 'split', 'halves');
+  const isOneStatement = !last?.tokens.slice(0, last.amountIndex).some(isMoneyVerb);
+
+  return segments.map((segment) => {
+    const hasOwnPayer = findPayer(segment.tokens, false) !== null;
+    const hasOwnSplit = segment !== last && containsRole(segment.tokens, 'split', 'halves');
+    if (!hasClosingSplit || hasOwnSplit || !(isOneStatement || hasOwnPayer)) {
+      return isSplit(segment.tokens, memberNames) ? segment.tokens : null;
+    }
+    const inheritedOpening = segment === first || hasOwnPayer ? [] : openingTokens;
+    return [...inheritedOpening, ...segment.tokens, ...(segment === last ? [] : closingTokens)];
+  });
+}

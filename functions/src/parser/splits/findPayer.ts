@@ -1,0 +1,61 @@
+import { findIndexes, hasRole, isUnknownWord, type Tokens } from '../token';
+import type { Role } from '../vocabulary/role';
+import { canBeNewName, readKnownName } from './nameLists';
+
+export interface Mention {
+  name: string;
+  index: number;
+}
+
+/** "paid" is better evidence of the payer than "bought" or "got". */
+const PAYING_ROLES: readonly Role[] = ['payVerb', 'buyVerb', 'getVerb'];
+
+export function listMentions(tokens: Tokens): Mention[] {
+  return tokens.flatMap((token, index) => {
+    const name = readKnownName(token);
+    return name === null ? [] : [{ name, index }];
+  });
+}
+
+/** Returns where the verb's subject can be: before it, or after "paid by" or a third-person Arabic verb. */
+function listSubjectIndexes(tokens: Tokens, verbIndex: number): number[] {
+  if (hasRole(tokens[verbIndex], 'payerPrefix')) return [verbIndex + 1];
+  const isAfterAuxiliary = hasRole(tokens[verbIndex - 1], 'stopword', 'copula', 'payerPronoun');
+  const beforeIndexes = isAfterAuxiliary ? [verbIndex - 2, verbIndex - 1] : [verbIndex - 1];
+  // In "تعشيت مع كريم دفعت 90", the name before the verb is not its subject.
+  const isCompanion = hasRole(tokens[verbIndex - 2], 'withMarker') && hasRole(tokens[verbIndex], 'firstPerson');
+  return [...(isCompanion ? [] : beforeIndexes), ...(hasRole(tokens[verbIndex], 'thirdPerson') ? [verbIndex + 1] : [])];
+}
+
+function findKnownSubject(tokens: Tokens, verbIndex: number): Mention | null {
+  for (const index of listSubjectIndexes(tokens, verbIndex)) {
+    const isPronoun = hasRole(tokens[index], 'payerPronoun');
+    const name = isPronoun
+      ? tokens.find((token) => token.term?.memberName)?.term?.memberName
+      : readKnownName(tokens[index]);
+    if (name) return { name, index };
+  }
+  return null;
+}
+
+function findNewSubject(tokens: Tokens, verbIndex: number): Mention | null {
+  const isFirstPerson = hasRole(tokens[verbIndex], 'firstPerson');
+  const index = listSubjectIndexes(tokens, verbIndex).find(
+    (candidate) => canBeNewName(tokens[candidate]) && (candidate < verbIndex || !isFirstPerson)
+  );
+  if (index === undefined) return null;
+  const previous = tokens[index - 1];
+  const hasTwoWords = isUnknownWord(previous) && /^\p{Lu}/u.test(previous?.text ?? '');
+  const words = tokens.slice(hasTwoWords ? index - 1 : index, index + 1);
+  return { name: words.map(({ text }) => text).join(' '), index };
+}
+
+/** Returns who the text says paid. With `acceptsNewName`, that can be someone who is not a member. */
+export function findPayer(tokens: Tokens, acceptsNewName: boolean): Mention | null {
+  const verbIndexes = PAYING_ROLES.flatMap((role) => findIndexes(tokens, (token) => hasRole(token, role)));
+  for (const verbIndex of verbIndexes) {
+    const payer = findKnownSubject(tokens, verbIndex) ?? (acceptsNewName ? findNewSubject(tokens, verbIndex) : null);
+    if (payer) return payer;
+  }
+  return null;
+}

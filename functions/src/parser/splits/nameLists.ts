@@ -1,0 +1,73 @@
+import { SELF_NAME } from '../../../../domain/api/parseMessage';
+import { hasRole, isMoneyVerb, isUnknownWord, type Token, type Tokens } from '../token';
+import type { Role } from '../vocabulary/role';
+import { isInitial } from '../words/disambiguateNames';
+
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}+$/u;
+
+/** Returns the member, or the user, that the token names. */
+export function readKnownName(token: Token | undefined): string | null {
+  return token?.term?.memberName ?? (hasRole(token, 'self') ? SELF_NAME : null);
+}
+
+/** True for a word that can be the name of someone who is not a member yet. */
+export function canBeNewName(token: Token | undefined): token is Token {
+  if (!token || token.money || token.when || token.term?.groupName !== undefined) return false;
+  const isCapitalizedNoun = CAPITALIZED_WORD.test(token.text) && token.term?.roles === undefined;
+  return isUnknownWord(token) || isInitial(token) || isCapitalizedNoun;
+}
+
+/** An unknown Arabic name keeps the "و" that joins it to the previous name, because no lexicon entry splits it. */
+function hasAttachedConjunction(token: Token): boolean {
+  return token.key.startsWith('و') && token.key.length > 3;
+}
+
+function isListConnector(token: Token | undefined): boolean {
+  return hasRole(token, 'conjunction', 'amongMarker', 'withMarker') || token?.key === ',' || token?.key === '،';
+}
+
+/** True when the name before `token` starts a new clause: "…with Sam, Ben paid". */
+function isPredicate(token: Token | undefined): boolean {
+  return isMoneyVerb(token) || hasRole(token, 'absence', 'copula', 'debt');
+}
+
+interface NameListOptions {
+  /** The person that "him" and "her" refer to. */
+  payerName: string;
+  /** The list must start with a known person, because its marker ("for") also introduces items. */
+  needsKnownName: boolean;
+}
+
+/** Reads the people listed from `startIndex`. */
+function readNameList(tokens: Tokens, startIndex: number, options: NameListOptions): string[] {
+  const names: string[] = [];
+  for (let index = startIndex; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    const name = readKnownName(token) ?? (hasRole(token, 'payerPronoun') ? options.payerName : null);
+    const isAfterConnector = names.length > 0 && isListConnector(tokens[index - 1]);
+    if (isAfterConnector && isPredicate(tokens[index + 1])) break;
+    if (name !== null) names.push(name);
+    else if (isListConnector(token) || (isAfterConnector && hasRole(token, 'purposeMarker'))) continue;
+    else if (!canBeNewName(token) || (options.needsKnownName && names.length === 0)) break;
+    else if (isAfterConnector || names.length === 0) names.push(token.text);
+    else if (hasAttachedConjunction(token)) names.push(token.text.slice(1));
+    else if (isUnknownWord(tokens[index - 1])) names.push(`${names.pop()} ${token.text}`);
+    else break;
+  }
+  return names;
+}
+
+/** Returns the longest list of people that follows a token with one of the roles. */
+export function findNameList(tokens: Tokens, roles: readonly Role[], options: NameListOptions): string[] {
+  let longest: string[] = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    if (!hasRole(tokens[index], ...roles)) continue;
+    // "بيني" is both the marker and the first name.
+    const startIndex = hasRole(tokens[index], 'self', 'payerPronoun') ? index : index + 1;
+    const needsKnownName = options.needsKnownName && !hasRole(tokens[index - 1], 'split');
+    const names = readNameList(tokens, startIndex, { ...options, needsKnownName });
+    if (names.length > longest.length) longest = names;
+    index += names.length;
+  }
+  return longest;
+}
