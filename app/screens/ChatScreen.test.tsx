@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as replyMessageModule from '../../src/components/chat/ReplyMessage';
 import * as userMessageModule from '../../src/components/chat/UserMessage';
@@ -91,14 +91,22 @@ it.each(['timeout', 'invalidInput'])('logs the message when Retry is pressed aft
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
-it('replaces an unedited example with a frequent entry, and sends neither', async () => {
+it('fills the composer from a frequent entry without sending it', async () => {
   const seed = (session) =>
     Promise.all([4000, 4500].map((amount) => addTransaction(session, { note: 'coffee', amount })));
   const { composer, parseMessage } = await renderChat({ seed });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Got 3000 salary' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Coffee 4.50' }));
 
-  await waitFor(() => expect(composer).toHaveDisplayValue('Coffee 4.50'));
+  expect(composer).toHaveDisplayValue('Coffee 4.50');
   expect(parseMessage).not.toHaveBeenCalled();
+});
+
+it('replaces an unedited example with the next one that is tapped', async () => {
+  const { composer } = await renderChat();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Got 3000 salary' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Spent 20 on groceries' }));
+
+  expect(composer).toHaveDisplayValue('Spent 20 on groceries');
 });

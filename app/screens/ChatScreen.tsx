@@ -48,7 +48,7 @@ export function ChatScreen({ navigation, route }: TabScreenProps<'Chat'>): React
         <View style={styles.conversation}>
           <ChatHistory onSelectExample={fillComposer} />
           <VoiceNotice />
-          <SuggestionChips onFill={fillComposer} onAsk={(text) => sendMessage({ text })} />
+          {draft.isEmpty && <SuggestionChips onFill={fillComposer} onAsk={(text) => sendMessage({ text })} />}
           <RecordingSheet />
         </View>
         <Composer draft={draft} inputRef={inputRef} />

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { updateQueueStatus } from '../../../db/queries/queuedMessages';
 import { MAX_MESSAGE_LENGTH } from '../../../domain/api/parseMessage';
 import { createAmount } from '../../../domain/money';
 import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
+import { enqueueMessage } from '../../../src/services/chat/enqueueMessage';
 import { appendReply } from '../../../src/services/chat/replies';
-import { addTransaction, createDailyCapSettings } from '../../../tests/support/builders';
+import type { Session } from '../../../src/services/session';
+import { addTransaction } from '../../../tests/support/builders';
 import type { Scene, SceneContext } from '../scene';
 
 const PARSE_URL = '**/parseMessage';
@@ -39,20 +42,19 @@ async function sendAndWait({ page, t }: SceneContext, text: string): Promise<voi
   const response = page.waitForResponse(PARSE_URL);
   await submitText(page, text);
   await response;
-  await page.getByText(t('chat.status.idle')).waitFor();
+  await page.getByText(t('chat.status.thinking')).waitFor({ state: 'detached' });
 }
 
-async function failNextRequest(page: Page, status: number): Promise<void> {
-  const json = { error: { code: 'scene', message: `status=${status}` } };
-  await page.route(PARSE_URL, (route) => route.fulfill({ status, json }), { times: 1 });
+function setDailyCap({ settingsStore }: Session, majorUnits: number): Promise<void> {
+  const budget = { ...settingsStore.getState().budget, mode: 'customCap', dailyCap: createAmount(majorUnits) } as const;
+  return settingsStore.update({ budget });
 }
 
 export const chatScenes: Scene[] = [
   {
     name: 'chat-conversation',
     async seed(session, language) {
-      const { budget } = session.settingsStore.getState();
-      await session.settingsStore.update({ budget: { ...budget, ...createDailyCapSettings(60).budget } });
+      await setDailyCap(session, 60);
       for (const localDate of ['2027-01-11', '2027-01-12']) {
         await addTransaction(session, { note: TEXTS[language].frequentNote, amount: createAmount(4.5), localDate });
       }
@@ -78,12 +80,17 @@ export const chatScenes: Scene[] = [
       await capture('chat-undone');
 
       await sendAndWait(context, texts.otherLanguage);
-      await page.getByTestId('chat-composer').fill(texts.several.repeat(3));
+      await page.getByTestId('chat-composer').fill(`${texts.several} `.repeat(3));
       await capture('chat-keyboard', { keyboard: true });
     },
   },
   {
     name: 'chat-queue',
+    async seed(session, language) {
+      const sentAt = new Date('2027-01-12T18:00:00+03:00');
+      const messageId = await enqueueMessage(session, { text: TEXTS[language].income, audioDurationSec: 4, sentAt });
+      await session.database.write((executor) => updateQueueStatus(executor, messageId, 'failed'));
+    },
     async run(context) {
       const { page, t, language, openTab, capture } = context;
       const texts = TEXTS[language];
@@ -97,8 +104,6 @@ export const chatScenes: Scene[] = [
       await page.getByText(t('chat.message.pending')).last().waitFor({ state: 'detached' });
       await capture('chat-reconnected');
 
-      await failNextRequest(page, 400);
-      await sendAndWait(context, texts.income);
       await page.route(PARSE_URL, () => undefined);
       await submitText(page, texts.several);
       await capture('chat-thinking');
@@ -114,11 +119,8 @@ export const chatScenes: Scene[] = [
   {
     name: 'chat-long-text',
     async seed(session, language) {
-      const { budget } = session.settingsStore.getState();
-      await session.settingsStore.update({
-        currency: 'LBP',
-        budget: { ...budget, ...createDailyCapSettings(250_000_000).budget },
-      });
+      await setDailyCap(session, 250_000_000);
+      await session.settingsStore.update({ currency: 'LBP' });
       const note = ''.padEnd(MAX_NOTE_LENGTH, `${TEXTS[language].unclear} `);
       const { id } = await addTransaction(session, { note, amount: createAmount(125_000_000), categoryId: 'shopping' });
       await session.database.write((executor) =>
@@ -135,4 +137,8 @@ export const chatScenes: Scene[] = [
       await capture('chat-long-text');
     },
   },
+  ...(['readStall', 'readError'] as const).map((databaseFault): Scene => {
+    const name = databaseFault === 'readStall' ? 'chat-loading' : 'chat-error';
+    return { name, databaseFault, run: ({ openTab, capture }) => openTab('Chat').then(() => capture(name)) };
+  }),
 ];

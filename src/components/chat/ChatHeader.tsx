@@ -9,6 +9,7 @@ import { useVoicePhase } from '../../hooks/voice/useVoicePhase';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../ui/Text';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { HeaderOrb } from '../voice/HeaderOrb';
 import { SpokenRepliesToggle } from '../voice/SpokenRepliesToggle';
 import { AllowancePill } from './AllowancePill';
@@ -19,7 +20,8 @@ export function ChatHeader(): ReactNode {
   const insets = useSafeAreaInsets();
   const voicePhase = useVoicePhase();
   const isThinking = useThinkingLanguage() !== null;
-  const restingStatus = useIsOnline() ? 'idle' : 'offline';
+  const idleStatus = useWindowSizeClass().isNarrow ? 'idleShort' : 'idle';
+  const restingStatus = useIsOnline() ? idleStatus : 'offline';
   const textStatus = isThinking ? 'thinking' : restingStatus;
 
   return (

@@ -8,6 +8,7 @@ import { QueryBoundary } from '../common/QueryBoundary';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { MessageList } from './MessageList';
 import { ThinkingBubble } from './ThinkingBubble';
 
@@ -20,12 +21,18 @@ interface ChatHistoryProps {
 
 function Welcome({ onSelectExample }: ChatHistoryProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowSizeClass();
   const examples = EXAMPLE_NAMES.map((name) => t(`chat.welcome.examples.${name}`));
 
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.welcome}>
-        <EmptyState mood="happy" title={t('chat.welcome.title')} message={t('chat.welcome.message')}>
+        <EmptyState
+          isCompact={isShort}
+          mood="happy"
+          title={t('chat.welcome.title')}
+          message={t('chat.welcome.message')}
+        >
           <View style={styles.examples}>
             {examples.map((example) => (
               <Chip key={example} label={example} onPress={() => onSelectExample(example)} />
@@ -69,7 +76,7 @@ export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHi
 });
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  welcome: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   examples: { alignItems: 'center', marginTop: SPACING.xs },
   skeleton: { flex: 1, justifyContent: 'flex-end', gap: SPACING.md, padding: SPACING.lg },
   userSkeleton: { alignItems: 'flex-end' },

@@ -82,6 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minHeight: CONTROL_SIZE,
     justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: RADII.raised,
     backgroundColor: colors.field,
   },

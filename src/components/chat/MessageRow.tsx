@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,17 @@ import { Text } from '../ui/Text';
 import { ReplyMessage } from './ReplyMessage';
 import { UserMessage } from './UserMessage';
 
-export const MessageRow = memo(function MessageRow({ row, isNew }: { row: ChatRow; isNew: boolean }): ReactNode {
+interface MessageRowProps {
+  row: ChatRow;
+  isNew: boolean;
+}
+
+/** Every commit reloads the page into new objects, so rows are compared by value. */
+function arePropsEqual(previous: MessageRowProps, next: MessageRowProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
+export const MessageRow = memo(function MessageRow({ row, isNew }: MessageRowProps): ReactNode {
   const { formatRelativeDay } = useFormatters();
 
   return (
@@ -21,7 +32,7 @@ export const MessageRow = memo(function MessageRow({ row, isNew }: { row: ChatRo
       {row.message.role === 'user' ? <UserMessage row={row} /> : <ReplyMessage row={row} isNew={isNew} />}
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },

@@ -7,15 +7,17 @@ import type { ChatAttachment } from '../../../domain/chat';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import type { ChatRow } from '../../services/chat/chatPage';
 import { createStyles } from '../../theme/createStyles';
+import { DirectionRoot } from '../../theme/DirectionRoot';
 import { DURATIONS_MS, SPACING } from '../../theme/tokens';
 import { GroupAttachmentView } from '../groupChat/GroupAttachmentView';
 import { Button } from '../ui/Button';
 import { MascotBubble } from '../ui/MascotBubble';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { CoinBurst } from './CoinBurst';
 import { EntryCard } from './EntryCard';
 import { MessageText } from './MessageText';
 
-/** The avatar's width and its gap, so that cards align with the bubble. */
+/** The avatar's width and its gap, so that cards align with the bubble. Narrow screens have no room for it. */
 const ATTACHMENT_INSET = 46;
 const ENTERING = FadeInDown.duration(DURATIONS_MS.medium);
 
@@ -35,7 +37,9 @@ function renderAttachment(
   if (attachment.kind === 'retry') return <RetryButton key={attachmentIndex} replyId={message.id} />;
   if (attachment.kind !== 'entry') {
     return (
-      <GroupAttachmentView key={attachmentIndex} {...location} attachment={attachment} language={message.language} />
+      <DirectionRoot key={attachmentIndex} isRtl={message.language === 'ar'}>
+        <GroupAttachmentView {...location} attachment={attachment} language={message.language} />
+      </DirectionRoot>
     );
   }
   const entry = entries.find(({ transaction }) => transaction.id === attachment.transactionId);
@@ -46,13 +50,14 @@ function renderAttachment(
 export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowSizeClass();
   const { message, quotedText } = row;
   const quoteLabel = quotedText === null ? null : t('chat.message.replyTo', { text: quotedText });
   const label = [t(`chat.moods.${message.mood}`), quoteLabel, message.text].filter(Boolean).join('. ');
 
   return (
     <View style={styles.row}>
-      <View accessible aria-label={label}>
+      <View accessible aria-label={label} style={styles.bubble}>
         <MascotBubble mood={message.mood} isAnimated={isNew}>
           {quotedText !== null && (
             <View style={styles.quote}>
@@ -66,7 +71,11 @@ export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): 
       </View>
       {message.attachments.length > 0 && (
         // The key remounts the cards when the list recycles this row, so that no card shows another message's state.
-        <Animated.View key={message.id} entering={isNew ? ENTERING : undefined} style={styles.attachments}>
+        <Animated.View
+          key={message.id}
+          entering={isNew ? ENTERING : undefined}
+          style={[styles.attachments, !isNarrow && styles.inset]}
+        >
           {message.attachments.map((attachment, index) => renderAttachment(row, attachment, index))}
         </Animated.View>
       )}
@@ -76,8 +85,10 @@ export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { gap: 6, paddingEnd: SPACING.md },
+  row: { gap: 6 },
+  bubble: { marginEnd: SPACING.md },
   quote: { marginBottom: 6, paddingStart: SPACING.sm, borderStartWidth: 3, borderStartColor: colors.primary },
-  attachments: { gap: 6, marginStart: ATTACHMENT_INSET },
+  attachments: { gap: 6 },
+  inset: { marginStart: ATTACHMENT_INSET, marginEnd: SPACING.md },
   retry: { alignSelf: 'flex-start' },
 }));

@@ -54,7 +54,7 @@ export function UserMessage({ row: { message, queueStatus } }: { row: ChatRow })
   const isPending = useMessageQueueState(
     ({ liveMessageIds }) => queueStatus === 'pending' && !liveMessageIds.includes(message.id)
   );
-  const isStalled = useMessageQueueState(({ failure }) => isPending && failure === 'server');
+  const isStalled = useMessageQueueState(({ failure }) => isPending && failure !== null);
   const isFailed = queueStatus === 'failed';
   const duration = message.audioDurationSec === null ? null : formatDuration(message.audioDurationSec);
 

@@ -1,6 +1,7 @@
 export default {
   status: {
     idle: 'Ready when you are',
+    idleShort: 'Ready',
     offline: 'Offline',
     listening: 'Listening…',
     thinking: 'Thinking…',
@@ -14,12 +15,12 @@ export default {
   },
   banner: {
     offline: 'No connection. I’ll log your messages as soon as it’s back.',
-    server: 'I can’t get through right now. Your messages are safe and I’ll keep trying.',
-    storage: 'I can’t save to your phone. Free up some space and I’ll try again.',
+    server: 'I can’t get through. Nothing is lost, and I’ll keep trying.',
+    storage: 'I can’t save right now. Check your phone’s free space while I keep trying.',
   },
   composer: {
     label: 'Message to Qirsh',
-    placeholder: 'Coffee 4.50, got paid 3000…',
+    placeholder: 'Coffee 4, got paid 900…',
     send: 'Send',
     tooLong: 'That’s {{length}} characters, and I can take {{limit}}. Send it in shorter parts.',
     saveFailed: 'That wasn’t saved, so it wasn’t sent. Check your phone’s free space and try again.',
@@ -47,7 +48,7 @@ export default {
   },
   welcome: {
     title: 'Hi, I’m Qirsh!',
-    message: 'Tell me what you spent or earned, in your own words, and I’ll do the maths. Tap an example to try it.',
+    message: 'Tell me what you spent or earned and I’ll do the maths. Try one:',
     examples: {
       expense: 'Spent 20 on groceries',
       income: 'Got 3000 salary',
