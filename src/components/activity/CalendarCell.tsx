@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getDayOfMonth } from '../../../domain/calendar';
 import type { CalendarDay } from '../../../domain/calendarGrid';
@@ -17,17 +17,19 @@ import { Text } from '../ui/Text';
 
 const MIN_TINT_OPACITY = 0.03;
 const TINT_OPACITY_RANGE = 0.11;
+const NARROW_WINDOW_WIDTH = 360;
 
 /** An Arabic magnitude suffix is a whole word, so it wraps under the number in a narrow cell. */
 function CellAmount({ amount }: { amount: Amount }): ReactNode {
   const { language, currency } = useFormatters();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const parts = formatAmountParts(amount, { language, currency, sign: 'always', compact: true });
   const textProps = {
     variant: 'tab',
     color: amount < 0 ? 'onNegativeTint' : 'onPositiveTint',
     maxFontSizeMultiplier: 1.1,
-    style: styles.amountText,
+    style: [styles.amountText, isNarrow && styles.narrowAmountText],
   } as const;
 
   return (
@@ -81,4 +83,5 @@ const useStyles = createStyles(({ colors, isRtl }) => ({
     marginHorizontal: -2,
   },
   amountText: { fontSize: 10.5, lineHeight: 15 },
+  narrowAmountText: { fontSize: 9.5, letterSpacing: -0.3 },
 }));

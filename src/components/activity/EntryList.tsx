@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category } from '../../../domain/category';
 import type { DayGroup } from '../../../domain/dayGroups';
 import type { Transaction } from '../../../domain/transaction';
-import { createStyles } from '../../theme/createStyles';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { TransactionRow } from '../common/TransactionRow';
-import { Divider } from '../ui/Divider';
-import { LIST_ROW_INSET } from '../ui/ListRow';
+import { ListGroupItem } from '../ui/ListGroupItem';
 import { ADD_BUTTON_CLEARANCE } from './AddEntryButton';
 import { DayHeader } from './DayHeader';
 
@@ -43,7 +40,6 @@ function listItems(days: DayGroup[], hasDayHeaders: boolean): ListItem[] {
 export function EntryList({ days, categoriesById, header, hasDayHeaders = true }: EntryListProps): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const styles = useStyles();
   const items = useMemo(() => listItems(days, hasDayHeaders), [days, hasDayHeaders]);
   const openEntry = useCallback(
     ({ id }: Transaction) => navigation.navigate('EditTransaction', { transactionId: id }),
@@ -57,10 +53,9 @@ export function EntryList({ days, categoriesById, header, hasDayHeaders = true }
     const category = categoriesById.get(transaction.categoryId);
     if (!category) throw new Error(`categoriesById has no categoryId=${transaction.categoryId}`);
     return (
-      <View style={[styles.entry, isFirst && styles.firstEntry, isLast && styles.lastEntry]}>
-        {!isFirst && <Divider inset={LIST_ROW_INSET} />}
+      <ListGroupItem isFirst={isFirst} isLast={isLast}>
         <TransactionRow transaction={transaction} category={category} timestamp="time" onPress={openEntry} />
-      </View>
+      </ListGroupItem>
     );
   }
 
@@ -79,9 +74,3 @@ export function EntryList({ days, categoriesById, header, hasDayHeaders = true }
     />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  entry: { borderStartWidth: 1, borderEndWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  firstEntry: { borderTopWidth: 1, borderTopStartRadius: RADII.card, borderTopEndRadius: RADII.card },
-  lastEntry: { borderBottomWidth: 1, borderBottomStartRadius: RADII.card, borderBottomEndRadius: RADII.card },
-}));

@@ -21,7 +21,10 @@ interface MonthActivityProps {
   onAddEntry: () => void;
 }
 
-/** A search replaces the calendar, which would push the matches behind the keyboard. */
+/**
+ * A search replaces the calendar, which would push the matches behind the keyboard.
+ * The floating button would cover calendar days, so there an entry is added from its day.
+ */
 export function MonthActivity(props: MonthActivityProps): ReactNode {
   const { entries, query, isCalendarSelected, onClearQuery, onAddEntry } = props;
   const { t } = useTranslation();
@@ -46,7 +49,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
         ) : (
           <EmptyState
             title={t('activity.emptyMonth.title', { month })}
-            message={t('activity.emptyMonth.message')}
+            message={isCalendarSelected ? undefined : t('activity.emptyMonth.message')}
             action={{ label: t('activity.addEntry'), onPress: onAddEntry }}
             isCompact={isCalendarSelected}
           />
@@ -64,7 +67,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
         categoriesById={entries.categoriesById}
         header={isSearching ? <EntryTotals transactions={matches} /> : calendar}
       />
-      {!isSearching && <AddEntryButton onPress={onAddEntry} />}
+      {!isSearching && !isCalendarSelected && <AddEntryButton onPress={onAddEntry} />}
     </>
   );
 }

@@ -20,7 +20,8 @@ interface Figure {
 /** Labelled figures side by side, or stacked when they would have to shrink too much. */
 export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const characterCount = Math.max(...figures.map(({ value }) => removeInvisibleCharacters(value).length));
+  const values = figures.map(({ value }) => value);
+  const characterCount = Math.max(...values.map((value) => removeInvisibleCharacters(value).length));
   const isStacked = characterCount * figures.length * MIN_CHARACTER_WIDTH * fontScale > width;
 
   return (
@@ -40,7 +41,7 @@ export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
               {value}
             </Text>
           ) : (
-            <FittedText variant="section" color={color}>
+            <FittedText variant="section" color={color} siblingTexts={values}>
               {value}
             </FittedText>
           )}

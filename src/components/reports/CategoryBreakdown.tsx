@@ -14,7 +14,7 @@ import { CategoryDonut } from './CategoryDonut';
 import { CategoryLegendRow, type LegendItem } from './CategoryLegendRow';
 import { ChartCard } from './ChartCard';
 
-const MAX_COLLAPSED_ROW_COUNT = 5;
+const MAX_COLLAPSED_ROW_COUNT = 6;
 const SIDE_DONUT_SIZE = 148;
 const STACKED_DONUT_SIZE = 180;
 const MIN_SIDE_LEGEND_WIDTH = 145;

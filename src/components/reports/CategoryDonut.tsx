@@ -13,8 +13,9 @@ import { Text } from '../ui/Text';
 import { useChartTheme } from './chartTheme';
 
 const INNER_RADIUS_RATIO = 0.72;
-const LABEL_WIDTH_RATIO = 0.54;
+const LABEL_WIDTH_RATIO = 0.5;
 const MAX_EXACT_LABEL_LENGTH = 10;
+const MAX_WIDELY_SEPARATED_SLICE_COUNT = 8;
 
 export type DonutSlice = { id: string; label: string; color: string; amount: Amount };
 
@@ -34,6 +35,7 @@ export function CategoryDonut({ slices, total, size, summary }: CategoryDonutPro
   const [selectedId, setSelectedId] = useState<string>();
   const selectedSlice = slices.find(({ id }) => id === selectedId);
   const amount = selectedSlice?.amount ?? total;
+  const separatorWidth = slices.length > MAX_WIDELY_SEPARATED_SLICE_COUNT ? 1 : 3;
   const exactText = formatAmount(amount, { symbol: 'short', trimZeros: true });
 
   return (
@@ -49,7 +51,7 @@ export function CategoryDonut({ slices, total, size, summary }: CategoryDonutPro
           theme={chartTheme}
           innerRadiusRatio={INNER_RADIUS_RATIO}
           legend={false}
-          sliceSeparator={slices.length > 1 && { color: colors.card, width: 3, opacity: 1 }}
+          sliceSeparator={slices.length > 1 && { color: colors.card, width: separatorWidth, opacity: 1 }}
           activeSlice={{ activeOffset: 0, activeScale: 1, inactiveOpacity: 0.3, strokeWidth: 0 }}
           interaction={{
             mode: 'tap',

@@ -14,7 +14,7 @@ import { ChartCard } from './ChartCard';
 import { formatEmptyLabel, useChartTheme } from './chartTheme';
 import { LegendDot } from './LegendDot';
 
-const CHART_HEIGHT = 130;
+const CHART_HEIGHT = 120;
 /** The padding that the library puts around the plot. */
 const PLOT_INSET = { left: 10, right: 18 };
 const LINE_WIDTH = 2.5;
@@ -52,9 +52,9 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
     return (
       <>
         <DirectionRoot isRtl={false}>
-          <View style={[styles.chart, { marginStart: labelWidth / 2 - PLOT_INSET.left }]}>
+          <View style={{ marginStart: labelWidth / 2 - PLOT_INSET.left }}>
             <LineChart
-              data={trend.map((cashFlow) => ({ ...cashFlow }))}
+              data={trend.map(({ month, income, expense }) => ({ month, income, expense }))}
               xKey="month"
               series={[
                 { yKey: 'income', color: colors.positive, strokeWidth: LINE_WIDTH },
@@ -126,7 +126,6 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', gap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  chart: { marginBottom: -SPACING.lg },
   labels: { flexDirection: 'row' },
   totals: {
     flexDirection: 'row',

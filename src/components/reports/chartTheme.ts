@@ -6,8 +6,8 @@ import { FONT_FAMILIES, TEXT_VARIANTS } from '../../theme/tokens';
 export function useChartTheme(): CartesianChartTheme {
   const { colors } = useTheme();
   return {
-    background: colors.card,
-    plotBackground: colors.card,
+    background: 'transparent',
+    plotBackground: 'transparent',
     grid: colors.border,
     axis: colors.border,
     text: colors.text,

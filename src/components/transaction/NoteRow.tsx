@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: LIST_ROW_INSET },
   icon: { height: 52, justifyContent: 'center' },
   content: { flex: 1 },
-  input: { minHeight: 52, paddingTop: SPACING.lg, paddingBottom: SPACING.lg, textAlignVertical: 'top' },
+  input: { minHeight: 52, paddingTop: 15, paddingBottom: 15, lineHeight: 22, textAlignVertical: 'top' },
   error: { paddingBottom: SPACING.md },
 });

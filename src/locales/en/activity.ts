@@ -8,7 +8,7 @@ export default {
   dayWithoutEntries: '{{date}}: no entries',
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',
-  emptyMonth: { title: 'Nothing in {{month}}', message: 'Whatever you log shows up here, day by day.' },
+  emptyMonth: { title: 'Nothing in {{month}}', message: 'Whatever you log shows up here.' },
   emptyDay: { title: 'A quiet day', message: 'No money came in or went out.' },
   futureDay: { title: 'Not there yet', message: 'This day is still ahead of you.', action: 'Back to the calendar' },
   emptyCategory: { title: 'Nothing left here', action: 'Back to Reports' },

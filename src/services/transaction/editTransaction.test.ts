@@ -1,11 +1,9 @@
-import { findShareTransaction } from '../../../db/queries/splitExpenses';
 import { deleteTransaction, findTransaction } from '../../../db/queries/transactions';
 import { createAmount } from '../../../domain/money';
 import { createNewFormValues, createTransactionFormSchema, toFormValues } from '../../../domain/transactionForm';
 import { addTransaction } from '../../../tests/support/builders';
+import { addGroup, addSplitExpense, readTransactions } from '../../../tests/support/groupBuilders';
 import { createTestSession } from '../../../tests/support/testSession';
-import { createGroup } from '../groups/groups';
-import { createSplitExpense } from '../groups/splitExpenses';
 import { deleteStandaloneTransaction, loadEditedTransaction, saveTransactionForm } from './editTransaction';
 
 const NOW = '2027-04-05T09:12:00+03:00';
@@ -22,21 +20,10 @@ function editEntry(session, entry, edits) {
   return submitForm(session, entry.id, toFormValues(entry, session.settingsStore.getState().currency), edits);
 }
 
-function addSplitShare(session) {
-  return session.database.write(async (executor) => {
-    const { id: groupId, members } = await createGroup(session, executor, { name: 'Trip', memberNames: ['Sam'] });
-    const expense = await createSplitExpense(session, executor, {
-      groupId,
-      payerMemberId: members[1].id,
-      amount: createAmount(30),
-      description: 'pizza',
-      categoryId: 'dining',
-      sharedBy: members.map(({ id }) => id),
-      occurredAt: NOW,
-      localDate: '2027-04-05',
-    });
-    return { expense, share: await findShareTransaction(executor, expense.id) };
-  });
+async function addSplitShare(session) {
+  const expense = await addSplitExpense(session, await addGroup(session, ['Sam']), { amount: 30 });
+  const [share] = await readTransactions(session);
+  return { expense, share };
 }
 
 describe('loadEditedTransaction', () => {
