@@ -1,4 +1,4 @@
-import { formatDecimal, roundAmount, toMajorUnits, type Amount } from '../../domain/money';
+import { createAmount, formatDecimal, roundAmount, toMajorUnits, type Amount } from '../../domain/money';
 import type { Language } from '../../domain/text';
 import { isolateLtr, isolateRtl } from './bidi';
 import { getCurrencySymbol } from './currencyLabels';
@@ -8,7 +8,7 @@ export interface AmountStyle {
   sign?: 'auto' | 'always' | 'never';
   /** `short` keeps one-character symbols such as $ and omits longer ones, for dense rows. */
   symbol?: 'always' | 'short' | 'never';
-  /** Omits the decimals when they are all zero. */
+  /** Omits the decimals when they are all zero. From 100,000 up they are omitted regardless. */
   trimZeros?: boolean;
   /** Rounds to at most three digits and a magnitude suffix, such as 2.6k. */
   compact?: boolean;
@@ -29,6 +29,7 @@ export interface AmountParts {
   suffix: string;
 }
 
+const MIN_ALWAYS_TRIMMED_AMOUNT = createAmount(100_000);
 const NO_BREAK_SPACE = '\u00a0';
 const MAGNITUDE_SUFFIXES: Record<Language, readonly string[]> = {
   en: ['', 'k', 'M', 'B', 'T'],
@@ -65,7 +66,8 @@ export function formatAmountParts(amount: Amount, format: AmountFormat): AmountP
     ? formatCompactDigits(magnitude, format.language)
     : { digits: formatDecimal(magnitude, format.currency), suffix: '' };
   const [integer = '', decimals = ''] = digits.split('.');
-  const hasFraction = decimals !== '' && !(format.trimZeros && Number(decimals) === 0);
+  const trimZeros = format.trimZeros || magnitude >= MIN_ALWAYS_TRIMMED_AMOUNT;
+  const hasFraction = decimals !== '' && !(trimZeros && Number(decimals) === 0);
 
   return {
     sign: formatSign(roundedAmount, format.sign),

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Language } from '../../../domain/text';
 import { createStyles } from '../../theme/createStyles';
@@ -11,9 +11,7 @@ import { Gradient } from '../ui/Gradient';
 import { Mascot } from '../ui/Mascot';
 import type { MascotMood } from '../ui/MascotArt';
 import { Text } from '../ui/Text';
-
-/** Below this window height the mascot shrinks, so that the form stays on the first screen. */
-const TALL_WINDOW_HEIGHT = 740;
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 interface AuthHeroProps {
   mood: MascotMood;
@@ -25,16 +23,16 @@ export function AuthHero({ mood, language, onChangeLanguage }: AuthHeroProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const { isShort } = useWindowSizeClass();
   const otherLanguage = language === 'en' ? 'ar' : 'en';
 
   return (
-    <Gradient style={[styles.hero, { paddingTop: insets.top + (isTall ? 52 : SPACING.lg) }]}>
+    <Gradient style={[styles.hero, { paddingTop: insets.top + (isShort ? SPACING.lg : 52) }]}>
       <StatusBar style="light" />
-      <View style={[styles.disc, { padding: isTall ? SPACING.gutter : SPACING.md }]}>
-        <Mascot mood={mood} size={isTall ? 108 : 52} isAnimated />
+      <View style={[styles.disc, { padding: isShort ? SPACING.md : SPACING.gutter }]}>
+        <Mascot mood={mood} size={isShort ? 52 : 108} isAnimated />
       </View>
-      <Text role="heading" variant="title" color="onFill" style={isTall && styles.largeName}>
+      <Text role="heading" variant="title" color="onFill" style={!isShort && styles.largeName}>
         {t('common.appName')}
       </Text>
       <Text color="onFill" align="center">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
@@ -10,9 +10,8 @@ import { Mascot } from '../ui/Mascot';
 import { Pressable } from '../ui/Pressable';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { createAllowanceView } from './allowanceView';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
+import { createAllowanceView, LEVEL_COLORS } from './allowanceView';
 
 interface AllowanceFigureProps {
   status: ActiveBudgetStatus;
@@ -23,8 +22,9 @@ export function AllowanceFigure({ status, onPress }: AllowanceFigureProps): Reac
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const view = createAllowanceView(status, t, formatAmount);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const isExceeded = view.color === 'negative';
+  const { isNarrow } = useWindowSizeClass();
+  const color = LEVEL_COLORS[status.level];
+  const isExceeded = color === 'negative';
 
   return (
     <Pressable
@@ -44,13 +44,18 @@ export function AllowanceFigure({ status, onPress }: AllowanceFigureProps): Reac
             >
               {view.headline}
             </Text>
+            {view.qualifier ? (
+              <Text variant="caption" color="textSecondary">
+                {view.qualifier}
+              </Text>
+            ) : null}
             {!isNarrow && <Icon name="information-circle-outline" size={15} color="textSecondary" />}
           </View>
           <HeroAmount amount={view.amount} color={isExceeded ? 'negative' : 'text'} />
         </View>
         <Mascot mood={view.mood} size={isNarrow ? 54 : 66} isAnimated />
       </View>
-      <ProgressBar progress={view.progress} color={view.color} label={t('home.allowance.bar')} />
+      <ProgressBar progress={view.progress} color={color} label={t('home.allowance.bar')} />
       <View style={styles.captions}>
         <Text variant="caption" color="textSecondary">
           {view.caption}
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
   content: { gap: 10, marginVertical: -2 },
   figureRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: -SPACING.xs },
   figure: { flex: 1 },
-  headlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  headlineRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
   headline: { flexShrink: 1 },
   captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ActiveBudgetStatus } from '../../../domain/budget';
+import type { Amount } from '../../../domain/money';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../ui/Button';
@@ -9,6 +10,7 @@ import { ListRow } from '../ui/ListRow';
 import { MascotBubble } from '../ui/MascotBubble';
 import { Sheet } from '../ui/Sheet';
 import { Text, type TextProps } from '../ui/Text';
+import { LEVEL_COLORS } from './allowanceView';
 
 interface AllowanceSheetProps {
   status: ActiveBudgetStatus;
@@ -57,6 +59,10 @@ export function AllowanceSheet({ status, isVisible, onClose, onEditBudget }: All
   const allowance = Math.max(status.allowance, 0);
   const remainingToday = allowance - status.spentToday;
 
+  function formatFigure(amount: Amount): string {
+    return formatAmount(amount, { symbol: 'short' });
+  }
+
   function editBudget(): void {
     onClose();
     onEditBudget();
@@ -70,27 +76,27 @@ export function AllowanceSheet({ status, isVisible, onClose, onEditBudget }: All
       footer={<Button label={t('home.explanation.editBudget')} variant="secondary" onPress={editBudget} />}
     >
       <ListGroup>
-        <FigureRow title={t('home.explanation.monthBudget')} value={formatAmount(status.monthBudget)} />
+        <FigureRow title={t('home.explanation.monthBudget')} value={formatFigure(status.monthBudget)} />
         {status.openingSpend > 0 && (
           <FigureRow
             title={t('home.explanation.openingSpend')}
             subtitle={isOpeningSpendAssumed ? t('home.explanation.openingSpendAssumed') : undefined}
-            value={formatAmount(-status.openingSpend)}
+            value={formatFigure(-status.openingSpend)}
           />
         )}
         <FigureRow
           title={t('home.explanation.spentBeforeToday')}
-          value={formatAmount(status.openingSpend - status.spentBeforeToday)}
+          value={formatFigure(status.openingSpend - status.spentBeforeToday)}
         />
         <FigureRow title={t('home.explanation.remainingDays')} value={`÷ ${status.remainingDayCount}`} />
       </ListGroup>
       <ListGroup>
-        <FigureRow title={t('home.explanation.allowance')} value={formatAmount(allowance)} />
-        <FigureRow title={t('home.explanation.spentToday')} value={formatAmount(-status.spentToday)} />
+        <FigureRow title={t('home.explanation.allowance')} value={formatFigure(allowance)} />
+        <FigureRow title={t('home.explanation.spentToday')} value={formatFigure(-status.spentToday)} />
         <FigureRow
           title={t(remainingToday < 0 ? 'home.explanation.overToday' : 'home.explanation.remainingToday')}
-          value={formatAmount(remainingToday, { sign: 'never' })}
-          color={remainingToday > 0 ? 'positive' : 'negative'}
+          value={formatFigure(Math.abs(remainingToday))}
+          color={LEVEL_COLORS[status.level]}
         />
       </ListGroup>
       <Outlook status={status} />

@@ -4,12 +4,20 @@ import type { Amount } from '../../../domain/money';
 import type { Formatters } from '../../locales/formatters';
 import type { MascotMood } from '../ui/MascotArt';
 
+export const LEVEL_COLORS = {
+  green: 'positive',
+  amber: 'warning',
+  stopSpending: 'negative',
+  overBudget: 'negative',
+} as const;
+
 interface AllowanceView {
   headline: string;
+  /** Follows a headline that does not itself say what `amount` is. */
+  qualifier?: string;
   /** Never negative: the headline says whether it is remaining or exceeded. */
   amount: Amount;
   progress: number;
-  color: 'positive' | 'warning' | 'negative';
   mood: MascotMood;
   caption: string;
   monthCaption: string;
@@ -22,12 +30,12 @@ export function createAllowanceView(
   formatAmount: Formatters['formatAmount']
 ): AllowanceView {
   function formatCaption(
-    key: 'ofToday' | 'overToday' | 'remainingMonth' | 'monthBudget' | 'monthSpending',
+    key: 'ofToday' | 'allowedToday' | 'remainingMonth' | 'monthBudget' | 'monthSpending',
     amount: Amount
   ): string {
     return t(`home.allowance.${key}`, { amount: formatAmount(amount, { trimZeros: true }) });
   }
-  const exceededView = { progress: 1, color: 'negative', mood: 'concerned' } as const;
+  const exceededView = { progress: 1, mood: 'concerned' } as const;
 
   if (status.level === 'overBudget') {
     return {
@@ -44,19 +52,18 @@ export function createAllowanceView(
     return {
       ...exceededView,
       headline: t('home.allowance.stopSpending'),
+      qualifier: t('home.allowance.overBy'),
       amount: -status.remainingToday,
-      caption: formatCaption('overToday', status.allowance),
+      caption: formatCaption('allowedToday', status.allowance),
       monthCaption,
     };
   }
 
-  const isGreen = status.level === 'green';
   return {
     headline: t('home.allowance.remaining'),
     amount: status.remainingToday,
     progress: status.allowance > 0 ? status.remainingToday / status.allowance : 0,
-    color: isGreen ? 'positive' : 'warning',
-    mood: isGreen ? 'happy' : 'concerned',
+    mood: status.level === 'green' ? 'happy' : 'concerned',
     caption: formatCaption('ofToday', status.allowance),
     monthCaption,
   };

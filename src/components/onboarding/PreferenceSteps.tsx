@@ -11,16 +11,23 @@ import { ListRow } from '../ui/ListRow';
 import { OptionCard } from '../ui/OptionCard';
 import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function LanguageStep(stepProps: StepProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowSizeClass();
   const selectedLanguage = useSettings((settings) => settings.language);
   const { mutate: updateSettings } = useUpdateSettings();
 
   return (
     <OnboardingStep {...stepProps}>
-      <EmptyState mood="happy" title={t('onboarding.language.title')} message={t('onboarding.language.message')} />
+      <EmptyState
+        isCompact={isShort}
+        mood="happy"
+        title={t('onboarding.language.title')}
+        message={t('onboarding.language.message')}
+      />
       {LANGUAGES.map((language) => (
         <OptionCard
           key={language}

@@ -85,7 +85,7 @@ export function OptionList({ options, value, onSelect, searchPlaceholder }: Opti
           />
         )}
         ListEmptyComponent={NoMatches}
-        style={styles.trigger}
+        props={{ style: styles.trigger }}
         containerStyle={styles.container}
         dropDownContainerStyle={styles.list}
         itemSeparatorStyle={styles.separator}

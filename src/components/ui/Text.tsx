@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
@@ -10,6 +16,19 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: FontWeight;
   align?: 'start' | 'center';
+}
+
+/** Readex Pro declares a descent of 0.25 em, but Arabic letters such as ي reach 0.49 em below the baseline. */
+const DESCENDER_ROOM_EM = 0.2;
+
+/** Text is clipped to its box. This extends the box downwards and leaves the layout unchanged. */
+function addDescenderRoom(style: TextStyle): TextStyle {
+  const room = Math.ceil((style.fontSize ?? 0) * DESCENDER_ROOM_EM);
+  return {
+    ...style,
+    paddingBottom: Number(style.paddingBottom ?? style.paddingVertical ?? style.padding ?? 0) + room,
+    marginBottom: Number(style.marginBottom ?? style.marginVertical ?? style.margin ?? 0) - room,
+  };
 }
 
 export function Text({
@@ -23,20 +42,16 @@ export function Text({
   const { colors } = useTheme();
   const styles = useStyles();
 
-  return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      {...textProps}
-      style={[
-        styles.base,
-        styles[align],
-        TEXT_VARIANTS[variant],
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        { color: colors[color] },
-        style,
-      ]}
-    />
-  );
+  const textStyle = StyleSheet.flatten<TextStyle>([
+    styles.base,
+    styles[align],
+    TEXT_VARIANTS[variant],
+    weight && { fontFamily: FONT_FAMILIES[weight] },
+    { color: colors[color] },
+    style,
+  ]);
+
+  return <NativeText maxFontSizeMultiplier={2} {...textProps} style={addDescenderRoom(textStyle)} />;
 }
 
 const useStyles = createStyles(({ isRtl }) => ({

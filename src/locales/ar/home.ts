@@ -27,9 +27,10 @@ export default {
   allowance: {
     remaining: 'المتبقي لك اليوم',
     stopSpending: 'توقف عن الصرف',
+    overBy: '· الزيادة',
     overBudget: 'تجاوزت الميزانية بمقدار',
     ofToday: 'من {{amount}} اليوم',
-    overToday: 'فوق {{amount}} لليوم',
+    allowedToday: 'مصروف اليوم {{amount}}',
     remainingMonth: 'باقي {{amount}} للشهر',
     monthBudget: 'الميزانية {{amount}}',
     monthSpending: 'صرفت {{amount}} هذا الشهر',

@@ -24,7 +24,7 @@ export default {
   preview: {
     incomplete: 'Give me an amount and I’ll work out your daily allowance.',
     noIncome: 'Income not steady? Leave it empty and I’ll budget from whatever you log.',
-    active: 'That’s {{monthBudget}} this month and {{allowance}} today. Whatever you don’t spend rolls over.',
+    active: 'That’s {{monthBudget}} this month and {{allowance}} today. Leftovers roll over.',
     overBudget: 'That’s {{monthBudget}} this month, and you’ve already spent more.',
   },
 };

@@ -23,9 +23,10 @@ export default {
   allowance: {
     remaining: 'You can still spend today',
     stopSpending: 'Stop spending',
+    overBy: '· over by',
     overBudget: 'Over budget by',
     ofToday: 'of {{amount}} today',
-    overToday: 'over today’s {{amount}}',
+    allowedToday: '{{amount}} allowed today',
     remainingMonth: '{{amount}} left this month',
     monthBudget: '{{amount}} budget',
     monthSpending: '{{amount}} spent this month',
