@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 
 import { chatMessages } from '../../db/schema/chat';
@@ -119,6 +119,29 @@ it('logs the same clip on Retry after a failed upload', async () => {
 
   expect(chat.recorder.startCount).toBe(1);
   expect(await chat.listTransactions()).toHaveLength(1);
+});
+
+it('shows one card for each purchase in a note', async () => {
+  const chat = await openChat();
+  chat.transcribe.mockResolvedValueOnce({ isOk: true, response: { text: 'Coffee for four and a taxi for twelve.' } });
+
+  await chat.record();
+
+  await waitFor(() => expect(screen.getAllByTestId('entry-card')).toHaveLength(2));
+});
+
+it('keeps the transcript pending when parsing fails, and logs it later without a second upload', async () => {
+  const chat = await openChat();
+  jest.spyOn(chat.functionsClient, 'parseMessage').mockResolvedValueOnce({ isOk: false, failure: 'unreachable' });
+  await chat.record();
+  await screen.findByText(/Pending/i);
+
+  act(() => chat.isOnline.setValue(false));
+  act(() => chat.isOnline.setValue(true));
+  await chat.findEntryCard();
+
+  expect(chat.transcribe).toHaveBeenCalledTimes(1);
+  expect(await chat.listTransactions()).toMatchObject([{ source: 'voice' }]);
 });
 
 it('keeps the clip, and offers to send it, after the user leaves the tab while recording', async () => {

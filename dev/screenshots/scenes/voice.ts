@@ -4,6 +4,7 @@ import type { Scene, SceneContext } from '../scene';
 
 const TRANSCRIBE_URL = '**/transcribe';
 const SPEECH_MS = 1500;
+const LIMIT_TIMEOUT_MS = 40_000;
 const SLIDE_DISTANCE = 85;
 
 /** Holds the microphone button down, and returns the pointer's position. */
@@ -39,7 +40,7 @@ export const voiceScenes: Scene[] = [
       await capture('voice-logged');
 
       const { x, y } = await pressMicrophone(context);
-      await page.getByText('0:04').waitFor();
+      await page.getByText(/^0:0[4-9]$/).waitFor();
       await capture('voice-recording');
       await page.mouse.move(x + (language === 'ar' ? SLIDE_DISTANCE : -SLIDE_DISTANCE), y, { steps: 10 });
       await capture('voice-sliding');
@@ -50,9 +51,7 @@ export const voiceScenes: Scene[] = [
     async run(context) {
       await context.openTab('Chat');
       await pressMicrophone(context);
-      await context.page.getByText('0:15').waitFor();
-      await context.page.getByText('0:24').waitFor();
-      await context.page.waitForTimeout(500);
+      await context.page.getByText(/^0:2[5-9]$/).waitFor({ timeout: LIMIT_TIMEOUT_MS });
       await context.capture('voice-countdown');
     },
   },
@@ -67,10 +66,10 @@ export const voiceScenes: Scene[] = [
       await page.getByText(t('voice.hints.noSpeech')).waitFor();
       await capture('voice-no-speech');
 
-      await page.route(TRANSCRIBE_URL, (route) => route.fulfill({ status: 429, json: {} }));
+      await page.route(TRANSCRIBE_URL, (route) => route.fulfill({ body: 'Not JSON' }));
       await recordClip(context);
       await getButton(context, t('voice.retry')).waitFor();
-      await capture('voice-quota');
+      await capture('voice-service-unavailable');
 
       await page.route(TRANSCRIBE_URL, () => undefined);
       await getButton(context, t('voice.retry')).click();

@@ -14,8 +14,8 @@ import { DURATIONS_MS, RADII } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 
 const SIZE = 48;
-const ACTIVE_SCALE = 1.2;
-const ACTIVE_HALO_SCALE = 1.52;
+const ACTIVE_SCALE = 1.15;
+const ACTIVE_HALO_SCALE = 1.4;
 const TIMING = { duration: DURATIONS_MS.short };
 
 export function MicButton(): ReactNode {

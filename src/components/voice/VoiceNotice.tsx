@@ -60,7 +60,7 @@ function HintNotice({ hint }: { hint: VoiceHint }): ReactNode {
           <Button
             size="small"
             variant="secondary"
-            label={t('voice.notNow')}
+            label={t('voice.later')}
             onPress={() => dispatch({ type: 'dismissHint' })}
           />
         </>
@@ -106,7 +106,13 @@ export function VoiceNotice(): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
-  notice: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+const useStyles = createStyles(({ colors }) => ({
+  notice: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, marginTop: SPACING.xs },
 }));

@@ -16,7 +16,7 @@ export default {
   },
   turnOffSpokenReplies: 'إيقاف الردود الصوتية',
   turnOnSpokenReplies: 'تشغيل الردود الصوتية',
-  notNow: 'ليس الآن',
+  later: 'لاحقًا',
   retry: 'أعد المحاولة',
   sendClip: 'أرسله',
   hints: {

@@ -16,7 +16,7 @@ export default {
   },
   turnOffSpokenReplies: 'Turn off spoken replies',
   turnOnSpokenReplies: 'Turn on spoken replies',
-  notNow: 'Not now',
+  later: 'Later',
   retry: 'Retry',
   sendClip: 'Send it',
   hints: {
