@@ -52,11 +52,16 @@ export async function serializeTables(executor: Executor): Promise<string> {
   return `{${fields.join(',')}}`;
 }
 
-async function insertRows(executor: Executor, table: SQLiteTable, rows: object[]): Promise<void> {
-  const columnValues = Object.keys(getTableColumns(table)).map((key) => sql`value ->> ${key}`);
+/** The batch is materialized as JSONB, because json_each would render and parse `value` again for every column. */
+async function insertRows(executor: Executor, table: SQLiteTable, rows: Record<string, unknown>[]): Promise<void> {
+  const keys = Object.keys(getTableColumns(table));
+  const columnValues = sql.raw(keys.map((_, index) => `fields ->> ${index}`).join(', '));
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    const batchJson = JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE));
-    await executor.insert(table).select(sql`select ${sql.join(columnValues, sql`, `)} from json_each(${batchJson})`);
+    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE).map((row) => keys.map((key) => row[key]));
+    const batchQuery = sql`select jsonb(value) as fields from json_each(${JSON.stringify(batch)})`;
+    await executor
+      .insert(table)
+      .select(sql`with batch as materialized (${batchQuery}) select ${columnValues} from batch`);
   }
 }
 

@@ -13,7 +13,10 @@ async function exportRecords(session) {
 describe('CSV export', () => {
   it('writes 64.25, one quoted note and a byte order mark on a German device', async () => {
     const { session, dependencies } = await createTestSession({ settings: { currency: 'EUR' } });
-    jest.spyOn(Number.prototype, 'toLocaleString').mockReturnValue('64,25');
+    const germanFormat = new Intl.NumberFormat('de-DE');
+    jest.spyOn(Number.prototype, 'toLocaleString').mockImplementation(function () {
+      return germanFormat.format(this);
+    });
     await addTransaction(session, { amount: createAmount(64.25), categoryId: 'dining', note: 'شاي, "large"' });
 
     await shareCsv(session);

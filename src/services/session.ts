@@ -32,7 +32,12 @@ export async function openSession(
   });
   const settingsStore = await loadSettingsStore(dependencies.storage, user.uid, defaults);
   const database = await openDatabase(await dependencies.databaseFiles.open(user.uid));
-  await rollBackSettings(database, settingsStore);
+  try {
+    await rollBackSettings(database, settingsStore);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
   const abortController = new AbortController();
 
   return {
