@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { Button } from '../../src/components/ui/Button';
 import { ConfirmDialog } from '../../src/components/ui/ConfirmDialog';
@@ -28,6 +28,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const { t } = useTranslation();
   const { user } = useSession();
   const deleteAccount = useDeleteAccount(() => showToast({ message: t('settings.deleteAccount.deleted') }));
+  const passwordInput = useRef<TextInput>(null);
   const [password, setPassword] = useState('');
   const [error, setError] = useState<DeletionError | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -38,7 +39,11 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   }
 
   function requestConfirmation(): void {
-    if (password === '') return setError('emptyPassword');
+    if (password === '') {
+      setError('emptyPassword');
+      passwordInput.current?.focus();
+      return;
+    }
     Keyboard.dismiss();
     setIsConfirming(true);
   }
@@ -61,6 +66,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         onPress={() => navigation.navigate('Backup')}
       />
       <TextField
+        ref={passwordInput}
         isPassword
         label={t('settings.deleteAccount.password')}
         hint={t('settings.deleteAccount.passwordHint')}

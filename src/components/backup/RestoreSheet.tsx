@@ -36,9 +36,13 @@ export function RestoreSheet({ backup, onHidden }: { backup: Backup; onHidden: (
     showToast({ type: 'success', message: getTranslator(backup.settings.language)('data.restored') });
   }
 
+  const warning =
+    currentEntryCount === 0
+      ? t('data.preview.replacesNoEntries')
+      : t('data.preview.replaces', { count: currentEntryCount });
   const footer = (
     <>
-      {restore.isError && <RefusalBanner error={restore.error} />}
+      {restore.isError ? <RefusalBanner error={restore.error} /> : <Banner icon="warning-outline" message={warning} />}
       <Button
         variant="destructive"
         label={t('data.preview.confirm')}
@@ -69,25 +73,10 @@ export function RestoreSheet({ backup, onHidden }: { backup: Backup; onHidden: (
             time: formatInstantTime(backup.createdAt),
           })}
         />
-        {dateRange && (
-          <ListRow
-            title={t('data.preview.dateRange')}
-            value={t('data.preview.fromTo', {
-              start: formatDate(dateRange.startDate),
-              end: formatDate(dateRange.endDate),
-            })}
-          />
-        )}
+        {dateRange && <ListRow title={t('data.preview.firstEntry')} value={formatDate(dateRange.startDate)} />}
+        {dateRange && <ListRow title={t('data.preview.lastEntry')} value={formatDate(dateRange.endDate)} />}
         <ListRow title={t('common.currency')} value={backup.settings.currency} />
       </ListGroup>
-      <Banner
-        icon="warning-outline"
-        message={
-          currentEntryCount === 0
-            ? t('data.preview.replacesNoEntries')
-            : t('data.preview.replaces', { count: currentEntryCount })
-        }
-      />
     </Sheet>
   );
 }

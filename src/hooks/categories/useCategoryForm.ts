@@ -12,7 +12,7 @@ export interface CategoryForm {
   isSaving: boolean;
   hasSaveFailed: boolean;
   changeFields: (changes: Partial<CategoryFields>) => void;
-  submitForm: (onSaved: () => void) => void;
+  submitForm: (onSaved: () => void, onInvalid: () => void) => void;
 }
 
 /** With a null `categoryId`, the form adds a category. */
@@ -36,12 +36,12 @@ export function useCategoryForm(
     if (changes.name !== undefined) setNameError(null);
   }
 
-  function submitForm(onSaved: () => void): void {
+  function submitForm(onSaved: () => void, onInvalid: () => void): void {
     if (isLocked.current) return;
     const otherCategories = categories.filter(({ id }) => id !== categoryId);
     const error = findCategoryNameError(fields.name, otherCategories);
     setNameError(error);
-    if (error !== null) return;
+    if (error !== null) return onInvalid();
 
     isLocked.current = true;
     save.mutate(undefined, { onSuccess: onSaved, onError: () => (isLocked.current = false) });

@@ -14,9 +14,9 @@ export default {
   preview: {
     title: 'Restore this backup?',
     createdAt: 'Backed up',
-    dateRange: 'Period',
+    firstEntry: 'First entry',
+    lastEntry: 'Last entry',
     dateAndTime: '{{date}}, {{time}}',
-    fromTo: '{{start}} – {{end}}',
     replaces_one: 'This replaces your settings and everything in Qirsh on this phone, including {{count}} entry.',
     replaces_other: 'This replaces your settings and everything in Qirsh on this phone, including {{count}} entries.',
     replacesNoEntries: 'This replaces your settings, chat and groups on this phone.',
