@@ -33,3 +33,8 @@ export interface Category {
 export function isSeededCategoryId(id: string): id is SeededCategoryId {
   return SEEDED_CATEGORY_IDS.some((seededId) => seededId === id);
 }
+
+/** Returns `id`, or the id of "other" when that category has been removed. */
+export function resolveCategoryId(categories: readonly Category[], id: string): string {
+  return categories.some((category) => category.id === id) ? id : OTHER_CATEGORY_ID;
+}
