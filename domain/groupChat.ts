@@ -1,17 +1,20 @@
 import { z } from 'zod';
 
-/** A split sentence that is not logged yet. People are names, because they may not be members. */
-const splitDraftSchema = z.object({
-  /** The user's message. */
-  messageId: z.string(),
-  /** Null until a group is selected. */
-  groupId: z.string().nullable(),
+const expenseFieldsSchema = z.object({
   amount: z.int().positive(),
   description: z.string(),
   categoryId: z.string(),
   occurredAt: z.iso.datetime({ offset: true }),
   localDate: z.iso.date(),
   excluded: z.boolean(),
+});
+
+/** A split sentence that is not logged yet. People are names, because they may not be members. */
+const splitDraftSchema = expenseFieldsSchema.extend({
+  /** The user's message. */
+  messageId: z.string(),
+  /** Null until a group is selected. */
+  groupId: z.string().nullable(),
   payerName: z.string(),
   /** Empty means everyone. */
   sharedByNames: z.array(z.string()),
@@ -32,8 +35,18 @@ const splitChoiceSchema = z.discriminatedUnion('kind', [
 ]);
 export type SplitChoice = z.infer<typeof splitChoiceSchema>;
 
+const splitAttachmentSchema = z.object({
+  kind: z.literal('splitExpense'),
+  splitExpenseId: z.string(),
+  /** The expense that Undo deleted, kept so that the card can restore it. */
+  undoneExpense: expenseFieldsSchema
+    .extend({ groupId: z.string(), payerMemberId: z.string(), sharedBy: z.array(z.string()).min(1) })
+    .optional(),
+});
+export type SplitAttachment = z.infer<typeof splitAttachmentSchema>;
+
 export const groupAttachmentSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('splitExpense'), splitExpenseId: z.string() }),
+  splitAttachmentSchema,
   z.object({ kind: z.literal('splitQuestion'), draft: splitDraftSchema, choices: z.array(splitChoiceSchema) }),
   /** Replaces a `splitQuestion` once it is answered. */
   z.object({ kind: z.literal('splitAnswer'), choice: splitChoiceSchema }),

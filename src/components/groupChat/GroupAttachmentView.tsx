@@ -16,7 +16,7 @@ interface GroupAttachmentViewProps extends AttachmentLocation {
 export function GroupAttachmentView({ attachment, language, ...location }: GroupAttachmentViewProps): ReactNode {
   switch (attachment.kind) {
     case 'splitExpense':
-      return <SplitExpenseCard id={attachment.splitExpenseId} language={language} />;
+      return <SplitExpenseCard location={location} attachment={attachment} language={language} />;
     case 'splitQuestion':
       return <SplitChoiceButtons location={location} choices={attachment.choices} language={language} />;
     case 'splitAnswer':

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Language } from '../../../domain/text';
 import { useGroupSummaries } from '../../hooks/groups/useGroupSummaries';
+import { RemovedCard } from '../chat/RemovedCard';
 import { GroupCard } from '../groups/GroupCard';
-import { Banner } from '../ui/Banner';
 import { CardQueryBoundary } from './CardQueryBoundary';
 
 export function GroupLinkCard({ groupId, language }: { groupId: string; language: Language }): ReactNode {
@@ -17,7 +17,7 @@ export function GroupLinkCard({ groupId, language }: { groupId: string; language
       {(groups) => {
         const group = groups.find(({ id }) => id === groupId);
         return group === undefined ? (
-          <Banner tone="neutral" icon="trash-outline" message={t('groupChat.card.groupDeleted')} />
+          <RemovedCard message={t('groupChat.card.groupDeleted')} />
         ) : (
           <GroupCard
             group={group}

@@ -1,27 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import type { AttachmentLocation } from '../../../domain/chat';
+import type { SplitAttachment } from '../../../domain/groupChat';
 import type { Language } from '../../../domain/text';
 import { useSplitExpenseDetail } from '../../hooks/groups/useSplitExpenseDetail';
 import { useCategories } from '../../hooks/useCategories';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { restoreSplit, undoSplit } from '../../services/groupChat/undoSplit';
 import type { SplitExpenseDetail } from '../../services/groups/groupViews';
-import { deleteSplitExpense } from '../../services/groups/splitExpenses';
+import { CardActions } from '../chat/CardActions';
+import { RemovedCard } from '../chat/RemovedCard';
 import { SplitExpenseRow } from '../groups/SplitExpenseRow';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { CardQueryBoundary } from './CardQueryBoundary';
 import { GroupLinkRow } from './GroupLinkRow';
 import { ShareList } from './ShareList';
 
-function LoggedSplitCard({ expense, group, language }: SplitExpenseDetail & { language: Language }): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
+interface SplitExpenseCardProps {
+  location: AttachmentLocation;
+  attachment: SplitAttachment;
+  language: Language;
+}
+
+function LoggedSplitCard({
+  expense,
+  group,
+  location,
+  language,
+}: SplitExpenseDetail & SplitExpenseCardProps): ReactNode {
   const navigation = useNavigation();
   const { data: categories } = useCategories();
-  const undo = useDatabaseMutation(deleteSplitExpense);
+  const undo = useDatabaseMutation(undoSplit);
 
   function openEditor(): void {
     navigation.navigate('EditSplitExpense', { groupId: group.id, splitExpenseId: expense.id });
@@ -39,42 +51,38 @@ function LoggedSplitCard({ expense, group, language }: SplitExpenseDetail & { la
       />
       <ShareList split={expense} members={group.members} language={language} />
       <GroupLinkRow groupId={group.id} groupName={group.name} language={language} />
-      <View style={styles.actions}>
-        <Button
-          label={t('common.edit')}
-          icon="create-outline"
-          variant="text"
-          size="small"
-          onPress={openEditor}
-          style={styles.action}
-        />
-        <Button
-          label={t('common.undo')}
-          icon="arrow-undo-outline"
-          variant="textNeutral"
-          size="small"
-          onPress={() => undo.mutate(expense.id)}
-          style={styles.action}
-        />
-      </View>
+      <CardActions
+        item={expense.description || group.name}
+        language={language}
+        onEdit={openEditor}
+        onUndo={() => undo.mutate({ ...location, splitExpenseId: expense.id })}
+      />
     </ListGroup>
   );
 }
 
-export function SplitExpenseCard({ id, language }: { id: string; language: Language }): ReactNode {
+function RemovedSplitCard({ location, attachment: { undoneExpense }, language }: SplitExpenseCardProps): ReactNode {
   const { t } = useTranslation(undefined, { lng: language });
+  const { formatAmount } = useFormatters(language);
+  const restore = useDatabaseMutation(restoreSplit);
 
+  if (undoneExpense === undefined) return <RemovedCard message={t('groupChat.card.removed')} />;
+  if (restore.data === 'membersMissing') return <RemovedCard message={t('groupChat.card.membersMissing')} />;
   return (
-    <CardQueryBoundary query={useSplitExpenseDetail(id)} height={270} language={language}>
-      {(detail) =>
-        detail === null ? (
-          <Banner tone="neutral" icon="arrow-undo-outline" message={t('groupChat.card.removed')} />
-        ) : (
-          <LoggedSplitCard {...detail} language={language} />
-        )
-      }
-    </CardQueryBoundary>
+    <RemovedCard
+      message={t('chat.card.undone', { amount: formatAmount(undoneExpense.amount) })}
+      restoreAction={{ label: t('chat.card.restore'), onPress: () => restore.mutate(location) }}
+    />
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row' }, action: { flex: 1 } });
+/** Shows the expense as it is now, so the card follows later edits and deletes. */
+export function SplitExpenseCard(props: SplitExpenseCardProps): ReactNode {
+  const query = useSplitExpenseDetail(props.attachment.splitExpenseId);
+
+  return (
+    <CardQueryBoundary query={query} height={270} language={props.language}>
+      {(detail) => (detail === null ? <RemovedSplitCard {...props} /> : <LoggedSplitCard {...props} {...detail} />)}
+    </CardQueryBoundary>
+  );
+}

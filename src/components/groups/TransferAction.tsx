@@ -78,4 +78,6 @@ export function TransferAction(props: { transfer: SettlementDetail; language: La
   return props.transfer.status === 'open' ? <MarkPaidButton {...props} /> : <PaidBadge {...props} />;
 }
 
-const styles = StyleSheet.create({ target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-start', justifyContent: 'center' },
+});

@@ -37,6 +37,7 @@ export default {
   },
   card: {
     cancelled: 'لم تُسجَّل',
+    membersMissing: 'تعذّرت الاستعادة: حُذفت المجموعة أو أحد أعضائها.',
     removed: 'حُذفت هذه القسمة',
     groupDeleted: 'حُذفت هذه المجموعة',
     openGroup: 'افتح «{{group}}»',

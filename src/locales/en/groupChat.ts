@@ -1,6 +1,6 @@
 export default {
-  logged: '{{amount}} split in {{group}}. Your share’s logged.',
-  loggedWithShare: '{{amount}} split in {{group}}. Your share is {{share}}.',
+  logged: 'I split {{amount}} in {{group}} and noted your share.',
+  loggedWithShare: 'I split {{amount}} in {{group}}. Your share is {{share}}.',
   loggedWithoutShare: '{{amount}} split in {{group}}, and none of it is yours. My favourite kind of bill.',
   questions: {
     noGroup: 'Splitting {{amount}} needs a group, and you don’t have one yet. Shall we start one?',
@@ -37,6 +37,7 @@ export default {
   },
   card: {
     cancelled: 'Not logged',
+    membersMissing: 'I can’t restore this: its group or one of its people is gone.',
     removed: 'Split removed',
     groupDeleted: 'This group was deleted',
     openGroup: 'Open {{group}}',

@@ -1,6 +1,6 @@
 import type { Executor } from '../../../db/database';
 import { findChatMessage, replaceAttachment } from '../../../db/queries/chatMessages';
-import { OTHER_CATEGORY_ID } from '../../../domain/category';
+import { resolveCategoryId } from '../../../domain/category';
 import type { AttachmentLocation, ReplyDraft } from '../../../domain/chat';
 import type { SplitChoice, SplitDraft } from '../../../domain/groupChat';
 import { includesName } from '../../../domain/groupNames';
@@ -38,8 +38,7 @@ async function applyChoice(
 async function createAnswerReply(context: ReplyContext, draft: SplitDraft, choice: SplitChoice): Promise<ReplyDraft> {
   if (choice.kind === 'cancel') return createNeutralReply(context.t('groupChat.cancelled'));
 
-  // The category may have been removed while the question was open.
-  const categoryId = context.categories.find(({ id }) => id === draft.categoryId)?.id ?? OTHER_CATEGORY_ID;
+  const categoryId = resolveCategoryId(context.categories, draft.categoryId);
   return processSplitDraft(context, await applyChoice(context, { ...draft, categoryId }, choice));
 }
 
