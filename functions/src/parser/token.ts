@@ -76,7 +76,10 @@ const NOUN_ROLES: readonly Role[] = [
 ];
 
 export function hasRole(token: Token | undefined, ...roles: readonly Role[]): boolean {
-  return token?.term?.roles?.some((role) => roles.includes(role)) ?? false;
+  for (const role of token?.term?.roles ?? []) {
+    if (roles.includes(role)) return true;
+  }
+  return false;
 }
 
 export function containsRole(tokens: Tokens, ...roles: readonly Role[]): boolean {
@@ -114,7 +117,7 @@ export function areAdjacent(left: Token | undefined, right: Token | undefined): 
 }
 
 export function findIndexes(tokens: Tokens, predicate: (token: Token, index: number) => boolean): number[] {
-  return tokens.flatMap((token, index) => (predicate(token, index) ? [index] : []));
+  return tokens.map((token, index) => (predicate(token, index) ? index : -1)).filter((index) => index !== -1);
 }
 
 export function findAmountIndexes(tokens: Tokens): number[] {
@@ -156,4 +159,9 @@ export function mergeMatches(tokens: Tokens, readMatch: (index: number) => Token
 /** Returns the token without a meaning, so that it is no amount, category or part of a note. */
 export function discardToken({ text, key, start, end }: Token): Token {
   return { kind: 'symbol', text, key, start, end, isDiscarded: true };
+}
+
+export function replaceMoney(tokens: Token[], index: number, changes: Partial<Money>): void {
+  const token = tokens[index];
+  if (token?.money) tokens[index] = { ...token, money: { ...token.money, ...changes } };
 }

@@ -1,4 +1,14 @@
-import { containsRole, discardToken, findAmountIndexes, hasRole, isNoun, type Token, type Tokens } from '../token';
+import {
+  containsRole,
+  discardToken,
+  findAmountIndexes,
+  hasRole,
+  isNoun,
+  isSeparator,
+  replaceMoney,
+  type Token,
+  type Tokens,
+} from '../token';
 
 /** How many tokens before a corrected amount can hold the item that the correction repeats. */
 const REPEATED_ITEM_WINDOW = 6;
@@ -37,7 +47,16 @@ export function applySelfCorrections(tokens: Tokens): Token[] {
       result[index] = discardToken(token);
       // "15 euros, no, 50" is still in euros.
       const isStillForeign = token.money?.problem === 'foreignCurrency' && !next.money.hasCurrency;
-      if (isStillForeign) result[nextIndex] = { ...next, money: { ...next.money, problem: 'foreignCurrency' } };
+      if (isStillForeign) replaceMoney(result, nextIndex, { problem: 'foreignCurrency' });
+    } else if (
+      next &&
+      hasRole(
+        tokens.slice(index + 1, nextIndex).find((word) => !isSeparator(word)),
+        'correction'
+      )
+    ) {
+      // "coffee 5, no wait, tea 4" may replace the whole entry.
+      replaceMoney(result, nextIndex, { problem: 'multipleAmounts' });
     }
   }
   return result;

@@ -6,10 +6,11 @@ import {
   findAmountIndexes,
   hasRole,
   isNoun,
-  type Money,
+  replaceMoney,
   type Token,
   type Tokens,
 } from '../token';
+import { VOCABULARY } from '../words/lexicon';
 import { isPlural } from './excludeNonAmounts';
 import { createMoney } from './parseAmounts';
 
@@ -17,11 +18,6 @@ import { createMoney } from './parseAmounts';
 const MARKER_WINDOW = 2;
 /** A larger count is probably in a smaller unit than the price: "500 g at 12 per kg". */
 const MAX_UNIT_COUNT = 100;
-
-function replaceMoney(tokens: Token[], index: number, changes: Partial<Money>): void {
-  const token = tokens[index];
-  if (token?.money) tokens[index] = { ...token, money: { ...token.money, ...changes } };
-}
 
 function replaceValue(tokens: Token[], index: number, value: number, currency: string): void {
   const money = tokens[index]?.money;
@@ -95,11 +91,17 @@ function findUnitPriceMarker(tokens: Tokens, index: number): Token | undefined {
   return isAfterPreposition && hasRole(tokens[index - 2], 'each', 'rate') ? tokens[index - 2] : undefined;
 }
 
+/** True for "تذكرتين", and false for "بنزين", whose ending is part of the word. */
+function isDual(token: Token): boolean {
+  return isNoun(token) && token.key.endsWith('ين') && !VOCABULARY.children?.has(token.key);
+}
+
 /** "at" marks a unit price only after a plural count: "3 coffees at 4.50", but not "dinner for 2 at 58". */
 function findCount(tokens: Tokens, marker: Token): number | undefined {
   const isCounted = (token: Token, index: number): boolean =>
     isCount(token) && !hasRole(tokens[index - 1], 'modelName', 'label');
   const index = tokens.findIndex(isCounted);
+  if (index === -1) return tokens.some(isDual) ? 2 : undefined;
   const needsPlural = hasRole(marker, 'timePreposition');
   return needsPlural && !tokens.slice(index + 1).some(isPlural) ? undefined : tokens[index]?.number?.value;
 }

@@ -30,7 +30,7 @@ const CARD_DIGITS = /^\d{4}$/;
 const LONG_DIGITS = /^\d{9,}$/;
 
 function isItem(token: Token | undefined): boolean {
-  return hasCategory(token) && (token?.term?.evidence ?? 'item') === 'item';
+  return hasCategory(token) && !isMoneyVerb(token) && (token?.term?.evidence ?? 'item') === 'item';
 }
 
 export function isPlural(token: Token | undefined): boolean {
@@ -116,7 +116,9 @@ function isPartySize(candidate: Candidate): boolean {
   const isAfterSplit = hasRole(tokens[index - 2], 'split') && hasRole(previous, 'purposeMarker', 'stopword');
   if (isAfterSplit || hasRole(previous, 'amongMarker', 'us')) return (previousIndex ?? nextIndex) !== undefined;
   if (!hasRole(previous, 'beneficiaryMarker') || isArabic(previous)) return false;
-  if (followsLeadingAmount(candidate)) return true;
+  const isMealSize =
+    tokens[index - 2]?.term?.typicalHour !== undefined && readInteger(tokens[index], 2, MAX_SMALL_COUNT) !== null;
+  if (isMealSize || followsLeadingAmount(candidate)) return true;
   return nextIndex !== undefined && !listTokensToNext(candidate).some(isItem) && !precedesItem(tokens, nextIndex);
 }
 

@@ -1,4 +1,4 @@
-import { GB, strict } from 'chrono-node/en';
+import { strict } from 'chrono-node';
 
 import { addMonths, getDaysInMonth, getMonth, type LocalDate, type Month } from '../../../../domain/calendar';
 import { readInteger } from '../amounts/parseNumbers';
@@ -39,13 +39,14 @@ function createDateReference(date: LocalDate | null, today: LocalDate): DateRefe
 
 /** Returns the month-first and day-first readings of "1/11/2027", in chronological order. */
 function listNumericDateReadings(text: string, today: LocalDate): LocalDate[] {
-  const dates = [strict, GB].flatMap((parser) => {
-    const start = parser.parse(text, new Date(today))[0]?.start;
-    if (!start?.isCertain('day') || !start.isCertain('month')) return [];
-    const year = start.isCertain('year') ? (start.get('year') ?? undefined) : undefined;
-    return resolveDateParts({ day: start.get('day') ?? 1, month: start.get('month') ?? 1, year }, today) ?? [];
-  });
-  return [...new Set(dates)].sort();
+  const start = strict.parse(text, new Date(today))[0]?.start;
+  const [day, month] = [start?.get('day'), start?.get('month')];
+  if (!start?.isCertain('day') || !day || !month) return [];
+
+  const year = start.isCertain('year') ? (start.get('year') ?? undefined) : undefined;
+  const canSwap = day <= 12 && !text.startsWith(String(year));
+  const readings = [{ day, month, year }, ...(canSwap ? [{ day: month, month: day, year }] : [])];
+  return [...new Set(readings.flatMap((parts) => resolveDateParts(parts, today) ?? []))].sort();
 }
 
 export function readNumericDate(tokens: Tokens, index: number, today: LocalDate): TokenMatch | null {

@@ -14,7 +14,7 @@ import { extractNote } from './extractNote';
 import { findRestraint, type Restraint } from './findRestraint';
 import { createRejection, type Rejection } from './rejection';
 import { splitSegments, type Segment } from './splitSegments';
-import { isExcluded } from './workCosts';
+import { isExcluded, isWholeMessageWorkCost } from './workCosts';
 
 export interface EntryDraft {
   entry: ParsedEntry;
@@ -26,6 +26,7 @@ interface EntryContext {
   now: LocalDateTime;
   direction: Direction;
   defaultDate: LocalDate | null;
+  isWorkCost: boolean;
   /** The tokens that name the participants, or null when the entry is not a split. */
   splitTokens: Tokens | null;
 }
@@ -88,7 +89,7 @@ function buildEntry(segment: Segment, context: EntryContext): EntryDraft | Rejec
     category,
     occurredAt: formatZonedInstant(date ?? now.date, time, request),
     note: extractNote(tokens, request.text),
-    excluded: isExcluded(tokens, direction, category),
+    excluded: context.isWorkCost || isExcluded(tokens, direction, category),
     ...(participants ?? { payer: null, sharedBy: [], excludeNames: [], groupName: null }),
   };
   return { entry, isCategoryCertain: isCertain };
@@ -117,11 +118,12 @@ export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDa
   if (hasUnexplainedAmount(segments, directions)) return createRejection('multipleAmounts', tokens);
 
   const drafts: EntryDraft[] = [];
+  const isWorkCost = segments.length > 1 && isWholeMessageWorkCost(tokens);
   let defaultDate = findClosingDate(segments);
   for (const [index, segment] of segments.entries()) {
     const direction = directions[index] ?? 'unclear';
     const splitTokens = direction === 'income' ? null : (splitTokenLists[index] ?? null);
-    const draft = buildEntry(segment, { request, now, direction, defaultDate, splitTokens });
+    const draft = buildEntry(segment, { request, now, direction, defaultDate, isWorkCost, splitTokens });
     if ('reason' in draft) return draft;
     drafts.push(draft);
     defaultDate = segment.tokens.findLast((token) => token.when?.date)?.when?.date ?? defaultDate;

@@ -6,6 +6,7 @@ import {
   hasRole,
   isMoneyVerb,
   isNoun,
+  isUnknownWord,
   type Token,
   type Tokens,
 } from '../token';
@@ -58,14 +59,16 @@ function classifyGetVerb({ tokens, amountIndex }: Segment, verbIndex: number): D
   const byNouns = classifyByNouns(tokens);
   if (byNouns) return byNouns;
   const between = tokens.slice(verbIndex + 1, amountIndex);
-  if (verbIndex > amountIndex || between.some((token) => isNoun(token) || hasRole(token, 'article'))) return 'expense';
-  if (containsRole(between, 'pricePrefix', 'beneficiaryMarker')) return 'expense';
+  const hasGoods = between.some(isNoun) || containsRole(between, 'pricePrefix', 'beneficiaryMarker');
+  if (verbIndex > amountIndex || hasGoods || hasCategory(tokens[verbIndex - 1])) return 'expense';
+
   const object = findNextContent(tokens, amountIndex);
-  return object && isExpenseItem(object) ? 'expense' : 'income';
+  if (object && isExpenseItem(object)) return hasRole(object, 'gratuity') ? 'income' : 'expense';
+  return containsRole(between, 'article') ? 'unclear' : 'income';
 }
 
 /** Decides "paid", "sent" and "bought" by their subject and object. */
-function classifyOutgoingVerb({ tokens }: Segment, verbIndex: number): Direction {
+function classifyOutgoingVerb({ tokens, amountIndex }: Segment, verbIndex: number): Direction {
   const verb = tokens[verbIndex];
   const subject = tokens[verbIndex - 1];
   const isTransfer = hasRole(verb, 'transferVerb');
@@ -74,6 +77,9 @@ function classifyOutgoingVerb({ tokens }: Segment, verbIndex: number): Direction
     (token, index) => hasRole(token, 'selfObject') && (index === 1 || hasRole(clause[index - 1], 'recipientMarker'))
   );
   if (isToSelf && isTransfer) return 'income';
+  const isPaidByStranger =
+    verbIndex === 1 && isUnknownWord(subject) && hasRole(tokens[amountIndex + 1], 'purposeMarker');
+  if (isPaidByStranger && isTransfer && !hasRole(verb, 'firstPerson')) return 'unclear';
   if (!isPerson(subject) || hasRole(tokens[verbIndex + 1], 'recipientMarker')) return 'expense';
   if (isTransfer && (hasRole(subject, 'incomeSource') || !hasRole(verb, 'payVerb'))) return 'income';
   return isTransfer || hasRole(verb, 'buyVerb') ? 'unclear' : 'expense';
@@ -95,8 +101,9 @@ function classifyByVerb(segment: Segment, verbIndex: number): Direction {
   if (hasRole(verb, 'sellVerb')) return classifySellVerb(segment, verbIndex);
   if (hasRole(verb, 'incomeVerb')) {
     const isBillReceived = containsRole(tokens.slice(0, segment.amountIndex + 2), 'charge');
-    const isRefund = containsRole(tokens, 'incomeNoun', 'reimbursement', 'repayment', 'incomeSource');
-    return isBillReceived && !isRefund && !hasPersonAfter(tokens, 'sourceMarker') ? 'expense' : 'income';
+    const isPayment =
+      hasCategory(verb) || containsRole(tokens, 'incomeNoun', 'reimbursement', 'repayment', 'incomeSource');
+    return isBillReceived && !isPayment && !hasPersonAfter(tokens, 'sourceMarker') ? 'expense' : 'income';
   }
   return hasRole(verb, 'getVerb') ? classifyGetVerb(segment, verbIndex) : classifyOutgoingVerb(segment, verbIndex);
 }
@@ -104,7 +111,7 @@ function classifyByVerb(segment: Segment, verbIndex: number): Direction {
 /** True for "zorba 45"; false for "my cat is 12" and a bare "45". */
 function isTerseEntry({ tokens, money }: Segment): boolean {
   const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.when).length;
-  if (!tokens.some(isNoun)) return false;
+  if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand');
   if (money.hasCurrency || containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
   return wordCount <= MAX_TERSE_WORD_COUNT && !containsRole(tokens, 'copula', 'self');
 }
@@ -115,7 +122,8 @@ function hasPlusSign({ tokens, amountIndex }: Segment): boolean {
 
 function classifyIntent(segment: Segment, previous?: { segment: Segment; direction: Direction }): Direction {
   const { tokens } = segment;
-  if (containsRole(tokens, 'ownTransfer') && !tokens.some(hasCategory)) return 'unclear';
+  const isPurchase = tokens.some((token) => hasCategory(token) || hasRole(token, 'completedVerb'));
+  if (containsRole(tokens, 'ownTransfer') && !isPurchase) return 'unclear';
   const verbIndex = findVerbIndex(segment);
   if (verbIndex !== -1) return classifyByVerb(segment, verbIndex);
 

@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH } from '../../../../domain/transaction';
-import { hasRole, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from '../token';
+import { hasCategory, hasRole, isArabic, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from '../token';
 import { findCategoryTermIndex } from './classifyCategory';
 
 /** A note extends at most this many tokens to either side of the word that names the item. */
@@ -30,20 +30,32 @@ function findItemIndex(tokens: Tokens): number {
   return tokens.findIndex(isNoteWord);
 }
 
-/** A count or model number stays in the note: "2 coffees", "iPhone 15". */
-function canBoundNote(token: Token | undefined): boolean {
-  return isNoteWord(token) || (token?.number !== undefined && !token.money);
+/** A count or a size stays in the note: "2 coffees", "iPhone 15", "size 10 shoes". */
+function canBoundNote(tokens: Tokens, index: number): boolean {
+  const isCount = (token: Token | undefined): boolean => token?.number !== undefined && !token.money;
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (hasRole(token, 'unit')) return isArabic(token) || isCount(previous);
+  if (hasRole(token, 'label') && isCount(next)) return true;
+  return isNoteWord(token) || (isCount(token) && !hasRole(next, 'percent'));
+}
+
+/** English modifiers precede their noun. Arabic ones follow it, so only other items and counts are kept before it. */
+function canPrecedeItem(tokens: Tokens, index: number): boolean {
+  const token = tokens[index];
+  if (endsNote(tokens, index)) return false;
+  if (hasRole(token, 'conjunction', 'article', 'unit', 'genitive') || token?.term?.durationMinutes) return true;
+  return isArabic(token) && !token?.number ? hasCategory(token) : canBoundNote(tokens, index);
 }
 
 /** Returns the phrase around the item, in the spelling of `text`, with its first letter capitalised. */
 export function extractNote(tokens: Tokens, text: string): string {
   const itemIndex = findItemIndex(tokens);
   let [firstIndex, lastIndex] = [itemIndex, itemIndex];
-  for (let index = itemIndex - 1; index >= itemIndex - MAX_ITEM_DISTANCE && !endsNote(tokens, index); index -= 1) {
-    if (canBoundNote(tokens[index])) firstIndex = index;
+  for (let index = itemIndex - 1; index >= itemIndex - MAX_ITEM_DISTANCE && canPrecedeItem(tokens, index); index -= 1) {
+    if (canBoundNote(tokens, index)) firstIndex = index;
   }
   for (let index = itemIndex + 1; index <= itemIndex + MAX_ITEM_DISTANCE && !endsNote(tokens, index); index += 1) {
-    if (canBoundNote(tokens[index])) lastIndex = index;
+    if (canBoundNote(tokens, index)) lastIndex = index;
   }
 
   const [first, last] = [tokens[firstIndex], tokens[lastIndex]];

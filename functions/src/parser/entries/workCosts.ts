@@ -1,5 +1,5 @@
 import type { TransactionType } from '../../../../domain/transaction';
-import { containsRole, hasRole, type Tokens } from '../token';
+import { containsRole, hasCategory, hasRole, type Token, type Tokens } from '../token';
 import type { Role } from '../vocabulary/role';
 
 /** How many tokens before a marker its negator can be: "won't be reimbursed". */
@@ -20,4 +20,11 @@ export function isExcluded(tokens: Tokens, type: TransactionType, category: stri
   // "للشغل" is "for work", except after a ride, where it is "to work".
   const isForWork = containsAffirmed(tokens, 'workPurpose') && category !== 'transport';
   return type === 'expense' && (isForWork || containsAffirmed(tokens, 'workCost'));
+}
+
+/** True when one marker covers every entry: "business trip: hotel 300, taxi 40" and "…, both for work". */
+export function isWholeMessageWorkCost(tokens: Tokens): boolean {
+  const isForAll = (token: Token, index: number): boolean =>
+    hasRole(token, 'allEntries') && hasRole(tokens[index + 1], 'workCost', 'workPurpose', 'reimbursement');
+  return (hasRole(tokens[0], 'workCost') && !hasCategory(tokens[0])) || tokens.some(isForAll);
 }

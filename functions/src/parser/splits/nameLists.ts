@@ -38,21 +38,29 @@ interface NameListOptions {
   needsKnownName: boolean;
 }
 
+/** Adds a word to the list as a new name, or as the second word of the last one. False when it is neither. */
+function appendNewName(names: string[], token: Token, previous: Token | undefined): boolean {
+  if (names.length === 0 || isListConnector(previous)) names.push(token.text);
+  else if (hasAttachedConjunction(token)) names.push(token.text.slice(1));
+  else if (isUnknownWord(previous)) names.push(`${names.pop()} ${token.text}`);
+  else return false;
+  return true;
+}
+
 /** Reads the people listed from `startIndex`. */
-function readNameList(tokens: Tokens, startIndex: number, options: NameListOptions): string[] {
+function readNameList(tokens: Tokens, startIndex: number, { payerName, needsKnownName }: NameListOptions): string[] {
   const names: string[] = [];
   for (let index = startIndex; index < tokens.length; index += 1) {
-    const token = tokens[index];
-    const name = readKnownName(token) ?? (hasRole(token, 'payerPronoun') ? options.payerName : null);
-    const isAfterConnector = names.length > 0 && isListConnector(tokens[index - 1]);
-    if (isAfterConnector && isPredicate(tokens[index + 1])) break;
+    const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+    const isStarted = names.length > 0;
+    const isAfterConnector = isStarted && isListConnector(previous);
+    if (isAfterConnector && isPredicate(next)) break;
+
+    const name = readKnownName(token) ?? (hasRole(token, 'payerPronoun') ? payerName : null);
+    const repeatsMarker = isAfterConnector && hasRole(token, 'purposeMarker');
     if (name !== null) names.push(name);
-    else if (isListConnector(token) || (isAfterConnector && hasRole(token, 'purposeMarker'))) continue;
-    else if (!canBeNewName(token) || (options.needsKnownName && names.length === 0)) break;
-    else if (isAfterConnector || names.length === 0) names.push(token.text);
-    else if (hasAttachedConjunction(token)) names.push(token.text.slice(1));
-    else if (isUnknownWord(tokens[index - 1])) names.push(`${names.pop()} ${token.text}`);
-    else break;
+    else if ((isStarted && isListConnector(token)) || repeatsMarker) continue;
+    else if (!canBeNewName(token) || (needsKnownName && !isStarted) || !appendNewName(names, token, previous)) break;
   }
   return names;
 }

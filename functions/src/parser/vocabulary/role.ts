@@ -5,6 +5,7 @@ type GrammarRole =
   | 'filler' // Removed before parsing: "um".
   | 'stopword' // Has no effect, and never starts or ends a note: "the".
   | 'article' // "a".
+  | 'genitive' // "of".
   | 'separator' // Ends a clause: ",".
   | 'conjunction' // Ends a clause, or joins the parts of a number: "and".
   | 'sentenceBreak' // The preferred boundary between entries: "then".
@@ -21,7 +22,7 @@ type NumberRole =
   | 'decimalPoint' // "point".
   | 'minus' // Subtracts a fraction: "إلا".
   | 'dash'
-  | 'rangeMarker' // "or".
+  | 'rangeMarker' // Joins two figures of which neither is the amount: "or".
   | 'percent'
   | 'unit' // The number before it is a quantity: "kg".
   | 'label' // The number after it is an identifier: "size".
@@ -68,6 +69,7 @@ type DirectionRole =
   | 'incomeNoun' // "bonus".
   | 'expenseNoun' // "expense".
   | 'charge' // Receiving one is an expense: "bill".
+  | 'gratuity' // Getting one is income: "tip".
   | 'ownTransfer' // Neither income nor an expense: "withdrew".
   | 'selfObject' // "me".
   | 'person' // "brother".
@@ -77,6 +79,7 @@ type DirectionRole =
   | 'workCost' // "business trip".
   | 'workPurpose' // "للشغل".
   | 'reimbursement'
+  | 'allEntries' // "both".
   | 'personalCost'; // "not for work".
 
 type RestraintRole =

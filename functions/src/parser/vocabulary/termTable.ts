@@ -39,3 +39,8 @@ export interface Definition {
 
 /** `terms` is a comma-separated list of words and phrases that share the definition. */
 export type TermTable = readonly (Definition & { terms: string })[];
+
+/** Returns every start joined to every ending. */
+export function combineAffixes(starts: readonly string[], endings: readonly string[]): string[] {
+  return starts.flatMap((start) => endings.map((ending) => start + ending));
+}

@@ -7,6 +7,7 @@ import { ARABIC_ARTICLE } from './wordForms';
 
 /** Shorter words have too many neighbours at an edit distance of 1. */
 const MIN_TYPO_LENGTH = 5;
+const MIN_DOUBLE_TYPO_LENGTH = 9;
 /** Arabic letters that dialects pronounce, and therefore spell, alike. */
 const DIALECT_LETTERS: Readonly<Record<string, string>> = { ث: 'ت', ذ: 'د', ظ: 'ض', ص: 'س', چ: 'ج', گ: 'ق', ڤ: 'ف' };
 
@@ -43,6 +44,7 @@ function isTypo(word: string, term: string): boolean {
   if (word === term) return true;
   const length = Math.max(word.length, term.length);
   if (length < MIN_TYPO_LENGTH) return false;
+  if (word.length >= MIN_DOUBLE_TYPO_LENGTH && word.at(-1) === term.at(-1)) return distance(word, term) <= 2;
   if (word.length !== term.length) return distance(word, term) === 1;
   return isTransposition(word, term) || (length > MIN_TYPO_LENGTH && distance(word, term) === 1);
 }

@@ -1,4 +1,4 @@
-import { hasRole, isArabic, joinTokens, type Token, type Tokens } from '../token';
+import { hasRole, joinTokens, type Token, type Tokens } from '../token';
 import { matchPhrase, mergeDefinitions, VOCABULARY, type Lexicon, type PhraseMatch } from './lexicon';
 import { ARABIC_ARTICLE } from './wordForms';
 
@@ -9,10 +9,8 @@ interface Reading {
 
 const MAX_PHRASE_WORD_COUNT = 8;
 const MAX_PREFIX_COUNT = 2;
-/** "and", "with" and "for", which attach to any word. */
-const PREFIXES = ['و', 'ب', 'ل'];
-/** "in" and "on", which attach only before the article. */
-const ARTICLE_PREFIXES = ['ف', 'ع'];
+/** The shortest word that each prefix can start: "and", "with", "for", then "so" or "in", and "on". */
+const MIN_LENGTH_BY_PREFIX: Readonly<Record<string, number>> = { و: 2, ب: 2, ل: 2, ف: 5, ع: 5 };
 const FIRST_LETTER = /^.[\p{M}ـ]*/u;
 
 function matchLongestPhrase(words: Tokens, context: Lexicon): PhraseMatch | null {
@@ -30,8 +28,7 @@ function hasArticleAfterPrefix(key: string): boolean {
 /** Splits the first letter off an Arabic word when that letter can be an attached conjunction or preposition. */
 function splitPrefix(word: Token): [prefix: Token, stem: Token] | null {
   const key = word.key.charAt(0);
-  const isPrefix = PREFIXES.includes(key) || (ARTICLE_PREFIXES.includes(key) && hasArticleAfterPrefix(word.key));
-  if (!isPrefix || !isArabic(word) || word.key.length < 2) return null;
+  if (word.key.length < (MIN_LENGTH_BY_PREFIX[key] ?? Infinity)) return null;
 
   const text = FIRST_LETTER.exec(word.text)?.[0] ?? '';
   const boundary = word.start + text.length;

@@ -9,6 +9,8 @@ const TOKEN_PATTERNS: readonly [Token['kind'], string][] = [
   ['numericDate', `${DIGIT}{1,2}[-/.]${DIGIT}{1,2}[-/.]${DIGIT}{4}`],
   ['numericDate', `${DIGIT}{1,2}/${DIGIT}{1,2}(?:/${DIGIT}{2})?(?![.,]?${DIGIT})`],
   ['clockTime', `${DIGIT}{1,2}:${DIGIT}{2}(?!${DIGIT})`],
+  // Scientific notation is not an amount.
+  ['word', `\\d+e\\d+`],
   ['digits', `(?:(?<![\\p{L}.])[.٫])?${DIGIT}+(?:[.,،٫٬'’]${DIGIT}+)*`],
   // A digit between Latin letters is a letter of Arabic written in Latin script: "dafa3t".
   ['word', `\\p{L}(?:[\\p{L}\\p{M}\\u200c\\u200d]|['’](?=\\p{L})|(?<=[a-z])\\d(?=[a-z]))*`],

@@ -1,4 +1,4 @@
-import type { TermTable } from '../termTable';
+import { combineAffixes, type TermTable } from '../termTable';
 
 const UNITS = [
   'صفر',
@@ -38,10 +38,7 @@ const HEAD_COUNTS = ['الثلاثة, التلاتة, ثلاثتنا', 'الار
 const ORDINALS = 'الاول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر'.split(' ');
 
 function combineStems(stems: string, endings: readonly string[]): string {
-  return stems
-    .split(' ')
-    .flatMap((stem) => endings.map((ending) => stem + ending))
-    .join(', ');
+  return combineAffixes(stems.split(' '), endings).join(', ');
 }
 
 function addArticle(terms: string): string {
@@ -74,7 +71,7 @@ export const ARABIC_NUMBERS: TermTable = [
   { fraction: 0.75, terms: `ثلاث ارباع, ثلاثة ارباع, تلات ارباع, تلت ارباع, تلاتربع` },
   { roles: ['decimalPoint'], terms: `فاصلة, فاصل, نقطة, بوينت` },
   { roles: ['minus'], terms: `الا` },
-  { roles: ['rangeMarker'], terms: `او, ولا, الى, ل, لين, او يمكن, يمكن` },
+  { roles: ['rangeMarker'], terms: `او, ولا, الى, ل, لين, او يمكن, ناقص, يمكن` },
   { roles: ['percent'], terms: `بالمية, بالمئة, بالمائة, في المية, في المئة, في المائة` },
   {
     roles: ['unit'],

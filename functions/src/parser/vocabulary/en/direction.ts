@@ -26,9 +26,9 @@ export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['incomeVerb'],
     terms: `received, recieved, receive, rcvd, earned, earn, earnt, won, got paid, get paid, got payed, was paid,
-      been paid, came in, come in, came through, landed, credited, collected, inherited, refunded, got refunded,
-      got back, reimbursed, got reimbursed, cashed out, brought in, took home, got tipped, was given, got given,
-      hit my account, paid me back, paid out, netted`,
+      been paid, came in, come in, came through, landed, dropped in, deposited into my account, hit the bank,
+      credited, collected, inherited, refunded, got refunded, got back, reimbursed, got reimbursed, cashed out,
+      brought in, took home, got tipped, was given, got given, hit my account, paid me back, paid out, netted`,
   },
   { roles: ['sellVerb'], terms: `sold, sell, flipped, resold, returned` },
   {
@@ -43,8 +43,9 @@ export const ENGLISH_DIRECTION: TermTable = [
     roles: ['incomeNoun'],
     terms: `income, earnings, revenue, profit, refund, tax refund, tax return, rebate, cashback, cash back, dividend,
       interest, royalty, royalties, freelance, freelancing, side gig, side hustle, side job, tips, winnings, prize,
-      payout, inheritance, scholarship, grant, reimbursement, birthday money, gift money, eid money, christmas money,
-      rental income, child benefit, benefits, money in, sales, deposit back, consulting`,
+      payout, inheritance, scholarship, grant, reimbursement, birthday money, babysitting money, tutoring money,
+      gift money, eid money, christmas money, rental income, child benefit, benefits, money in, sales, deposit back,
+      consulting`,
   },
   {
     roles: ['expenseNoun'],
@@ -54,7 +55,7 @@ export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['ownTransfer'],
     terms: `withdrew, withdraw, withdrawal, atm, savings, savings account, borrowed, lent, loaned, moved, deposited,
-      exchanged, invested, transfer`,
+      deposit, exchanged, invested, 401k, ira, transfer`,
   },
   { roles: ['selfObject'], terms: `me, us` },
   {
@@ -66,7 +67,7 @@ export const ENGLISH_DIRECTION: TermTable = [
   },
   {
     roles: ['incomeSource'],
-    terms: `client, customer, tenant, lodger, buyer, boss, employer, company, work, job, government, irs, hmrc,
+    terms: `client, customer, tenant, lodger, buyer, boss, employer, company, work, job, government, bank, irs, hmrc,
       upwork, fiverr`,
   },
   { roles: ['employer'], terms: `boss, employer, company, work, office, hr, finance, firm, manager` },
@@ -97,4 +98,6 @@ export const ENGLISH_DIRECTION: TermTable = [
   },
   { roles: ['reimbursement'], terms: `will be reimbursed, to be reimbursed, get reimbursed, getting reimbursed` },
   { roles: ['personalCost'], terms: `not for work, not work, not a work expense, personal, include it, count it` },
+  { roles: ['allEntries', 'stopword'], terms: `both, all, all of it` },
+  { roles: ['gratuity'], terms: `tip, gift, present, donation` },
 ];

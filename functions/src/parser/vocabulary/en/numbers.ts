@@ -27,7 +27,7 @@ export const ENGLISH_NUMBERS: TermTable = [
   { fraction: 0.75, terms: `three quarters, three quarters of` },
   { roles: ['ordinalSuffix'], terms: `st, nd, rd, th` },
   { roles: ['decimalPoint'], terms: `point, dot` },
-  { roles: ['rangeMarker'], terms: `or, to, or maybe, maybe, or was it` },
+  { roles: ['rangeMarker'], terms: `or, to, or maybe, minus, less, maybe, or was it` },
   { roles: ['percent'], terms: `percent, per cent, pct` },
   {
     roles: ['unit'],
@@ -40,7 +40,8 @@ export const ENGLISH_NUMBERS: TermTable = [
     roles: ['label'],
     terms: `number, num, size, gate, terminal, platform, route, line, zone, level, floor, aisle, pump, unit, apt,
       exit, highway, season, episode, chapter, volume, vol, part, version, grade, age, aged, spf, ref, ending,
-      ending in, room, table, order number, invoice number, turned, turning, week`,
+      ending in, room, table, table for, reservation for, party of, order number, invoice number, turned, turning,
+      week`,
   },
   {
     roles: ['modelName'],

@@ -42,7 +42,7 @@ export const ENGLISH_TIME: TermTable = [
   { month: 12, dayOfMonth: 25, terms: `christmas day, on christmas` },
   { month: 12, dayOfMonth: 26, terms: `boxing day` },
   { roles: ['dayPart'], typicalHour: 9, terms: `morning, this morning` },
-  { roles: ['dayPart'], typicalHour: 12, terms: `noon, midday, lunchtime` },
+  { roles: ['dayPart'], typicalHour: 12, terms: `midday, at noon, around noon, lunchtime` },
   { roles: ['dayPart'], typicalHour: 15, terms: `afternoon, this afternoon, arvo` },
   { roles: ['dayPart'], typicalHour: 19, terms: `evening, this evening, last evening` },
   { roles: ['dayPart'], typicalHour: 21, terms: `at night, tonight, last night, last nite` },
