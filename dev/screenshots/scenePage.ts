@@ -74,10 +74,9 @@ export async function openScenePage(
   // Silences Metro's sockets, so that saving a file does not reload the page in the middle of a scene.
   await context.routeWebSocket(/.*/, () => undefined);
   if (isOptimized) {
-    await context.route(`${PREVIEW_URL}/`, async (route) => {
-      const html = await (await route.fetch()).text();
-      await route.fulfill({ contentType: 'text/html', body: html.replace('dev=true', 'dev=false') });
-    });
+    await context.route(/dev=true/, (route) =>
+      route.continue({ url: route.request().url().replace('dev=true', 'dev=false') })
+    );
   }
 
   const page = await context.newPage();
