@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listGroups } from '../../db/queries/groups';
 import { listSettlements } from '../../db/queries/settlements';
@@ -93,4 +93,30 @@ it('creates the first group from a chat question that was asked before a restart
 
   expect(await screen.findByLabelText('Omar, $15.00')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open Friends' })).toBeOnTheScreen();
+});
+
+it('shares the settlement as plain text', async () => {
+  const app = await renderSignedInApp({ seed: seedPizza });
+  await openTrip();
+
+  await pressButton('Share the settlement');
+
+  await waitFor(() =>
+    expect(app.dependencies.fileExchange.sharedTexts).toEqual([expect.stringContaining('• B → A: $15.00')])
+  );
+});
+
+it('keeps the typed names when creating a group fails, and succeeds on a second attempt', async () => {
+  const app = await renderSignedInApp();
+  await openTab('Groups');
+  await pressButton('New group');
+  fireEvent.changeText(await screen.findByLabelText('Group name'), 'Trip');
+  fireEvent.changeText(screen.getByLabelText('Who else is in it?'), 'Sam, Lina');
+  app.dependencies.databaseFiles.failNextWrite();
+
+  await pressButton('Create group');
+  await screen.findAllByText('That wasn’t saved. Please try again.');
+  await pressButton('Create group');
+
+  expect(await screen.findByText('3 people · $0.00 spent')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import type { GroupWithMembers } from '../../../domain/group';
 import type { Language } from '../../../domain/text';
 import type { Session } from '../../../src/services/session';
 import { addGroup, addSplitExpense, payTransfer } from '../../../tests/support/groupBuilders';
@@ -36,10 +35,10 @@ const SAMPLES = {
 async function seedTrip(session: Session, language: Language): Promise<void> {
   const { trip, flat, names, descriptions } = SAMPLES[language];
   const [lina, sam, omar, sarah] = names;
-  const flatGroup: GroupWithMembers = await addGroup(session, [omar], flat);
+  const flatGroup = await addGroup(session, [omar], flat);
   await addSplitExpense(session, flatGroup, { amount: 84, description: '', categoryId: 'bills' });
 
-  const group: GroupWithMembers = await addGroup(session, names, trip);
+  const group = await addGroup(session, names, trip);
   const expenses = [
     { amount: 420, payer: lina, categoryId: 'bills', occurredAt: '2027-01-09T15:00:00' },
     { amount: 150, payer: sarah, categoryId: 'fun', occurredAt: '2027-01-11T10:00:00' },
@@ -149,7 +148,7 @@ export const groupScenes: Scene[] = [
     async seed(session, language) {
       const { longGroup, longName, names, descriptions } = SAMPLES[language];
       await session.settingsStore.update({ currency: 'LBP' });
-      const group: GroupWithMembers = await addGroup(session, [longName, names[0]], longGroup);
+      const group = await addGroup(session, [longName, names[0]], longGroup);
       const description = `${descriptions.join(' ')} `.repeat(3);
       await addSplitExpense(session, group, { amount: 375_000_000, payer: longName, description });
     },

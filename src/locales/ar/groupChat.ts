@@ -30,7 +30,7 @@ export default {
   debts: {
     noGroups: 'لا أحد مدين لك… حتى الآن. جرّب: «دفعت 60 عشاء بيني وبين سامي».',
     none: 'لا لك ولا عليك. البحر هادئ.',
-    noCredit: 'لا أحد مدين لك الآن.',
+    summary: { noCredit: 'لا أحد مدين لك الآن.', noDebt: 'لا شيء عليك لأحد.', both: 'هذا ما لك وما عليك.' },
     toSelf: 'لك عند {{from}} {{amount}} في «{{group}}».',
     fromSelf: 'عليك دفع {{amount}} إلى {{to}} في «{{group}}».',
     betweenOthers: 'على {{from}} دفع {{amount}} إلى {{to}} في «{{group}}».',

@@ -30,7 +30,7 @@ export default {
   debts: {
     noGroups: 'Nobody owes you. Yet. Try “I paid 60 for dinner, split with Sam”.',
     none: 'Nobody owes you, and you owe nobody. Smooth waters.',
-    noCredit: 'Nobody owes you right now.',
+    summary: { noCredit: 'Nobody owes you right now.', noDebt: 'You owe nobody.', both: 'Here’s where you stand.' },
     toSelf: '{{from}} owes you {{amount}} in {{group}}.',
     fromSelf: 'You owe {{to}} {{amount}} in {{group}}.',
     betweenOthers: '{{from}} owes {{to}} {{amount}} in {{group}}.',

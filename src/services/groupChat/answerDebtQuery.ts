@@ -7,6 +7,11 @@ import { loadGroupSummaries } from '../groups/groupViews';
 import type { Session } from '../session';
 import { createDebtReply } from './debtReply';
 
+function selectSummary(incomingCount: number, outgoingCount: number): 'noCredit' | 'noDebt' | 'both' {
+  if (incomingCount === 0) return 'noCredit';
+  return outgoingCount === 0 ? 'noDebt' : 'both';
+}
+
 /** Lists the open transfers to the user, then those from the user. */
 export async function answerDebtQuery(session: Session, executor: Executor, language: Language): Promise<ReplyDraft> {
   const t = getTranslator(language);
@@ -19,6 +24,6 @@ export async function answerDebtQuery(session: Session, executor: Executor, lang
   const outgoing = transfers.filter(({ fromMember }) => fromMember.isMe);
   if (incoming.length + outgoing.length === 0) return createNeutralReply(t('groupChat.debts.none'));
 
-  const introduction = incoming.length === 0 ? t('groupChat.debts.noCredit') : undefined;
+  const introduction = t(`groupChat.debts.summary.${selectSummary(incoming.length, outgoing.length)}`);
   return createDebtReply([...incoming, ...outgoing], { introduction, language, currency });
 }

@@ -8,7 +8,7 @@ import { getTranslator } from '../../locales/i18n';
 /** States each open transfer on its own line, after `introduction`, and links to their groups. */
 export function createDebtReply(
   transfers: readonly SettlementDetail[],
-  { introduction, language, currency }: { introduction?: string; language: Language; currency: string }
+  { introduction, language, currency }: { introduction: string; language: Language; currency: string }
 ): ReplyDraft {
   const lines = transfers.map((transfer) => {
     const { direction, names } = getTransferWording(transfer, language);
@@ -20,7 +20,7 @@ export function createDebtReply(
   });
   const groupIds = new Set(transfers.map(({ groupId }) => groupId));
   return {
-    text: (introduction === undefined ? lines : [introduction, ...lines]).join('\n'),
+    text: [introduction, ...lines].join('\n'),
     mood: 'neutral',
     attachments: Array.from(groupIds, (groupId) => ({ kind: 'groupLink', groupId })),
   };
