@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { BudgetCard } from '../../src/components/home/BudgetCard';
 import { CHAT_BUTTON_CLEARANCE, ChatButton } from '../../src/components/home/ChatButton';
 import { LatestEntries } from '../../src/components/home/LatestEntries';
 import { PeriodCards } from '../../src/components/home/PeriodCards';
 import { Banner } from '../../src/components/ui/Banner';
+import { Card } from '../../src/components/ui/Card';
+import { ErrorState } from '../../src/components/ui/ErrorState';
 import { GradientHeader, GradientOverlap } from '../../src/components/ui/GradientHeader';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { Screen } from '../../src/components/ui/Screen';
+import { SkeletonList } from '../../src/components/ui/Skeleton';
 import { usePendingMessageCount } from '../../src/hooks/chat/usePendingMessageCount';
 import { useDayPeriod } from '../../src/hooks/home/useDayPeriod';
 import { useHomeSummary } from '../../src/hooks/home/useHomeSummary';
+import { useBudgetStatus } from '../../src/hooks/useBudgetStatus';
 import { useFormatters } from '../../src/hooks/useFormatters';
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -20,11 +23,17 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const { today, formatDate } = useFormatters();
   const dayPeriod = useDayPeriod();
+  const statusQuery = useBudgetStatus();
   const summaryQuery = useHomeSummary();
   const pendingCount = usePendingMessageCount();
 
   function openChat(): void {
     navigation.navigate('Chat');
+  }
+
+  function refetchQueries(): void {
+    void statusQuery.refetch();
+    void summaryQuery.refetch();
   }
 
   const header = (
@@ -42,11 +51,24 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     />
   );
 
+  if (statusQuery.isError || summaryQuery.isError) {
+    return (
+      <Screen header={header}>
+        <GradientOverlap>
+          <Card variant="raised">
+            <ErrorState onRetry={refetchQueries} />
+          </Card>
+        </GradientOverlap>
+      </Screen>
+    );
+  }
+
   return (
     <View style={styles.screen}>
       <Screen header={header} contentStyle={styles.content}>
         <GradientOverlap>
           <BudgetCard
+            status={statusQuery.data}
             onEditBudget={() => navigation.navigate('BudgetSettings')}
             onAddIncome={() => navigation.navigate('EditTransaction', { type: 'income' })}
           />
@@ -58,18 +80,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
             action={{ label: t('home.viewPending'), onPress: openChat }}
           />
         )}
-        <QueryBoundary query={summaryQuery} isCompact>
-          {({ cashFlows, latestEntries }) => (
-            <>
-              <PeriodCards cashFlows={cashFlows} />
-              <LatestEntries
-                entries={latestEntries}
-                onOpenEntry={({ id }) => navigation.navigate('EditTransaction', { transactionId: id })}
-                onSeeAll={() => navigation.navigate('Activity')}
-              />
-            </>
-          )}
-        </QueryBoundary>
+        {summaryQuery.isPending ? (
+          <SkeletonList />
+        ) : (
+          <>
+            <PeriodCards cashFlows={summaryQuery.data.cashFlows} />
+            <LatestEntries
+              entries={summaryQuery.data.latestEntries}
+              onOpenEntry={({ id }) => navigation.navigate('EditTransaction', { transactionId: id })}
+              onSeeAll={() => navigation.navigate('Activity')}
+            />
+          </>
+        )}
       </Screen>
       <ChatButton onPress={openChat} />
     </View>

@@ -14,12 +14,12 @@ export interface AmountStyle {
   compact?: boolean;
 }
 
-export interface AmountFormat extends AmountStyle {
+interface AmountFormat extends AmountStyle {
   language: Language;
   currency: string;
 }
 
-export interface AmountParts {
+interface AmountParts {
   sign: string;
   symbol: string;
   integer: string;

@@ -62,7 +62,7 @@ export const homeScenes: Scene[] = [
     name: 'home-error',
     databaseFault: 'readError',
     async run({ page, t, capture }) {
-      await page.getByText(t('common.errors.loadTitle')).first().waitFor();
+      await page.getByText(t('common.errors.loadTitle')).waitFor();
       await capture('home-error');
     },
   },

@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BudgetStatus } from '../../../domain/budget';
-import { useBudgetStatus } from '../../hooks/useBudgetStatus';
 import { SPACING } from '../../theme/tokens';
-import { QueryBoundary } from '../common/QueryBoundary';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Skeleton } from '../ui/Skeleton';
@@ -13,14 +11,26 @@ import { AllowanceSheet } from './AllowanceSheet';
 import { BudgetPrompt } from './BudgetPrompt';
 
 interface BudgetCardProps {
+  /** Undefined while loading. */
+  status: BudgetStatus | undefined;
   onEditBudget: () => void;
   onAddIncome: () => void;
 }
 
-function BudgetContent({ status, onEditBudget, onAddIncome }: BudgetCardProps & { status: BudgetStatus }): ReactNode {
+function BudgetContent({ status, onEditBudget, onAddIncome }: BudgetCardProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
+  if (status === undefined) {
+    return (
+      <View style={styles.skeleton}>
+        <Skeleton width="45%" height={14} />
+        <Skeleton width="60%" height={42} />
+        <Skeleton height={12} />
+        <Skeleton width="35%" height={12} />
+      </View>
+    );
+  }
   if (status.kind === 'noBudget') {
     return (
       <BudgetPrompt title={t('home.noBudget.title')} message={t('home.noBudget.message')}>
@@ -49,22 +59,10 @@ function BudgetContent({ status, onEditBudget, onAddIncome }: BudgetCardProps & 
   );
 }
 
-export function BudgetCard(actions: BudgetCardProps): ReactNode {
-  const statusQuery = useBudgetStatus();
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <Skeleton width="45%" height={14} />
-      <Skeleton width="60%" height={42} />
-      <Skeleton height={12} />
-      <Skeleton width="35%" height={12} />
-    </View>
-  );
-
+export function BudgetCard(props: BudgetCardProps): ReactNode {
   return (
     <Card variant="raised" testID="allowance-card">
-      <QueryBoundary query={statusQuery} fallback={skeleton} isCompact>
-        {(status) => <BudgetContent status={status} {...actions} />}
-      </QueryBoundary>
+      <BudgetContent {...props} />
     </Card>
   );
 }
