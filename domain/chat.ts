@@ -22,7 +22,7 @@ const entryAttachmentSchema = z.object({
 });
 export type EntryAttachment = z.infer<typeof entryAttachmentSchema>;
 
-/** Offers to queue a message again after a timeout. `tz` is the time zone in which it was typed. */
+/** Offers to queue an unlogged message again. `tz` is the time zone in which it was typed. */
 const retryAttachmentSchema = z.object({ kind: z.literal('retry'), tz: z.string() });
 
 /** A card or a set of buttons shown under a reply. */

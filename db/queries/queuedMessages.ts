@@ -49,11 +49,11 @@ export async function updateQueueStatus(executor: Executor, messageId: string, s
   await executor.update(queuedMessages).set({ status }).where(eq(queuedMessages.messageId, messageId));
 }
 
-/** Returns whether the message was in the queue. */
-export async function deleteQueuedMessage(executor: Executor, messageId: string): Promise<boolean> {
-  const deletedRows = await executor
+/** Returns the deleted row, or null when the message was not in the queue. */
+export async function deleteQueuedMessage(executor: Executor, messageId: string): Promise<{ tz: string } | null> {
+  const [deletedRow] = await executor
     .delete(queuedMessages)
     .where(eq(queuedMessages.messageId, messageId))
-    .returning({ sequence: queuedMessages.sequence });
-  return deletedRows.length === 1;
+    .returning({ tz: queuedMessages.tz });
+  return deletedRow ?? null;
 }

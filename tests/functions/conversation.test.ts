@@ -24,12 +24,10 @@ it.each([
 });
 
 it.each([
-  ['bought a charger', '45', 'charger'],
+  ['bought a charger', '45', 'Charger'],
   ['اشتريت شاحن', '٤٥', 'شاحن'],
-])('completes "%s" with the answer "%s"', async (text, answer, item) => {
-  expect(await logMessages([text, answer])).toMatchObject([
-    { amount: createAmount(45), note: expect.stringContaining(item) },
-  ]);
+])('completes "%s" with the answer "%s"', async (text, answer, note) => {
+  expect(await logMessages([text, answer])).toMatchObject([{ amount: createAmount(45), note }]);
 });
 
 it.each([[['taxi 20', 'make that 25', 'that was yesterday']], [['تاكسي 20', 'خليها 25', 'كانت امبارح']]])(

@@ -22,7 +22,7 @@ interface ChatHistoryProps {
 function Welcome({ onSelectExample }: ChatHistoryProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useWindowSizeClass();
-  const examples = EXAMPLE_NAMES.map((name) => t(`chat.welcome.examples.${name}`));
+  const examples = EXAMPLE_NAMES.slice(0, isShort ? 2 : undefined).map((name) => t(`chat.welcome.examples.${name}`));
 
   return (
     <>

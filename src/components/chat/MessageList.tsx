@@ -32,11 +32,11 @@ export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactN
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const { isFollowingEnd, scrollToEnd, listProps } = useAutoScroll(listRef);
-  const lastRow = rows.at(-1);
-  const [initialLastId] = useState(lastRow?.message.id);
-  const lastUserMessageId = rows.filter(({ message }) => message.role === 'user').at(-1)?.message.id;
+  const lastId = rows.at(-1)?.message.id;
+  const [initialLastId] = useState(lastId);
+  const newMessageId = lastId === initialLastId ? null : lastId;
 
-  useEffect(scrollToEnd, [lastUserMessageId, scrollToEnd]);
+  useEffect(scrollToEnd, [lastId, scrollToEnd]);
 
   return (
     <View style={styles.container}>
@@ -44,9 +44,7 @@ export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactN
         ref={listRef}
         testID="chat-messages"
         data={rows}
-        renderItem={({ item }) => (
-          <MessageRow row={item} isNew={item === lastRow && item.message.id !== initialLastId} />
-        )}
+        renderItem={({ item }) => <MessageRow row={item} isNew={item.message.id === newMessageId} />}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListFooterComponent={ThinkingBubble}

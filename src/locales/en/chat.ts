@@ -71,6 +71,7 @@ export default {
     excluded: 'Kept out of your budget.',
     timeout: 'That took too long, so I logged nothing. Retry, or say it another way.',
     undone: 'Undone: {{item}}, {{amount}}.',
+    discarded: 'Discarded. I logged nothing for this one.',
     splitUndone: 'Undone. That split is off the group’s books.',
     splitUpdated: 'Updated the split and everyone’s shares.',
     nothingToUndo: 'I logged nothing just now, so nothing changed. To remove an earlier entry, tap Undo on its card.',

@@ -5,7 +5,7 @@ import type { QueuedMessage, ReplyDraft } from '../../../domain/chat';
 import { isCorrection, isShortAnswer } from '../../../domain/conversation';
 import type { Session } from '../session';
 import { loadConversationState } from './conversationState';
-import { appendReply } from './replies';
+import { appendReply, createRetryReply } from './replies';
 import { createReplyContext, type MessageContext } from './replyContext';
 import { respondToMessage } from './respondToMessage';
 
@@ -20,7 +20,7 @@ async function replyOnce(
   createReply: (context: MessageContext) => Promise<ReplyDraft> | ReplyDraft
 ): Promise<ApplyResult> {
   const { id, language } = queued.message;
-  if (!(await deleteQueuedMessage(executor, id))) return { kind: 'stale' };
+  if ((await deleteQueuedMessage(executor, id)) === null) return { kind: 'stale' };
 
   const reply = await createReply({ ...(await createReplyContext(session, executor, language)), queued });
   await appendReply(session, executor, reply, language, id);
@@ -46,10 +46,6 @@ export function applyParseResult(
 /** Replies that nothing was logged, with a Retry button. */
 export function applyTimeout(session: Session, queued: QueuedMessage): Promise<ApplyResult> {
   return session.database.write((executor) =>
-    replyOnce(session, executor, queued, ({ t }) => ({
-      text: t('chat.reply.timeout'),
-      mood: 'neutral',
-      attachments: [{ kind: 'retry', tz: queued.tz }],
-    }))
+    replyOnce(session, executor, queued, ({ t }) => createRetryReply(t('chat.reply.timeout'), queued.tz))
   );
 }

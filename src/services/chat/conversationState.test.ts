@@ -138,6 +138,20 @@ describe('after a message is left pending by a 503', () => {
     expect(await listAmountsByNote(chat)).toEqual({ tea: createAmount(10), gadget: createAmount(25) });
   });
 
+  it('keeps the earlier entry when that message is discarded behind a held undo', async () => {
+    const chat = await createTestChat();
+    await chat.send('tea');
+    const message = await chat.send('gadget', respondWithOutage);
+    chat.parseMessage.mockImplementation(respondWithAction({ kind: 'undo' }));
+    await chat.send('undo');
+
+    await chat.queue.discard(message.id);
+    await chat.queue.flush();
+
+    expect((await chat.listRows()).at(-1).message.text).toContain('nothing changed');
+    expect(await chat.listTransactions()).toMatchObject([{ note: 'tea' }]);
+  });
+
   it('holds a short answer and sends it again with that message', async () => {
     const chat = await createTestChat();
     await chat.send('bought a charger', respondWithOutage);

@@ -1,6 +1,7 @@
 import { createDelayedResponse, respondWithEntries, respondWithFailure } from '../../../tests/support/parseResults';
 import { createTestChat, openTestChat, waitForMicrotasks } from '../../../tests/support/testChat';
 import { openTestSession, restartSession } from '../../../tests/support/testSession';
+import { createFunctionsClient } from '../../adapters/functionsClient';
 import { enqueueMessage } from './enqueueMessage';
 
 async function restartChat(chat) {
@@ -85,6 +86,53 @@ describe('when the disk is full', () => {
 
     expect(await countRows(chat)).toEqual({ messageCount: 2, entryCount: 1 });
     expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('through the HTTP client', () => {
+  /** The first request gets `firstResponse`, and later ones succeed. */
+  async function createHttpChat(firstResponse) {
+    const chat = await createTestChat();
+    const auth = { getIdToken: async (_uid, forceRefresh) => (forceRefresh ? 'fresh-token' : 'cached-token') };
+    chat.parseMessage.mockImplementation(createFunctionsClient({ baseUrl: 'http://127.0.0.1', auth }).parseMessage);
+    const fetchMock = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (_url, { body }) =>
+        Response.json((await respondWithEntries({})(JSON.parse(body))).response)
+      )
+      .mockResolvedValueOnce(firstResponse);
+    await chat.queueOffline('tea');
+    return { chat, fetchMock };
+  }
+
+  function createErrorResponse(status, code) {
+    return Response.json({ error: { code, message: code } }, { status });
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['status 429', createErrorResponse(429, 'quota_exceeded')],
+    ['status 500', createErrorResponse(500, 'internal')],
+    ['an HTML page with status 200', new Response('<html></html>')],
+    ['an HTML page with status 400', new Response('<html></html>', { status: 400 })],
+  ])('keeps a message pending after %s and logs it once later', async (_description, response) => {
+    const { chat } = await createHttpChat(response);
+    await chat.queue.flush();
+    expect(await chat.listRows()).toMatchObject([{ queueStatus: 'pending' }]);
+
+    await chat.queue.flush();
+
+    expect(await countRows(chat)).toEqual({ messageCount: 2, entryCount: 1 });
+  });
+
+  it('logs a message once with a refreshed token when the cached one has expired', async () => {
+    const { chat, fetchMock } = await createHttpChat(createErrorResponse(401, 'unauthenticated'));
+
+    await chat.queue.flush();
+
+    expect(fetchMock.mock.lastCall[1].headers.Authorization).toBe('Bearer fresh-token');
+    expect(await countRows(chat)).toEqual({ messageCount: 2, entryCount: 1 });
   });
 });
 

@@ -36,7 +36,7 @@ export interface MessageQueue {
   send(message: OutgoingMessage): Promise<string>;
   /** Tries every pending message. Resolves when no flush is running, and never rejects. */
   flush(): Promise<void>;
-  /** `messageId` is a queued message or a timeout reply. */
+  /** `messageId` is a queued message or a reply with Retry. */
   retry(messageId: string): Promise<void>;
   discard(messageId: string): Promise<void>;
   /** `listener` is called after the commit of each reply. Returns the function that unsubscribes. */
@@ -142,7 +142,7 @@ export function createMessageQueue(session: Session): MessageQueue {
       void flush();
     },
     async discard(messageId) {
-      await session.database.write((executor) => discardMessage(executor, messageId));
+      await session.database.write((executor) => discardMessage(session, executor, messageId));
       void flush();
     },
     subscribeToReplies(listener) {

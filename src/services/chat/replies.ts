@@ -29,3 +29,8 @@ export function appendReply(
 export function createNeutralReply(text: string): ReplyDraft {
   return { text, mood: 'neutral', attachments: [] };
 }
+
+/** Answers a message that was not logged. `tz` is the time zone in which it was typed. */
+export function createRetryReply(text: string, tz: string): ReplyDraft {
+  return { text, mood: 'neutral', attachments: [{ kind: 'retry', tz }] };
+}

@@ -1,10 +1,18 @@
 import type { Executor } from '../../../db/database';
 import { deleteChatMessage, findChatMessage } from '../../../db/queries/chatMessages';
-import { deleteQueuedMessage, insertQueuedMessage, updateQueueStatus } from '../../../db/queries/queuedMessages';
+import {
+  deleteQueuedMessage,
+  insertQueuedMessage,
+  listQueueStatusesBetween,
+  updateQueueStatus,
+} from '../../../db/queries/queuedMessages';
+import { getTranslator } from '../../locales/i18n';
+import type { Session } from '../session';
+import { appendReply, createRetryReply } from './replies';
 
 /**
- * `messageId` is a queued message, or a timeout reply, which is replaced by a queue row for the message that it answers.
- * Either way the message stays dated by when it was typed, and a second call changes nothing.
+ * `messageId` is a queued message, or a reply with Retry, which is replaced by a queue row for the message that it
+ * answers. Either way the message stays dated by when it was typed, and a second call changes nothing.
  */
 export async function requeueMessage(executor: Executor, messageId: string): Promise<void> {
   const message = await findChatMessage(executor, messageId);
@@ -18,7 +26,18 @@ export async function requeueMessage(executor: Executor, messageId: string): Pro
   await insertQueuedMessage(executor, { messageId: userMessage.id, nowIso: userMessage.createdAt, tz: retry.tz });
 }
 
-/** Deletes a queued message. Does nothing when the message got its reply in the meantime. */
-export async function discardMessage(executor: Executor, messageId: string): Promise<void> {
-  if (await deleteQueuedMessage(executor, messageId)) await deleteChatMessage(executor, messageId);
+/**
+ * Removes a message from the queue, and does nothing when it got its reply in the meantime. With later messages in the
+ * queue it gets a reply instead of being deleted, so that a queued "undo" cannot reach the entry before it.
+ */
+export async function discardMessage(session: Session, executor: Executor, messageId: string): Promise<void> {
+  const message = await findChatMessage(executor, messageId);
+  const queueRow = await deleteQueuedMessage(executor, messageId);
+  if (message === null || queueRow === null) return;
+
+  const laterStatuses = await listQueueStatusesBetween(executor, message.sequence, Number.MAX_SAFE_INTEGER);
+  if (!laterStatuses.includes('pending')) return deleteChatMessage(executor, messageId);
+
+  const reply = createRetryReply(getTranslator(message.language)('chat.reply.discarded'), queueRow.tz);
+  await appendReply(session, executor, reply, message.language, messageId);
 }
