@@ -34,11 +34,12 @@ const REASON_BY_ERROR: Readonly<Record<AmountTextError, UnclearReason>> = {
   tooLarge: 'amountTooLarge',
 };
 
-/** Returns the currencies that the token can denote. An ISO code outside the vocabulary must be in capitals. */
+/** Returns the currencies that the token can denote. An ISO code that is also a word ("cup") must be in capitals. */
 function readCurrencies(token: Token | undefined, currency: string): readonly string[] | undefined {
-  if (token?.key === currency.toLowerCase()) return [currency];
-  if (token?.term) return token.term.currencies;
-  return token && isCurrencyCode(token.text) ? [token.text] : undefined;
+  if (!token || token.term?.currencies) return token?.term?.currencies;
+  const code = token.key.toUpperCase();
+  const canBeCode = code === currency || !token.term || token.text === code;
+  return canBeCode && isCurrencyCode(code) ? [code] : undefined;
 }
 
 export function isForeignCurrency(currencies: readonly string[] | undefined, currency: string): boolean {

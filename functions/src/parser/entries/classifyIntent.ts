@@ -15,8 +15,10 @@ import type { Segment } from './splitSegments';
 
 export type Direction = TransactionType | 'unclear';
 
-/** Without a verb, a currency or a known item, a longer message is unlikely to be an entry. */
-const MAX_TERSE_WORD_COUNT = 4;
+/** The "me" that attaches to an Arabic verb. */
+const SELF_OBJECT_SUFFIX = /.{3}[نل]ي$/;
+/** Without a verb or a known item, a longer message is unlikely to be an entry. */
+const MAX_TERSE_WORD_COUNT = 3;
 
 function isPerson(token: Token | undefined): boolean {
   return hasRole(token, 'person', 'incomeSource', 'employee') || token?.term?.memberName !== undefined;
@@ -45,21 +47,34 @@ function findVerbIndex({ tokens, amountIndex }: Segment): number {
   return tokens.findIndex(isMoneyVerb);
 }
 
-function classifyByNouns(tokens: Tokens): Direction | null {
+function classifyByNouns({ tokens, amountIndex }: Segment): Direction | null {
   if (containsRole(tokens, 'expenseNoun')) return 'expense';
-  if (containsRole(tokens, 'incomeNoun')) {
-    const isPaidOut = containsRole(tokens, 'employee') || hasPersonAfter(tokens, 'recipientMarker');
-    return isPaidOut ? 'expense' : 'income';
-  }
-  return hasPersonAfter(tokens, 'sourceMarker') ? 'income' : null;
+  const isToPerson = hasPersonAfter(tokens, 'recipientMarker');
+  if (containsRole(tokens, 'incomeNoun')) return isToPerson || containsRole(tokens, 'employee') ? 'expense' : 'income';
+  if (hasPersonAfter(tokens, 'sourceMarker')) return 'income';
+  if (tokens.some(isExpenseItem)) return null;
+
+  // "50 from Jake" and "Venmo from Jake 50".
+  const isMoneyFromSource = (token: Token, index: number): boolean =>
+    hasRole(token, 'sourceMarker') && (index - 1 === amountIndex || hasRole(tokens[index - 1], 'payment'));
+  const isFromOther = tokens.some(isMoneyFromSource) && !containsRole(tokens, 'ownAccount');
+  if (isFromOther) return 'income';
+  return isToPerson ? 'expense' : null;
 }
 
 /** "got 450 for the logo" is income; "got a haircut for 20" and "got 20 of gas" are expenses. */
-function classifyGetVerb({ tokens, amountIndex }: Segment, verbIndex: number): Direction {
-  const byNouns = classifyByNouns(tokens);
-  if (byNouns) return byNouns;
+function classifyGetVerb(segment: Segment, verbIndex: number): Direction {
+  const { tokens, amountIndex } = segment;
+  const byNouns = classifyByNouns(segment);
   const between = tokens.slice(verbIndex + 1, amountIndex);
-  const hasGoods = between.some(isNoun) || containsRole(between, 'pricePrefix', 'beneficiaryMarker');
+  const isPriced = containsRole(between, 'pricePrefix', 'beneficiaryMarker');
+  if (byNouns && (!isPriced || containsRole(tokens, 'incomeNoun'))) return byNouns;
+  const isFromSource = hasRole(
+    between.find((token) => !token.when),
+    'sourceMarker'
+  );
+  if (isFromSource && !isPriced) return 'unclear';
+  const hasGoods = isPriced || between.some(isNoun);
   if (verbIndex > amountIndex || hasGoods || hasCategory(tokens[verbIndex - 1])) return 'expense';
 
   const object = findNextContent(tokens, amountIndex);
@@ -76,7 +91,8 @@ function classifyOutgoingVerb({ tokens, amountIndex }: Segment, verbIndex: numbe
   const isToSelf = clause.some(
     (token, index) => hasRole(token, 'selfObject') && (index === 1 || hasRole(clause[index - 1], 'recipientMarker'))
   );
-  if (isToSelf && isTransfer) return 'income';
+  const isIncomePaid = hasRole(subject, 'incomeNoun') && verbIndex <= 2 && !hasRole(verb, 'firstPerson');
+  if ((isToSelf && isTransfer) || (isIncomePaid && !containsRole(tokens, 'employee'))) return 'income';
   const isPaidByStranger =
     verbIndex === 1 && isUnknownWord(subject) && hasRole(tokens[amountIndex + 1], 'purposeMarker');
   if (isPaidByStranger && isTransfer && !hasRole(verb, 'firstPerson')) return 'unclear';
@@ -108,12 +124,22 @@ function classifyByVerb(segment: Segment, verbIndex: number): Direction {
   return hasRole(verb, 'getVerb') ? classifyGetVerb(segment, verbIndex) : classifyOutgoingVerb(segment, verbIndex);
 }
 
+/** True when an unknown word is probably a verb, whose direction the rules cannot tell: "اخوي زبطني ب 100". */
+function hasUnknownVerb(tokens: Tokens): boolean {
+  const isAfterPerson = isPerson(tokens[0]) && isUnknownWord(tokens[1]);
+  const hasSelfObject =
+    isUnknownWord(tokens[0]) && (SELF_OBJECT_SUFFIX.test(tokens[0]?.key ?? '') || hasRole(tokens[1], 'selfObject'));
+  return isAfterPerson || hasSelfObject;
+}
+
 /** True for "zorba 45"; false for "my cat is 12" and a bare "45". */
 function isTerseEntry({ tokens, money }: Segment): boolean {
-  const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.when).length;
   if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand');
-  if (money.hasCurrency || containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
-  return wordCount <= MAX_TERSE_WORD_COUNT && !containsRole(tokens, 'copula', 'self');
+  if (hasUnknownVerb(tokens)) return false;
+  if (containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
+  const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.when).length;
+  if (money.hasCurrency) return tokens.filter(isUnknownWord).length <= MAX_TERSE_WORD_COUNT;
+  return wordCount <= MAX_TERSE_WORD_COUNT && !containsRole(tokens, 'copula', 'self', 'account');
 }
 
 function hasPlusSign({ tokens, amountIndex }: Segment): boolean {
@@ -122,12 +148,12 @@ function hasPlusSign({ tokens, amountIndex }: Segment): boolean {
 
 function classifyIntent(segment: Segment, previous?: { segment: Segment; direction: Direction }): Direction {
   const { tokens } = segment;
-  const isPurchase = tokens.some((token) => hasCategory(token) || hasRole(token, 'completedVerb'));
-  if (containsRole(tokens, 'ownTransfer') && !isPurchase) return 'unclear';
+  const isExplained = tokens.some((token) => hasCategory(token) || hasRole(token, 'completedVerb', 'incomeNoun'));
+  if (containsRole(tokens, 'ownTransfer', 'ownAccount') && !isExplained) return 'unclear';
   const verbIndex = findVerbIndex(segment);
   if (verbIndex !== -1) return classifyByVerb(segment, verbIndex);
 
-  const byNouns = hasPlusSign(segment) ? 'income' : classifyByNouns(tokens);
+  const byNouns = hasPlusSign(segment) ? 'income' : classifyByNouns(segment);
   if (byNouns) return byNouns;
   const namesExpense = tokens.some(isExpenseItem);
   if (previous?.direction === 'income') {

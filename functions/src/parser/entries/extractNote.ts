@@ -7,7 +7,8 @@ const MAX_ITEM_DISTANCE = 5;
 
 function isNoteWord(token: Token | undefined): boolean {
   if (!token || token.money || token.when || token.isDiscarded) return false;
-  return isNoun(token) || token.term?.memberName !== undefined;
+  const namesPayment = hasRole(token, 'payment', 'ownAccount') && !hasRole(token, 'stopword');
+  return namesPayment || isNoun(token) || token.term?.memberName !== undefined;
 }
 
 function endsNote(tokens: Tokens, index: number): boolean {

@@ -57,9 +57,16 @@ function isNegated(segment: Segment): boolean {
 function isPlanned(segment: Segment): boolean {
   const { tokens, amountIndex } = segment;
   if (governsAmount(segment, (_, index) => isPlan(tokens, index))) return true;
-  if (tokens.slice(0, amountIndex).some(isMoneyVerb)) return false;
+  const futureIndex = tokens.findIndex((token) => token.when?.problem === 'plan');
+  const verbIndex = tokens.slice(0, amountIndex).findIndex(isMoneyVerb);
+  if (verbIndex !== -1)
+    return (
+      futureIndex !== -1 &&
+      !containsRole(tokens, 'completedVerb') &&
+      (futureIndex < verbIndex || hasRole(tokens[verbIndex], 'baseVerb'))
+    );
   if (containsRole(tokens, 'workCost', 'reimbursement', 'repayment', 'split', 'halves')) return false;
-  if (tokens.some((token) => token.when?.problem === 'plan')) return true;
+  if (futureIndex !== -1) return true;
 
   const { end } = findClauseBounds(tokens, amountIndex);
   const isPlannedPayment = (token: Token, index: number): boolean =>

@@ -1,4 +1,4 @@
-import { findIndexes, hasRole, isUnknownWord, type Tokens } from '../token';
+import { findIndexes, hasRole, isSeparator, isUnknownWord, type Tokens } from '../token';
 import type { Role } from '../vocabulary/role';
 import { canBeNewName, readKnownName } from './nameLists';
 
@@ -57,5 +57,9 @@ export function findPayer(tokens: Tokens, acceptsNewName: boolean): Mention | nu
     const payer = findKnownSubject(tokens, verbIndex) ?? (acceptsNewName ? findNewSubject(tokens, verbIndex) : null);
     if (payer) return payer;
   }
-  return null;
+  // With no known verb, a member who opens a split is its payer: "Sam 60 pizza, split between all".
+  const openingName = tokens[0]?.term?.memberName;
+  const isSubject =
+    acceptsNewName && verbIndexes.length === 0 && !isSeparator(tokens[1]) && !hasRole(tokens[1], 'absence');
+  return openingName !== undefined && isSubject ? { name: openingName, index: 0 } : null;
 }

@@ -71,6 +71,8 @@ type DirectionRole =
   | 'charge' // Receiving one is an expense: "bill".
   | 'gratuity' // Getting one is income: "tip".
   | 'ownTransfer' // Neither income nor an expense: "withdrew".
+  | 'ownAccount' // "savings".
+  | 'payment' // Income when it is "from" someone: "transfer".
   | 'selfObject' // "me".
   | 'person' // "brother".
   | 'incomeSource' // A person who pays the user: "client".
@@ -89,7 +91,8 @@ type RestraintRole =
   | 'cancellation' // Negates the entry on its own: "waived".
   | 'statement' // Introduces a figure that is not a transaction: "budget".
   | 'habit' // "usually".
-  | 'completedVerb' // Reports one payment even beside a `habit`: "paid".
+  | 'completedVerb' // Reports one payment even beside a habit or a future date: "paid".
+  | 'baseVerb' // A money verb that is not in the past tense: "buy".
   | 'presentCopula' // Before an amount, states a price: "is".
   | 'copula' // "is".
   | 'question'

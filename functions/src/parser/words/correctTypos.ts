@@ -9,11 +9,20 @@ import { ARABIC_ARTICLE } from './wordForms';
 const MIN_TYPO_LENGTH = 5;
 const MIN_DOUBLE_TYPO_LENGTH = 9;
 /** Arabic letters that dialects pronounce, and therefore spell, alike. */
-const DIALECT_LETTERS: Readonly<Record<string, string>> = { ث: 'ت', ذ: 'د', ظ: 'ض', ص: 'س', چ: 'ج', گ: 'ق', ڤ: 'ف' };
+const FOLDED_LETTERS: Readonly<Record<string, string>> = {
+  ث: 'ت',
+  ذ: 'د',
+  ظ: 'ض',
+  ص: 'س',
+  ط: 'ت',
+  ق: 'ك',
+  گ: 'ك',
+  چ: 'ك',
+};
 
 function foldSpelling(key: string): string {
   const bareKey = key.startsWith(ARABIC_ARTICLE) ? key.slice(ARABIC_ARTICLE.length) : key;
-  return Array.from(bareKey, (letter) => DIALECT_LETTERS[letter] ?? letter).join('');
+  return Array.from(bareKey, (letter) => FOLDED_LETTERS[letter] ?? letter).join('');
 }
 
 function getBucketKey(word: string, length: number): string {

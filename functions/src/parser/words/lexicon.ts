@@ -16,11 +16,14 @@ export interface PhraseMatch {
   wordCount: number;
 }
 
+/** Written with or without a space after it: "عبد الله", "عبدالله". */
+const COMPOUND_NAME_PREFIX = /^(عبد|[أا]بو)/;
 const INFLECTED_ROLES = new Set(['incomeNoun', 'person', 'incomeSource', 'employee', 'charge', 'unit', 'workCost']);
 
 export function mergeDefinitions(first: Definition | undefined, second: Definition): Definition {
   if (!first) return second;
-  return { ...first, ...second, roles: [...(first.roles ?? []), ...(second.roles ?? [])] };
+  const roles = first.roles && second.roles ? { roles: [...first.roles, ...second.roles] } : {};
+  return { ...first, ...second, ...roles };
 }
 
 function addPhrase(lexicon: Lexicon, phrase: string, definition: Definition): void {
@@ -48,9 +51,14 @@ export const VOCABULARY: Lexicon = buildVocabularyLexicon();
 /** Builds a lexicon of the request's member, group and category names. */
 export function buildContextLexicon({ memberNames, groupNames = [], categoryNames = [] }: ParseRequest): Lexicon {
   const lexicon: Lexicon = {};
-  for (const memberName of memberNames) {
-    if (memberName !== SELF_NAME) addPhrase(lexicon, memberName, { memberName });
+  const otherNames = memberNames.filter((name) => name !== SELF_NAME);
+  for (const memberName of otherNames) {
+    for (const phrase of [memberName.replaceAll(' ', ''), memberName.replace(COMPOUND_NAME_PREFIX, '$1 ')]) {
+      addPhrase(lexicon, phrase, { memberName });
+    }
   }
+  // An exact spelling replaces another member's variant.
+  for (const memberName of otherNames) addPhrase(lexicon, memberName, { memberName });
   for (const groupName of groupNames) addPhrase(lexicon, groupName, { groupName });
   for (const customCategory of categoryNames) {
     const words = tokenizeText(customCategory).filter(({ kind }) => kind !== 'symbol');

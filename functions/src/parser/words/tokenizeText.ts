@@ -1,7 +1,9 @@
 import { normalizeText } from '../../../../domain/text';
 import { areAdjacent, type Token } from '../token';
 
-const DIGIT = '[0-9٠-٩۰-۹０-９]';
+const DIGIT = '\\p{Nd}';
+const ANY_DIGIT = /\p{Nd}/u;
+const NON_LATIN_DIGIT = /(?!\d)\p{Nd}/gu;
 
 /** In order of precedence. */
 const TOKEN_PATTERNS: readonly [Token['kind'], string][] = [
@@ -9,8 +11,8 @@ const TOKEN_PATTERNS: readonly [Token['kind'], string][] = [
   ['numericDate', `${DIGIT}{1,2}[-/.]${DIGIT}{1,2}[-/.]${DIGIT}{4}`],
   ['numericDate', `${DIGIT}{1,2}/${DIGIT}{1,2}(?:/${DIGIT}{2})?(?![.,]?${DIGIT})`],
   ['clockTime', `${DIGIT}{1,2}:${DIGIT}{2}(?!${DIGIT})`],
-  // Scientific notation is not an amount.
-  ['word', `\\d+e\\d+`],
+  // Scientific notation and codes such as "I-95" are not amounts.
+  ['word', `\\d+e\\d+|[a-z]-\\d+`],
   ['digits', `(?:(?<![\\p{L}.])[.٫])?${DIGIT}+(?:[.,،٫٬'’]${DIGIT}+)*`],
   // A digit between Latin letters is a letter of Arabic written in Latin script: "dafa3t".
   ['word', `\\p{L}(?:[\\p{L}\\p{M}\\u200c\\u200d]|['’](?=\\p{L})|(?<=[a-z])\\d(?=[a-z]))*`],
@@ -18,10 +20,18 @@ const TOKEN_PATTERNS: readonly [Token['kind'], string][] = [
 ];
 const TOKEN_PATTERN = new RegExp(TOKEN_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'giu');
 
+/** Unicode encodes the digits of every script as a run from 0 to 9. */
+function toLatinDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (ANY_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
 function createToken(match: RegExpExecArray): Token {
   const [text] = match;
   const kind = TOKEN_PATTERNS.find((_, index) => match[index + 1] !== undefined)?.[0] ?? 'symbol';
-  const key = text === '\n' ? ';' : normalizeText(text);
+  const key = text === '\n' ? ';' : normalizeText(text).replace(NON_LATIN_DIGIT, toLatinDigit);
   return { kind, text, key, start: match.index, end: match.index + text.length };
 }
 

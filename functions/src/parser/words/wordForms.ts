@@ -22,13 +22,18 @@ const ARABIC_ENDINGS: readonly [string, string][] = [
 const SUFFIXES = [...ENGLISH_SUFFIXES, ...ARABIC_SUFFIXES, ...ARABIC_ENDINGS];
 
 export const ARABIC_ARTICLE = 'ال';
+/** Letters that Iraqi, Gulf and Maghrebi writers use for dialect sounds, and their standard spellings. */
+const STANDARD_BY_DIALECT_LETTER: Readonly<Record<string, string>> = { چ: 'ج', گ: 'ق', ڨ: 'ق', ڭ: 'ك', ڤ: 'ف', پ: 'ب' };
+const DIALECT_LETTER = new RegExp(`[${Object.keys(STANDARD_BY_DIALECT_LETTER).join('')}]`, 'g');
 const MIN_STEM_LENGTH = 3;
 const ELONGATION = /(\p{L})\1{2,}/gu;
 
-/** Returns spellings of the same word: without a possessive or apostrophes, and with "cofffee" shortened. */
+/** Returns spellings of the same word: without a possessive, apostrophes or dialect letters, and with "cofffee" shortened. */
 export function listSpellings(key: string): string[] {
   const spellings = [key];
   if (key.includes("'")) spellings.push(key.replaceAll("'", ''), key.replace(/'s$/, ''));
+  const standardized = key.replace(DIALECT_LETTER, (letter) => STANDARD_BY_DIALECT_LETTER[letter] ?? letter);
+  if (standardized !== key) spellings.push(standardized);
   const shortened = key.replace(ELONGATION, '$1');
   if (shortened !== key) spellings.push(key.replace(ELONGATION, '$1$1'), shortened);
   return spellings;

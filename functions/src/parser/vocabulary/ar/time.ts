@@ -1,4 +1,4 @@
-import type { TermTable } from '../termTable';
+import { combineAffixes, type TermTable } from '../termTable';
 
 const WEEKDAYS = [
   'الاحد, الحد',
@@ -23,6 +23,17 @@ const MONTHS = [
   'نوفمبر, تشرين الثاني, نونبر',
   'ديسمبر, كانون الاول, دجنبر',
 ];
+
+const PREVIOUS = `الماضي, الماضية, اللي فات, اللي فاتت, الي فات, لي فات, لي فاتت, الفايت, الفائت, الفايتة, الفات, اللي راح,
+  اللي راحت, الي راح, الراح, اللي طاف, اللي مضى, السابق, المنصرم`;
+const NEXT = `الجاي, الجاية, القادم, القادمة, المقبل, المقبلة, الياي, الياية, اللي جاي, الماجي`;
+
+function addModifiers(nouns: readonly string[], modifiers: string): string {
+  return combineAffixes(
+    nouns.map((noun) => `${noun} `),
+    modifiers.split(',')
+  ).join(', ');
+}
 
 function addDayPrefix(terms: string): string {
   return terms
@@ -76,26 +87,26 @@ export const ARABIC_TIME: TermTable = [
   { roles: ['agoPrefix'], terms: `قبل, منذ, من, هادي` },
   {
     roles: ['previous'],
-    terms: `الماضي, الماضية, اللي فات, اللي فاتت, الي فات, الفايت, الفائت, الفايتة, اللي راح, اللي راحت, اللي طاف,
-      السابق`,
+    terms: PREVIOUS,
   },
-  { roles: ['next'], terms: `الجاي, الجاية, القادم, القادمة, المقبل, الياي, اللي جاي` },
+  { roles: ['next'], terms: NEXT },
   {
     roles: ['future'],
-    terms: `بكرة, بكرا, باكر, باجر, غدوة, بعد بكرة, الغد, يوم غد, الاسبوع الجاي, الاسبوع القادم, الاسبوع المقبل,
-      الشهر الجاي, الشهر القادم, الشهر المقبل, السنة الجاية, بعد اسبوع, بعد يومين, بعد شهر`,
+    terms: `بكرة, بكرا, باكر, باجر, بعد بكرة, الغد, يوم غد, بعد غد, غدوة, بعد اسبوع, بعد يومين, بعد شهر, بعد العيد,
+      الويكند الجاي`,
   },
+  { roles: ['future'], terms: addModifiers(['الاسبوع', 'السيمانة', 'الشهر', 'السنة', 'العام', 'الصيف'], NEXT) },
   { period: 'week', terms: `الاسبوع, هالاسبوع, هذا الاسبوع, الاسبوع ده` },
   { period: 'month', terms: `الشهر, هالشهر, هذا الشهر, الشهر ده` },
   {
     period: 'lastWeek',
     roles: ['vaguePast'],
-    terms: `الاسبوع الماضي, الاسبوع اللي فات, الاسبوع الفايت, الاسبوع اللي راح, الاسبوع اللي طاف, الاسبوع الي فات`,
+    terms: addModifiers(['الاسبوع', 'السيمانة'], PREVIOUS),
   },
   {
     period: 'lastMonth',
     roles: ['vaguePast'],
-    terms: `الشهر الماضي, الشهر اللي فات, الشهر الفايت, الشهر اللي راح, الشهر اللي طاف, الشهر الي فات`,
+    terms: addModifiers(['الشهر'], PREVIOUS),
   },
   {
     roles: ['vaguePast'],

@@ -7,7 +7,11 @@ export const ENGLISH_CONVERSATION: TermTable = [
       share it, share the cost, shared equally, share equally`,
   },
   { roles: ['weakSplit'], terms: `shared, share, sharing, equally, evenly` },
-  { roles: ['halves'], terms: `fifty fifty, half and half, halves, halfsies, in half, half each, down the middle` },
+  {
+    roles: ['halves'],
+    terms: `fifty fifty, half and half, halves, the two of us, us two, both of us, halfsies, in half, half each,
+      down the middle`,
+  },
   {
     roles: ['unequalShare'],
     terms: `unevenly, unequally, pays more, pays less, pays double, owes more, the rest is, two thirds, had more`,

@@ -28,15 +28,19 @@ export const ENGLISH_DIRECTION: TermTable = [
     terms: `received, recieved, receive, rcvd, earned, earn, earnt, won, got paid, get paid, got payed, was paid,
       been paid, came in, come in, came through, landed, dropped in, deposited into my account, hit the bank,
       credited, collected, inherited, refunded, got refunded, got back, reimbursed, got reimbursed, cashed out,
-      brought in, took home, got tipped, was given, got given, hit my account, paid me back, paid out, netted`,
+      brought in, took home, got tipped, got sent, was sent, was credited, was refunded, got awarded, awarded,
+      raked in, banked, pocketed, cashed, recovered, reclaimed, was given, got given, hit my account, paid me back,
+      paid out, netted`,
   },
   { roles: ['sellVerb'], terms: `sold, sell, flipped, resold, returned` },
   {
     roles: ['incomeNoun'],
     category: 'salary',
     terms: `salary, salry, wage, wages, paycheck, pay check, paycheque, pay cheque, payday, pay day, payroll, payslip,
-      my pay, weekly pay, monthly pay, bonus, overtime, commission, stipend, pension, back pay, holiday pay,
-      severance, direct deposit`,
+      my pay, pay came in, pay landed, pay is in, pay received, overtime pay, sick pay, shift pay, net pay, first pay,
+      week's pay, extra pay, bonus pay, job pay, work pay, internship pay, gig pay, freelance pay, part time pay,
+      take home pay, vacation pay, fortnightly pay, salery, salaray, payslips, weekly pay, monthly pay, bonus,
+      overtime, commission, stipend, pension, back pay, holiday pay, severance, direct deposit`,
   },
   { category: 'salary', terms: `got paid, get paid, got payed, was paid, been paid, shift` },
   {
@@ -44,8 +48,11 @@ export const ENGLISH_DIRECTION: TermTable = [
     terms: `income, earnings, revenue, profit, refund, tax refund, tax return, rebate, cashback, cash back, dividend,
       interest, royalty, royalties, freelance, freelancing, side gig, side hustle, side job, tips, winnings, prize,
       payout, inheritance, scholarship, grant, reimbursement, birthday money, babysitting money, tutoring money,
-      gift money, eid money, christmas money, rental income, child benefit, benefits, money in, sales, deposit back,
-      consulting`,
+      gift money, eid money, christmas money, rental income, child benefit, social security, unemployment,
+      universal credit, centrelink, jobseeker, disability, stimulus, tax credit, bursary, financial aid, honorarium,
+      adsense, ad revenue, affiliate, referral, capital gains, proceeds, settlement, compensation, eidi, eidiya,
+      red packet, jackpot, credit alert, windfall, sale of, etsy sale, ebay sale, vinted sale, garage sale earnings,
+      rent from, client payment, benefits, money in, sales, deposit back, consulting`,
   },
   {
     roles: ['expenseNoun'],
@@ -54,8 +61,8 @@ export const ENGLISH_DIRECTION: TermTable = [
   { roles: ['charge'], terms: `bill, fine, ticket, invoice, charge, fee, order, penalty, parking ticket, package` },
   {
     roles: ['ownTransfer'],
-    terms: `withdrew, withdraw, withdrawal, atm, savings, savings account, borrowed, lent, loaned, moved, deposited,
-      deposit, exchanged, invested, 401k, ira, transfer`,
+    terms: `withdrew, withdraw, withdrawal, borrowed, lent, loaned, moved, deposited, deposit, exchanged, invested,
+      401k, ira`,
   },
   { roles: ['selfObject'], terms: `me, us` },
   {
@@ -100,4 +107,10 @@ export const ENGLISH_DIRECTION: TermTable = [
   { roles: ['personalCost'], terms: `not for work, not work, not a work expense, personal, include it, count it` },
   { roles: ['allEntries', 'stopword'], terms: `both, all, all of it` },
   { roles: ['gratuity'], terms: `tip, gift, present, donation` },
+  { roles: ['ownAccount'], terms: `atm, savings, savings account, checking, my account, emergency fund` },
+  {
+    roles: ['payment'],
+    terms: `transfer, payment, money, cash, check, cheque, venmo, zelle, paypal, cash app, upi, mpesa, m-pesa,
+      e-transfer, wire, bank transfer`,
+  },
 ];

@@ -50,10 +50,13 @@ export const ENGLISH_LIVING: TermTable = [
   {
     category: 'bills',
     evidence: 'venue',
-    terms: `verizon, at&t, t-mobile, tmobile, comcast, xfinity, spectrum, vodafone, o2, ee, bt, virgin media,
-      british gas, octopus, edf, pg&e, con ed, coned, telstra, optus, rogers, airtel, jio, mtn, safaricom, stc,
-      mobily, zain, etisalat, du, ooredoo, dewa, sewa, geico, state farm, progressive, allstate, dstv, nepa, eskom,
-      landlord`,
+    terms: `verizon, giffgaff, lebara, lyca, lycamobile, smarty, voxi, talktalk, plusnet, sky, eon, ovo, thames water,
+      scottish power, mint mobile, cricket wireless, boost mobile, cox, duke energy, national grid, telus, fido,
+      koodo, agl, origin energy, singtel, starhub, maxis, globe, pldt, glo, bsnl, vi, jazz, telenor, vodacom,
+      orange money, omantel, batelco, at&t, t-mobile, tmobile, comcast, xfinity, spectrum, vodafone, o2, ee, bt,
+      virgin media, british gas, octopus, edf, pg&e, con ed, coned, telstra, optus, rogers, airtel, jio, mtn,
+      safaricom, stc, mobily, zain, etisalat, du, ooredoo, dewa, sewa, geico, state farm, progressive, allstate, dstv,
+      nepa, eskom, landlord`,
   },
   {
     category: 'bills',

@@ -40,8 +40,9 @@ export const ENGLISH_NUMBERS: TermTable = [
     roles: ['label'],
     terms: `number, num, size, gate, terminal, platform, route, line, zone, level, floor, aisle, pump, unit, apt,
       exit, highway, season, episode, chapter, volume, vol, part, version, grade, age, aged, spf, ref, ending,
-      ending in, room, table, table for, reservation for, party of, order number, invoice number, turned, turning,
-      week`,
+      ending in, ends in, ends with, ending with, account number, card number, phone number, my number, number is, id,
+      otp, zip, ext, extension, seat, row, room, table, table for, reservation for, party of, order number,
+      invoice number, turned, turning, week`,
   },
   {
     roles: ['modelName'],
