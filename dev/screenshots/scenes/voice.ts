@@ -33,7 +33,7 @@ export const voiceScenes: Scene[] = [
     name: 'voice-recording',
     seed: (session, language) => session.settingsStore.update({ voiceLang: language }),
     async run(context) {
-      const { page, language, t, openTab, capture } = context;
+      const { page, language, openTab, capture } = context;
       await openTab('Chat');
       await recordClip(context);
       await page.getByTestId('entry-card').waitFor();

@@ -8,7 +8,7 @@ it.each([
   [null, []],
 ])('for phase=%s, runs the loops %j', (phase, expected) => {
   const runningLoops = Object.entries(getOrbMotion(phase))
-    .filter(([, loop]) => loop.animationPlayState === 'running')
+    .filter(([, loop]) => loop?.animationPlayState === 'running')
     .map(([name]) => name);
 
   expect(runningLoops).toEqual(expected);

@@ -7,7 +7,7 @@ export interface OrbMotion {
   drift: CSSAnimationProperties;
   swirl: CSSAnimationProperties;
   counterSwirl: CSSAnimationProperties;
-  pulse: CSSAnimationProperties;
+  pulse: CSSAnimationProperties | null;
 }
 
 const DRIFT: CSSAnimationKeyframes = {
@@ -47,6 +47,6 @@ export function getOrbMotion(phase: VoicePhase | null): OrbMotion {
     drift: createLoop(DRIFT, 9000, phase === 'idle'),
     swirl: createLoop(SWIRL, 1100, phase === 'thinking'),
     counterSwirl: { ...createLoop(SWIRL, 1700, phase === 'thinking'), animationDirection: 'reverse' },
-    pulse: phase === 'speaking' ? createLoop(PULSE, 900, true) : {},
+    pulse: phase === 'speaking' ? createLoop(PULSE, 900, true) : null,
   };
 }
