@@ -167,6 +167,25 @@ export const groupScenes: Scene[] = [
     },
   },
   {
+    name: 'groups-large',
+    async seed(session, language) {
+      const { trip, names, descriptions } = SAMPLES[language];
+      const memberNames = Array.from({ length: 29 }, (_, index) => `${names[index % names.length]} ${index + 1}`);
+      const group = await addGroup(session, memberNames, trip);
+      for (let index = 0; index < 300; index += 1) {
+        const description = descriptions[index % descriptions.length];
+        await addSplitExpense(session, group, { amount: 30 + index, payer: memberNames[index % 7], description });
+      }
+    },
+    async run(context) {
+      await context.openTab('Groups');
+      await pressButton(context, SAMPLES[context.language].trip);
+      await context.capture('groups-large-detail');
+      await openGroupTab(context, 'expenses');
+      await context.capture('groups-large-expenses');
+    },
+  },
+  {
     name: 'groups-chat',
     seed: seedTrip,
     async run(context) {

@@ -9,8 +9,8 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { TransferAction } from './TransferAction';
 import { TransferRow } from './TransferRow';
 
-/** The number of payments from earlier plans that show while the list is collapsed. */
-const COLLAPSED_PAYMENT_COUNT = 2;
+/** A collapsed list shows this many transfers, and any others of the current plan that involve the user. */
+const COLLAPSED_ROW_COUNT = 7;
 
 export function TransferList({ group }: { group: GroupOverview }): ReactNode {
   const { t } = useTranslation();
@@ -19,15 +19,16 @@ export function TransferList({ group }: { group: GroupOverview }): ReactNode {
   const { transfers } = group;
   if (transfers.length === 0) return null;
 
-  const currentPlanSize = transfers.filter(({ planVersion }) => planVersion === group.planVersion).length;
-  const collapsedCount = currentPlanSize + COLLAPSED_PAYMENT_COUNT;
-  const paymentCount = transfers.length - collapsedCount;
+  const collapsedTransfers = transfers.filter(
+    ({ planVersion, fromMember, toMember }, index) =>
+      index < COLLAPSED_ROW_COUNT || (planVersion === group.planVersion && (fromMember.isMe || toMember.isMe))
+  );
 
   return (
     <>
       <SectionHeader title={t('groups.detail.settleUp')} />
       <ListGroup>
-        {(isExpanded ? transfers : transfers.slice(0, collapsedCount)).map((transfer) => (
+        {(isExpanded ? transfers : collapsedTransfers).map((transfer) => (
           <TransferRow
             key={transfer.id}
             transfer={transfer}
@@ -35,9 +36,13 @@ export function TransferList({ group }: { group: GroupOverview }): ReactNode {
             trailing={<TransferAction transfer={transfer} language={language} />}
           />
         ))}
-        {paymentCount > 0 && (
+        {collapsedTransfers.length < transfers.length && (
           <Button
-            label={isExpanded ? t('groups.detail.hideEarlier') : t('groups.detail.showEarlier', { paymentCount })}
+            label={
+              isExpanded
+                ? t('groups.detail.showFewer')
+                : t('groups.detail.showAll', { transferCount: transfers.length })
+            }
             variant="text"
             size="small"
             onPress={() => setIsExpanded(!isExpanded)}
