@@ -76,7 +76,7 @@ const accountScene: Scene = {
     await pressButton(context, t('settings.deleteAccount.title'));
     await capture('settings-delete-account');
     await pressButton(context, t('settings.deleteAccount.submit'));
-    await capture('settings-delete-account-error', { keyboard: true });
+    await capture('settings-delete-account-error');
     await page.getByLabel(t('settings.deleteAccount.password'), { exact: true }).fill('any password');
     await pressButton(context, t('settings.deleteAccount.submit'));
     await capture('settings-delete-account-confirm');

@@ -94,8 +94,7 @@ export default {
   },
   deleteAccount: {
     title: 'Delete account',
-    intro:
-      'Leaving for good? Deleting your account can’t be undone, so take a backup first if you may want your history.',
+    intro: 'Leaving for good? This can’t be undone, so back up first to keep your history.',
     listTitle: 'What gets deleted',
     entries: 'Entries, chat and groups',
     settings: 'Settings and reminders',
