@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createEmulatorClients, signUpUser } from '../../tests/support/emulatorClients';
 import { renderSignedOutApp } from '../../tests/support/renderApp';
@@ -73,14 +73,15 @@ describe('OnboardingScreen', () => {
   it('finds a currency by its Arabic name and uses it on Home', async () => {
     await startOnboarding();
     await pressButton('Continue');
-    fireEvent.changeText(await screen.findByRole('searchbox'), 'كويتى');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Kuwaiti Dinar, KWD' }));
-    await screen.findByRole('radio', { checked: true });
+    await pressButton('Search all currencies');
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'تونسى');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Tunisian Dinar, TND' }));
+    await waitFor(() => expect(screen.queryByRole('searchbox')).toBeNull());
     await pressButton('Back');
     await enterDailyCap('7.5');
 
     const card = await finishOnboarding();
 
-    expect(await card.findByText('KWD 7.500')).toBeOnTheScreen();
+    expect(await card.findByText('TND 7.500')).toBeOnTheScreen();
   });
 });

@@ -11,8 +11,12 @@ export const onboardingScenes: Scene[] = [
 
       await continueButton.click();
       await capture('onboarding-currency');
+      await page.getByRole('button', { name: t('onboarding.currency.searchAll') }).click();
+      await page.getByRole('searchbox').fill('dinar');
+      await capture('onboarding-currency-search', { keyboard: true });
       await page.getByRole('searchbox').fill('zzz');
-      await capture('onboarding-currency-no-match', { keyboard: true });
+      await capture('onboarding-currency-no-match');
+      await page.getByRole('button', { name: t('common.close') }).click();
 
       await continueButton.click();
       await capture('onboarding-auto');

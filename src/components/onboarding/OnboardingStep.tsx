@@ -21,13 +21,12 @@ interface OnboardingStepProps extends StepProps {
   title?: string;
   onSkip?: () => void;
   isSaving?: boolean;
-  isScrollable?: boolean;
   children: ReactNode;
 }
 
 /** The frame that the steps share: back button, progress, title and continue button. */
 export function OnboardingStep(props: OnboardingStepProps): ReactNode {
-  const { stepNumber, stepCount, title, onContinue, onSkip, isSaving, isScrollable = true, children } = props;
+  const { stepNumber, stepCount, title, onContinue, onSkip, isSaving, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -48,12 +47,7 @@ export function OnboardingStep(props: OnboardingStepProps): ReactNode {
   const continueLabel = t(stepNumber === stepCount ? 'onboarding.finish' : 'common.continue');
 
   return (
-    <Screen
-      header={header}
-      footer={<Button label={continueLabel} isLoading={isSaving} onPress={onContinue} />}
-      isScrollable={isScrollable}
-      contentStyle={!isScrollable && styles.fixedContent}
-    >
+    <Screen header={header} footer={<Button label={continueLabel} isLoading={isSaving} onPress={onContinue} />}>
       {title ? (
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {title}
@@ -74,5 +68,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
   },
   progress: { flex: 1 },
-  fixedContent: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
 });

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../domain/text';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { isolateLtr, isolateRtl } from '../../locales/bidi';
-import { CurrencyList } from '../common/CurrencyPicker';
+import { CurrencyPicker, listCurrencyOptions } from '../common/CurrencyPicker';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -13,6 +14,8 @@ import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
 import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
+
+const SUGGESTED_CURRENCY_COUNT = 7;
 
 export function LanguageStep(stepProps: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -47,12 +50,39 @@ export function LanguageStep(stepProps: StepProps): ReactNode {
 
 export function CurrencyStep(stepProps: StepProps): ReactNode {
   const { t } = useTranslation();
+  const language = useSettings((settings) => settings.language);
   const selectedCurrency = useSettings((settings) => settings.currency);
   const { mutate: updateSettings } = useUpdateSettings();
+  // The device's currency, until the user picks another from the full list.
+  const [firstCurrency, setFirstCurrency] = useState(selectedCurrency);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const suggestions = listCurrencyOptions(firstCurrency, language).slice(0, SUGGESTED_CURRENCY_COUNT);
 
   return (
-    <OnboardingStep {...stepProps} title={t('onboarding.currency.title')} isScrollable={false}>
-      <CurrencyList value={selectedCurrency} onSelect={(currency) => updateSettings({ currency })} />
+    <OnboardingStep {...stepProps} title={t('onboarding.currency.title')}>
+      <Button
+        icon="search"
+        variant="neutral"
+        label={t('onboarding.currency.searchAll')}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      <ListGroup>
+        {suggestions.map(({ value, label, detail }) => (
+          <ListRow
+            key={value}
+            title={label}
+            value={detail}
+            isSelected={value === selectedCurrency}
+            onPress={() => updateSettings({ currency: value })}
+          />
+        ))}
+      </ListGroup>
+      <CurrencyPicker
+        isVisible={isPickerVisible}
+        value={selectedCurrency}
+        onSelect={(currency) => updateSettings({ currency }, { onSuccess: () => setFirstCurrency(currency) })}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </OnboardingStep>
   );
 }

@@ -53,8 +53,8 @@ function NoMatches(): ReactNode {
 /** The list is always open and its rows report the selection, so the dropdown's own state setters are unused. */
 function ignoreStateChange(): void {}
 
-/** A searchable single-choice list that fills its parent. */
-export function OptionList({ options, value, onSelect, searchPlaceholder }: OptionListProps): ReactNode {
+/** Rendered only while the sheet is open, so each opening starts with an empty query. */
+function OptionList({ options, value, onSelect, searchPlaceholder }: OptionListProps): ReactNode {
   const { isDark } = useTheme();
   const styles = useStyles();
   const [query, setQuery] = useState('');
@@ -94,7 +94,7 @@ export function OptionList({ options, value, onSelect, searchPlaceholder }: Opti
   );
 }
 
-/** An `OptionList` in a sheet that closes on selection. */
+/** A searchable single-choice list in a sheet that closes on selection. */
 export function ListPicker({ isVisible, title, onClose, onHidden, ...listProps }: ListPickerProps): ReactNode {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose} onHidden={onHidden} isScrollable={false}>

@@ -48,6 +48,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: RADII.raised,
     borderTopRightRadius: RADII.raised,
     backgroundColor: colors.background,
+    // An outline that separates the dark sheet from its backdrop.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   fill: { flex: 1 },
   header: {

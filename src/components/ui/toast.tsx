@@ -16,6 +16,8 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+/** Keeps a toast off the header's back button. */
+const HEADER_CLEARANCE = 66;
 const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
 
@@ -58,7 +60,7 @@ export function ToastHost(): ReactNode {
       useModal={false}
       showProgressBar={false}
       position="top"
-      topOffset={insets.top + SPACING.sm}
+      topOffset={insets.top + HEADER_CLEARANCE}
     />
   );
 }

@@ -6,7 +6,7 @@ export default {
     note: 'مهما اخترت، يمكنك أن تكتب لي أو تكلّمني باللغتين.',
     examples: { en: '“Spent 20 on groceries”', ar: '«صرفت 20 على البقالة»' },
   },
-  currency: { title: 'بأي عملة تصرف؟' },
+  currency: { title: 'بأي عملة تصرف؟', searchAll: 'ابحث في كل العملات' },
   budget: { title: 'كيف أحسب لك مصروفك اليومي؟' },
   openingSpend: {
     title: 'كم صرفت هذا الشهر؟',

@@ -6,7 +6,7 @@ export default {
     note: 'Whichever you pick, you can write or talk to me in both.',
     examples: { en: '“Spent 20 on groceries”', ar: '«صرفت 20 على البقالة»' },
   },
-  currency: { title: 'Which currency do you spend in?' },
+  currency: { title: 'Which currency do you spend in?', searchAll: 'Search all currencies' },
   budget: { title: 'How should I work out your daily allowance?' },
   openingSpend: {
     title: 'Spent so far this month?',
