@@ -37,7 +37,7 @@ function interpretAnswer(request: ParseRequest, answer: Interpretation, names: L
   if (!request.previousMessage) return null;
   const previousRequest = { ...request, ...request.previousMessage };
   const { text, outcome } = interpretMessage(previousRequest, names);
-  const completedText = 'reason' in outcome ? completeMessage({ text, rejection: outcome }, answer) : null;
+  const completedText = 'reason' in outcome ? completeMessage(text, outcome, answer) : null;
   if (completedText === null) return null;
 
   const completed = interpretMessage({ ...previousRequest, text: completedText }, names);

@@ -11,7 +11,7 @@ import {
   type Token,
   type Tokens,
 } from '../token';
-import { readInteger } from './parseNumbers';
+import { MAX_COUNT, readInteger } from './parseNumbers';
 
 /** A candidate amount, with the indexes of the candidates on either side of it. */
 interface Candidate {
@@ -22,7 +22,7 @@ interface Candidate {
 }
 
 const MAX_SMALL_COUNT = 4;
-const MAX_COUNT = 12;
+
 const MAX_MODEL_NUMBER = 30;
 const MAX_DURATION_COUNT = 120;
 const PHONE_NUMBER = /^0\d{4,}$/;
@@ -85,7 +85,8 @@ function isIdentifier({ tokens, index, previousIndex, nextIndex }: Candidate): b
   if (startsLine && (next?.key === '.' || hasRole(next, 'dash'))) {
     return nextIndex !== undefined && readInteger(token, 1, MAX_COUNT) !== null && !precedesItem(tokens, nextIndex);
   }
-  return areAdjacent(previous, token) && isUnknownWord(previous) && /^[a-z]$/.test(previous?.key ?? '');
+  const isAfterLetter = areAdjacent(previous, token) && /^[a-z]$/.test(previous?.key ?? '');
+  return isAfterLetter && (nextIndex !== undefined || isUnknownWord(previous));
 }
 
 /** The 92 of "بنزين 92 ب 500" and the 501 of "Levi's 501 for $60": part of the item's name. */

@@ -1,8 +1,10 @@
-import { parseDecimalText } from '../../../../domain/amountText';
+import { parseDecimalText, type AmountTextResult } from '../../../../domain/amountText';
 import { toMajorUnits } from '../../../../domain/money';
 import { areAdjacent, hasRole, mergeMatches, type Token, type TokenMatch, type Tokens } from '../token';
 import { extendNumber, getNumberValue, startNumber, type PartialNumber } from './numberWords';
 
+/** A larger number before an item is more likely its price than its count. */
+export const MAX_COUNT = 12;
 const LEADING_DIGIT_GROUP = /^[1-9]\d{0,2}$/;
 const FOLLOWING_DIGIT_GROUP = /^\d{3}([.,٫]\d{1,2})?$/;
 
@@ -12,11 +14,9 @@ function createMatch(number: PartialNumber, isSpelled: boolean): TokenMatch {
 
 /** Returns the index after digits that are grouped by spaces: "12 500". */
 function findDigitsEnd(tokens: Tokens, index: number): number {
-  const canStartGroups = LEADING_DIGIT_GROUP.test(tokens[index]?.key ?? '');
-  if (!canStartGroups || hasRole(tokens[index - 1], 'numberedName', 'modelName', 'label')) return index + 1;
-  if (tokens[index - 1]?.term?.month !== undefined || hasRole(tokens[index - 1], 'hourMarker', 'dayMarker')) {
-    return index + 1;
-  }
+  const previous = tokens[index - 1];
+  const isLabelled = hasRole(previous, 'numberedName', 'modelName', 'label', 'hourMarker', 'dayMarker');
+  if (isLabelled || previous?.term?.month || !LEADING_DIGIT_GROUP.test(tokens[index]?.key ?? '')) return index + 1;
   let endIndex = index + 1;
   while (FOLLOWING_DIGIT_GROUP.test(tokens[endIndex]?.key ?? '') && !hasRole(tokens[endIndex + 1], 'unit')) {
     endIndex += 1;
@@ -24,11 +24,20 @@ function findDigitsEnd(tokens: Tokens, index: number): number {
   return endIndex;
 }
 
+/** True when the first of two digit groups can be a count or an hour: "pizza 2 150", "dinner for 4 200". */
+function isAmbiguousGrouping(previous: Token | undefined, keys: readonly string[]): boolean {
+  const [first = '', second = ''] = keys;
+  if (keys.length !== 2 || Number(first) > MAX_COUNT || second.startsWith('0')) return false;
+  return hasRole(previous, 'beneficiaryMarker', 'timePreposition') || previous?.term?.category === 'dining';
+}
+
 function readDigits(tokens: Tokens, index: number, currency: string): TokenMatch | null {
   if (tokens[index]?.kind !== 'digits') return null;
   const endIndex = findDigitsEnd(tokens, index);
   const keys = tokens.slice(index, endIndex).map(({ key }) => key);
-  const result = parseDecimalText(keys.join(' '), currency);
+  const result: AmountTextResult = isAmbiguousGrouping(tokens[index - 1], keys)
+    ? { isValid: false, error: 'ambiguous' }
+    : parseDecimalText(keys.join(' '), currency);
   if (!result.isValid) return { endIndex, fields: { number: { value: 0, isSpelled: false, error: result.error } } };
 
   const value = toMajorUnits(result.amount);

@@ -1,20 +1,40 @@
-import type { UnclearReason } from '../../../../domain/api/parseMessage';
 import type { Rejection } from '../entries/rejection';
-import { containsRole, hasRole, isNoun, type Token, type Tokens } from '../token';
+import { readKnownName } from '../splits/nameLists';
+import {
+  containsRole,
+  findAmountIndexes,
+  hasCategory,
+  hasRole,
+  isMoneyVerb,
+  isNoun,
+  isUnknownWord,
+  type Token,
+  type Tokens,
+} from '../token';
+import type { Role } from '../vocabulary/role';
+
+interface AnalyzedText {
+  text: string;
+  tokens: Tokens;
+}
 
 const MAX_ANSWER_TOKEN_COUNT = 12;
-const AMOUNT_REASONS: readonly UnclearReason[] = [
-  'missingAmount',
-  'multipleAmounts',
-  'ambiguousSeparator',
-  'amountNotPositive',
-  'amountTooLarge',
-  'foreignCurrency',
+/** A word with one of these roles makes the text a message of its own. */
+const OWN_MESSAGE_ROLES: readonly Role[] = [
+  'question',
+  'undo',
+  'affordability',
+  'repayment',
+  'remaining',
+  'debt',
+  'statement',
+  'plan',
+  'cancellation',
+  'ownTransfer',
 ];
 
-/** Replaces the first of the tokens with `replacement` and removes the others. With none, it appends. */
+/** Replaces the first of the tokens with `replacement`, and removes the others. */
 function replaceTokens(text: string, tokens: Tokens, replacement: string): string {
-  if (tokens.length === 0) return `${text} ${replacement}`;
   return tokens.reduceRight(
     (result, { start, end }, index) =>
       `${result.slice(0, start)} ${index === 0 ? replacement : ''} ${result.slice(end)}`,
@@ -22,55 +42,89 @@ function replaceTokens(text: string, tokens: Tokens, replacement: string): strin
   );
 }
 
-function isAmountPart(token: Token, index: number, tokens: Tokens): boolean {
-  const isAmount = token.money !== undefined || token.isDiscarded === true || token.term?.currencies !== undefined;
+/** Returns the text from the first to the last matching token. */
+function sliceTokens({ text, tokens }: AnalyzedText, predicate: (token: Token) => boolean): string {
+  return text.slice(tokens.find(predicate)?.start ?? 0, tokens.findLast(predicate)?.end ?? 0);
+}
+
+function isAmountPart(token: Token | undefined): boolean {
+  if (!token) return false;
   return (
-    isAmount ||
-    (hasRole(token, 'dash', 'rangeMarker', 'each') && (tokens[index + 1] ?? tokens[index - 1])?.money !== undefined)
+    Boolean(token.money ?? token.isDiscarded ?? token.term?.currencies) || hasRole(token, 'each', 'rate', 'percent')
   );
 }
 
-function joinSourceText(tokens: Tokens, text: string): string {
-  return tokens.map(({ start, end }) => text.slice(start, end)).join(' ');
+function completeAmount(previous: AnalyzedText, answer: AnalyzedText): string | null {
+  const isNewSubject = (token: Token): boolean =>
+    (isNoun(token) || token.term?.memberName !== undefined) && !previous.tokens.some(({ key }) => key === token.key);
+  const changesDirection =
+    containsRole(answer.tokens, 'incomeVerb', 'getVerb') &&
+    !containsRole(previous.tokens, 'incomeVerb', 'incomeNoun', 'getVerb');
+  if (findAmountIndexes(answer.tokens).length !== 1 || answer.tokens.some(isNewSubject) || changesDirection)
+    return null;
+
+  // The "=" marks the answer as a price, whatever precedes it.
+  const amountText = `= ${sliceTokens(answer, (token) => isAmountPart(token) || token.when !== undefined)}`;
+  const leadsIntoAmount = (token: Token, index: number): boolean =>
+    hasRole(previous.tokens[index + 1], 'percent') ||
+    (hasRole(token, 'dash', 'rangeMarker') && isAmountPart(previous.tokens[index + 1]));
+  const faultyTokens = previous.tokens.filter((token, index) => isAmountPart(token) || leadsIntoAmount(token, index));
+  return faultyTokens.length > 0
+    ? replaceTokens(previous.text, faultyTokens, amountText)
+    : `${previous.text} ${amountText}`;
+}
+
+function completeDate(previous: AnalyzedText, answer: AnalyzedText): string | null {
+  const isDate = (token: Token): boolean => token.when !== undefined;
+  if (!answer.tokens.some(isDate) || answer.tokens.some(isNoun)) return null;
+  return replaceTokens(previous.text, previous.tokens.filter(isDate), sliceTokens(answer, isDate));
+}
+
+function completeDirection(previous: AnalyzedText, answer: AnalyzedText): string | null {
+  const givesDirection = (token: Token): boolean =>
+    isMoneyVerb(token) || hasCategory(token) || hasRole(token, 'incomeNoun', 'expenseNoun');
+  if (!answer.tokens.some(givesDirection) || containsRole(answer.tokens, 'negator')) return null;
+  const isUnclearWord = (token: Token): boolean =>
+    isMoneyVerb(token) || hasRole(token, 'ownTransfer', 'ownAccount', 'sourceMarker');
+  return `${answer.text}, ${replaceTokens(previous.text, previous.tokens.filter(isUnclearWord), '')}`;
+}
+
+function completeParticipants(previous: AnalyzedText, answer: AnalyzedText): string | null {
+  const isPerson = (token: Token): boolean =>
+    readKnownName(token) !== null || hasRole(token, 'everyone') || isUnknownWord(token);
+  if (!answer.tokens.some(isPerson) || answer.tokens.some(hasCategory)) return null;
+  const isVague = (token: Token): boolean =>
+    (token.number !== undefined && !token.money) || hasRole(token, 'person', 'halves');
+  return `${replaceTokens(previous.text, previous.tokens.filter(isVague), '')}, split with ${answer.text}`;
 }
 
 /**
- * Returns the text of the previous message with the short answer in the place of what was unclear, or null when
- * the answer is a message of its own.
+ * Returns the previous message's text with the short answer in place of what was unclear, or null when the answer
+ * is a message of its own.
  */
-export function completeMessage(
-  previous: { text: string; rejection: Rejection },
-  answer: { text: string; tokens: Tokens }
-): string | null {
-  const { reason, tokens: faultyTokens } = previous.rejection;
-  const isOwnMessage = containsRole(answer.tokens, 'question', 'undo', 'affordability', 'repayment', 'plan', 'thanks');
+export function completeMessage(previousText: string, rejection: Rejection, answer: AnalyzedText): string | null {
+  const isOwnMessage = answer.tokens.some(
+    (token) => hasRole(token, ...OWN_MESSAGE_ROLES) && !hasRole(token, 'pricePrefix')
+  );
   if (isOwnMessage || answer.tokens.length > MAX_ANSWER_TOKEN_COUNT) return null;
 
-  const amounts = answer.tokens.filter((token) => token.money);
-  const dates = answer.tokens.filter((token) => token.when);
-  if (AMOUNT_REASONS.includes(reason)) {
-    const namesNewItem = answer.tokens.some(
-      (word) => isNoun(word) && !faultyTokens.some(({ key }) => key === word.key)
-    );
-    const changesDirection =
-      containsRole(answer.tokens, 'incomeVerb', 'getVerb') && containsRole(faultyTokens, 'buyVerb', 'payVerb');
-    if (amounts.length !== 1 || namesNewItem || changesDirection) return null;
-    const replacement = joinSourceText([...amounts, ...dates], answer.text);
-    return replaceTokens(previous.text, faultyTokens.filter(isAmountPart), replacement);
+  const previous = { text: previousText, tokens: rejection.tokens };
+  const hasAmount = answer.tokens.some((token) => token.money);
+  switch (rejection.reason) {
+    case 'missingAmount':
+    case 'multipleAmounts':
+    case 'ambiguousSeparator':
+    case 'amountNotPositive':
+    case 'amountTooLarge':
+    case 'foreignCurrency':
+      return completeAmount(previous, answer);
+    case 'unclearDate':
+      return hasAmount ? null : completeDate(previous, answer);
+    case 'unclearDirection':
+      return hasAmount ? null : completeDirection(previous, answer);
+    case 'unclearParticipants':
+      return hasAmount ? null : completeParticipants(previous, answer);
+    default:
+      return null;
   }
-  if (amounts.length > 0) return null;
-  if (reason === 'unclearDate' && dates.length > 0) {
-    const faultyDates = faultyTokens.filter((token) => token.when);
-    return replaceTokens(previous.text, faultyDates, joinSourceText(dates, answer.text));
-  }
-  if (reason === 'unclearDirection') {
-    const faultyWords = faultyTokens.filter((token) => hasRole(token, 'ownTransfer', 'payVerb', 'buyVerb'));
-    return `${answer.text} ${faultyWords.length > 0 ? replaceTokens(previous.text, faultyWords, '') : previous.text}`;
-  }
-  if (reason === 'unclearParticipants') {
-    const headCounts = faultyTokens.filter((token) => (token.number && !token.money) || hasRole(token, 'person'));
-    const remainingText = headCounts.length > 0 ? replaceTokens(previous.text, headCounts, '') : previous.text;
-    return `${remainingText}, with ${answer.text}`;
-  }
-  return null;
 }

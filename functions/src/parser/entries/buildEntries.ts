@@ -49,15 +49,20 @@ function selectCompletedSegments(segments: readonly Segment[]): Segment[] | Reje
   return completed.length === 0 && firstRejection ? firstRejection : completed;
 }
 
-/** True when an amount has no item, date or direction of its own, so it may restate or adjust another one. */
-function hasUnexplainedAmount(segments: readonly Segment[], directions: readonly Direction[]): boolean {
-  if (segments.length < 2) return false;
-  const isExplained = ({ tokens }: Segment, index: number): boolean => {
-    const neighbourDirection = directions[index === 0 ? 1 : index - 1];
-    const isDescribed = tokens.some((token) => isNoun(token) || hasCategory(token) || token.when?.date);
-    return isDescribed || tokens.some((token) => token.term?.memberName) || directions[index] !== neighbourDirection;
-  };
-  return directions.includes('unclear') || !segments.every(isExplained);
+/**
+ * Finds an amount with no item, date or direction of its own, which may restate or adjust the one beside it.
+ * Returns the tokens of both, or null.
+ */
+function findUnexplainedPair(segments: readonly Segment[], directions: readonly Direction[]): Tokens | null {
+  if (segments.length < 2) return null;
+  const isDescription = (token: Token): boolean =>
+    isNoun(token) || hasCategory(token) || (token.when?.date ?? token.term?.memberName) !== undefined;
+  const faultIndex = segments.findIndex(({ tokens }, index) => {
+    const hasOwnDirection = directions[index] !== directions[index === 0 ? 1 : index - 1];
+    return directions[index] === 'unclear' || !(hasOwnDirection || tokens.some(isDescription));
+  });
+  const firstIndex = Math.max(0, faultIndex - 1);
+  return faultIndex === -1 ? null : segments.slice(firstIndex, firstIndex + 2).flatMap(({ tokens }) => tokens);
 }
 
 function findAmountProblem({ tokens, money }: Segment, category: string, currency: string): UnclearReason | null {
@@ -115,7 +120,8 @@ export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDa
   const directions = classifyIntents(segments).map((direction, index) =>
     splitTokenLists[index] && direction === 'unclear' ? 'expense' : direction
   );
-  if (hasUnexplainedAmount(segments, directions)) return createRejection('multipleAmounts', tokens);
+  const unexplainedTokens = findUnexplainedPair(segments, directions);
+  if (unexplainedTokens) return createRejection('multipleAmounts', unexplainedTokens);
 
   const drafts: EntryDraft[] = [];
   const isWorkCost = segments.length > 1 && isWholeMessageWorkCost(tokens);

@@ -36,11 +36,14 @@ function governsAmount(segment: Segment, isMarker: (token: Token, index: number)
 
 function isQuestion({ tokens, amountIndex }: Segment): boolean {
   const { start, end } = findClauseBounds(tokens, amountIndex);
+  if (hasRole(tokens[start], 'question') || hasRole(tokens[0], 'presentCopula')) return true;
+  // "can you add 20 for lunch?" is a request.
   if (containsRole(tokens.slice(0, amountIndex), 'logCommand')) return false;
-  const hasVerb = tokens.slice(0, end).some(isMoneyVerb);
-  const endsWithQuestion = hasRole(tokens.at(-1), 'questionMark') && !hasVerb && containsRole(tokens, 'copula');
-  const opensWithQuestion = hasRole(tokens[start], 'question') || (start === 0 && hasRole(tokens[0], 'presentCopula'));
-  return opensWithQuestion || hasRole(tokens[end], 'questionMark') || endsWithQuestion;
+  const isUnfinished = hasRole(tokens.at(-1), 'questionMark') && !tokens.slice(0, end).some(isMoneyVerb);
+  return (
+    hasRole(tokens[end], 'questionMark') ||
+    (isUnfinished && containsRole(tokens, 'copula', 'question', 'affordability'))
+  );
 }
 
 function isNegated(segment: Segment): boolean {

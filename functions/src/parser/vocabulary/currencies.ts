@@ -79,7 +79,7 @@ export const CURRENCIES: TermTable = [
   { currencies: ['NGN'], terms: `₦, ngn, naira` },
   { currencies: ['GHS'], terms: `₵, ghs, cedi` },
   { currencies: ['KES', 'UGX', 'TZS'], terms: `shilling, bob, ksh, kes, شلن` },
-  { currencies: ['ZAR'], terms: `zar, rand` },
+  { currencies: ['ZAR'], terms: `zar, r, rand` },
   { currencies: PESOS, terms: `peso, بيزو` },
   { currencies: ['PHP'], terms: `₱, php` },
   { currencies: ['MXN'], terms: `mxn` },

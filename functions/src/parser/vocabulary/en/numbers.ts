@@ -53,7 +53,7 @@ export const ENGLISH_NUMBERS: TermTable = [
   {
     roles: ['pricePrefix'],
     terms: `came to, total is, bill is, amount is, comes to, came out to, come to, totaled, totalled, cost, cost me,
-      cost us, total, set me back, ran me, price`,
+      cost us, total, set me back, ran me, price, costs, priced`,
   },
   {
     roles: ['referencePrefix'],

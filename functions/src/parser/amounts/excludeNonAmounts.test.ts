@@ -1,0 +1,33 @@
+import { parseEntryAmounts, parseText } from '../../../../tests/support/parseText';
+
+describe('numbers that are not amounts', () => {
+  it.each([
+    ['iphone 15 case 20', 20],
+    ['2 coffees and a muffin 14', 14],
+    ['dinner for two 80', 80],
+    ['2 kg apples 6', 6],
+    ['size 10 shoes 80', 80],
+    ['vitamin B12 48', 48],
+    ['took the 73 bus, 1.75', 1.75],
+    ['got 20% off shoes, paid 48', 48],
+    ['dinner was 80 including 10 tip', 80],
+    ['card 1234 was charged 45.20 at Starbucks', 45.2],
+    ['بنزين 92 ب 500', 500],
+    ['٣ سندوتشات ب ٤٥', 45],
+    ['جاكيت ب 150 بدل 300', 150],
+    ['مية ب 2', 2],
+  ])('reads "%s" as one amount of %d', (text, amount) => {
+    expect(parseEntryAmounts(text)).toEqual([amount]);
+  });
+
+  it('ignores the numbering of a list', () => {
+    expect(parseEntryAmounts('1. coffee 4\n2. bus 3')).toEqual([4, 3]);
+  });
+
+  it.each(['bought 2 shirts', 'dinner for 4', 'bought an iphone 15', 'اشتريت 3 قمصان'])(
+    'asks for the amount of "%s"',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ unclearReason: 'missingAmount' });
+    }
+  );
+});

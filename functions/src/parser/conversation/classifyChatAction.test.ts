@@ -1,0 +1,99 @@
+import { parseText } from '../../../../tests/support/parseText';
+
+function parseAction(text) {
+  return parseText(text, { memberNames: ['Me', 'Sam', 'Lina', 'كريم'], categoryNames: ['Pets'] }).action;
+}
+
+describe('changes to the last entry', () => {
+  const unchanged = { kind: 'correction', amount: null, date: null, time: null, category: null, excluded: null };
+
+  it.each(['undo', 'delete the last one', 'تراجع', 'امسح آخر عملية'])('reads "%s" as undo', (text) => {
+    expect(parseAction(text)).toEqual({ kind: 'undo' });
+  });
+
+  it.each([
+    ['make that 25', { amount: 25 }],
+    ['25 not 20', { amount: 25 }],
+    ['خليها ٢٥', { amount: 25 }],
+    ['that was yesterday', { date: '2027-01-12' }],
+    ['كانت أمس', { date: '2027-01-12' }],
+    ['actually that was on Monday at 3pm', { date: '2027-01-11', time: '15:00' }],
+    ['put that under pets', { category: 'Pets' }],
+    ['حطها في المواصلات', { category: 'transport' }],
+    ['that was for work', { excluded: true }],
+    ["it's not for work", { excluded: false }],
+  ])('reads "%s" as a correction of %j', (text, changes) => {
+    expect(parseAction(text)).toEqual({ ...unchanged, ...changes });
+  });
+
+  it.each(['cancel netflix', "don't delete it", 'it was 25 for lunch'])(
+    'does not change the last entry for "%s"',
+    (text) => {
+      expect(parseAction(text)).toBeUndefined();
+    }
+  );
+});
+
+describe('questions', () => {
+  it.each([
+    ["What's left today?", 'today'],
+    ['how much can I spend', 'today'],
+    ['كم باقي من ميزانية الشهر', 'month'],
+  ])('reads "%s" as the amount remaining for %s', (text, period) => {
+    expect(parseAction(text)).toEqual({ kind: 'remainingQuery', period });
+  });
+
+  it.each([
+    ['how much on dining this month?', 'expense', 'dining', 'month'],
+    ['how much did I spend last week', 'expense', null, 'lastWeek'],
+    ['how much did I earn last month', 'income', null, 'lastMonth'],
+    ['صرفت كام امبارح', 'expense', null, 'yesterday'],
+    ['كم صرفت على المطاعم هالأسبوع؟', 'expense', 'dining', 'week'],
+  ])('reads "%s" as a total', (text, type, category, period) => {
+    expect(parseAction(text)).toEqual({ kind: 'totalQuery', type, category, period });
+  });
+
+  it('gives no total for a period that the app cannot answer', () => {
+    expect(parseAction('how much did I spend in December')).toBeUndefined();
+  });
+
+  it.each(['can I afford 80?', 'أقدر أصرف ثمانين؟'])('reads "%s" as an affordability query', (text) => {
+    expect(parseAction(text)).toEqual({ kind: 'affordabilityQuery', amount: 80 });
+  });
+
+  it.each(['Who owes me?', 'مين عليه فلوس'])('reads "%s" as a debt query', (text) => {
+    expect(parseAction(text)).toEqual({ kind: 'debtQuery' });
+  });
+});
+
+describe('repayments', () => {
+  it.each([
+    ['Sam paid me back 15', 'Sam', 'Me', 15],
+    ['got 15 back from Sam', 'Sam', 'Me', 15],
+    ['I paid Sam back', 'Me', 'Sam', null],
+    ['Sam repaid Lina 10', 'Sam', 'Lina', 10],
+    ['كريم رجعلي 50', 'كريم', 'Me', 50],
+    ['رجعت لكريم 50', 'Me', 'كريم', 50],
+  ])('reads "%s" as from %s to %s', (text, fromName, toName, amount) => {
+    expect(parseAction(text)).toEqual({ kind: 'repayment', fromName, toName, amount });
+  });
+
+  it('logs money back from someone who is not a member as income', () => {
+    expect(parseText('Tom paid me back 15').intent).toBe('income');
+  });
+});
+
+describe('small talk', () => {
+  it.each([
+    ['good morning!', 'greeting'],
+    ['السلام عليكم', 'greeting'],
+    ['ألف شكر', 'thanks'],
+    ['what can you do?', 'help'],
+  ])('reads "%s" as %s', (text, topic) => {
+    expect(parseAction(text)).toEqual({ kind: 'smallTalk', topic });
+  });
+
+  it('logs an entry that starts with a greeting', () => {
+    expect(parseText('hi, coffee 4').amount).toBe(4);
+  });
+});

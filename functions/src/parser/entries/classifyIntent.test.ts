@@ -1,0 +1,42 @@
+import { parseText } from '../../../../tests/support/parseText';
+
+describe('direction', () => {
+  it.each([
+    'got 3000 salary',
+    'got 450 for the logo project',
+    'my tenant paid me 900 rent',
+    'mom sent me 100',
+    'refund from amazon 35',
+    'returned shoes 60',
+    'sold my bike for 150',
+    'venmo from Jake 40',
+    'bonus paid 500',
+    'أمي حولت لي 500',
+    'اخذت 500 من ابوي',
+    'بعت الكنبة ب 700',
+  ])('logs "%s" as income', (text) => {
+    expect(parseText(text).intent).toBe('income');
+  });
+
+  it.each([
+    'got a haircut for 20',
+    'got 40 in gas',
+    'got charged 35',
+    'sent mom 100',
+    "paid the cleaner's wages 80",
+    'حولت لأمي 500',
+    'بعت لماما 500',
+    'راتب الشغالة 1500',
+    'جاتني مخالفة 150',
+    'الدكتور اخذ 400',
+  ])('logs "%s" as an expense', (text) => {
+    expect(parseText(text).intent).toBe('expense');
+  });
+
+  it.each(['45', 'withdrew 200 from the atm', 'lent Sam 50', 'my wife paid 50 for groceries', 'اخوي زبطني ب 100'])(
+    'asks for the direction of "%s"',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDirection' });
+    }
+  );
+});

@@ -1,0 +1,18 @@
+import { parseEntries } from '../../../../tests/support/parseText';
+
+describe('work costs', () => {
+  it.each([
+    ['taxi 40 for work', [true]],
+    ['taxi 40, work will reimburse me', [true]],
+    ['work reimbursed me 120 for the hotel', [true]],
+    ['فندق 900 على حساب الشركة', [true]],
+    ['طابعة للشغل 400', [true]],
+    ['uber to work 12', [false]],
+    ['تاكسي للشغل 40', [false]],
+    ['taxi 40, not reimbursable', [false]],
+    ['hotel 300 for work and a souvenir 20', [true, false]],
+    ['business trip: hotel 300, taxi 40', [true, true]],
+  ])('marks the entries of "%s" as excluded: %j', (text, flags) => {
+    expect(parseEntries(text).map(({ excluded }) => excluded)).toEqual(flags);
+  });
+});

@@ -1,0 +1,79 @@
+import { parseEntries, parseText } from '../../../../tests/support/parseText';
+
+const ENGLISH_MEMBERS = { memberNames: ['Me', 'Sam', 'Will', 'Mary Ann'], groupNames: ['Ski trip'] };
+const ARABIC_MEMBERS = { memberNames: ['Me', 'علي', 'منى', 'كريم', 'عبد الله'] };
+
+describe('participants', () => {
+  it.each([['Me', 'A', 'B', 'C'], []].map((names) => [names]))(
+    'reads initials as names with the members %j',
+    (memberNames) => {
+      expect(parseText('A paid 45 for pizza, split between everyone except C', { memberNames })).toMatchObject({
+        intent: 'split',
+        amount: 45,
+        category: 'dining',
+        note: 'Pizza',
+        payer: 'A',
+        sharedBy: [],
+        excludeNames: ['C'],
+      });
+    }
+  );
+
+  it.each([
+    ['split 36 uber with sam', 'Me', ['Me', 'Sam'], []],
+    ['Mary Ann bought $112 of groceries, split evenly', 'Mary Ann', [], []],
+    ['Will paid 60 for gas, split between him and me', 'Will', ['Will', 'Me'], []],
+    ['Sam and I split a 40 pizza, he paid', 'Sam', ['Sam', 'Me'], []],
+    ['I paid 90 for me, Sam and Will', 'Me', ['Me', 'Sam', 'Will'], []],
+    ['Sam paid 50 for a taxi for everyone but me', 'Sam', [], ['Me']],
+    ["I paid 60 for drinks, Sam wasn't there, split it", 'Me', [], ['Sam']],
+    ['Tom paid 90 for dinner, split between me, Tom and Sara Lee', 'Tom', ['Me', 'Tom', 'Sara Lee'], []],
+  ])('reads "%s"', (text, payer, sharedBy, excludeNames) => {
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ intent: 'split', payer, sharedBy, excludeNames });
+  });
+
+  it.each([
+    ['علي دفع 300 على العشا قسمها على الكل ما عدا منى', 'علي', [], ['منى']],
+    ['دفع كريم 300 للعشا والقسمة بيني وبينه', 'كريم', ['Me', 'كريم'], []],
+    ['عبدالله دفع 24 حق السينما قسمها علينا كلنا', 'عبد الله', [], []],
+    ['دفعت 300 بيتزا قسمها بيني وبين سارة وهاني', 'Me', ['Me', 'سارة', 'هاني'], []],
+  ])('reads "%s"', (text, payer, sharedBy, excludeNames) => {
+    expect(parseText(text, ARABIC_MEMBERS)).toMatchObject({ intent: 'split', payer, sharedBy, excludeNames });
+  });
+
+  it('returns the group that the text names', () => {
+    expect(parseText('ski trip: gas 60, split', ENGLISH_MEMBERS)).toMatchObject({ groupName: 'Ski trip' });
+  });
+
+  it('gives each payer a split', () => {
+    const entries = parseEntries('Sam paid 30 for pizza and Will paid 20 for drinks, split evenly', ENGLISH_MEMBERS);
+    expect(entries.map(({ payer, amount }) => [payer, amount])).toEqual([
+      ['Sam', 30],
+      ['Will', 20],
+    ]);
+  });
+});
+
+describe('messages that are not splits', () => {
+  it.each(['lunch with Sam 30', 'gift for Sam 30', 'banana split 6'])('logs "%s" as an expense', (text) => {
+    expect(parseText(text, ENGLISH_MEMBERS).intent).toBe('expense');
+  });
+
+  it('reads a member name that is also a merchant as the merchant outside a list', () => {
+    expect(parseText('اخدت كريم ب 80', ARABIC_MEMBERS)).toMatchObject({ intent: 'expense', category: 'transport' });
+  });
+});
+
+describe('splits that log nothing', () => {
+  it.each([
+    ['dinner 90 split with Sam, I had 30 of it', 'unequalSplit'],
+    ['dinner 100 split 60/40 with Sam', 'unequalSplit'],
+    ['dinner 100 split with Sam, he owes 70', 'unequalSplit'],
+    ['dinner 90 split 3 ways', 'unclearParticipants'],
+    ['split 40 with my cousin', 'unclearParticipants'],
+    ['Split a bill', 'unclearParticipants'],
+    ['قسّم فاتورة', 'unclearParticipants'],
+  ])('answers "%s" with %s', (text, unclearReason) => {
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ unclearReason });
+  });
+});
