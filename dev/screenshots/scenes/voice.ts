@@ -3,7 +3,6 @@ import type { Locator } from '@playwright/test';
 import type { Scene, SceneContext } from '../scene';
 
 const TRANSCRIBE_URL = '**/transcribe';
-const SPEECH_MS = 1500;
 const LIMIT_TIMEOUT_MS = 40_000;
 const SLIDE_DISTANCE = 85;
 
@@ -19,8 +18,7 @@ async function pressMicrophone({ page, t }: SceneContext): Promise<{ x: number; 
 
 async function recordClip(context: SceneContext): Promise<void> {
   await pressMicrophone(context);
-  await context.page.getByText(context.t('voice.listening')).last().waitFor();
-  await context.page.waitForTimeout(SPEECH_MS);
+  await context.page.getByText(/^0:0[1-9]$/).waitFor();
   await context.page.mouse.up();
 }
 
@@ -40,7 +38,10 @@ export const voiceScenes: Scene[] = [
       await capture('voice-logged');
 
       const { x, y } = await pressMicrophone(context);
-      await page.getByText(/^0:0[4-9]$/).waitFor();
+      await page
+        .getByText(/^0:0[4-9]$/)
+        .last()
+        .waitFor();
       await capture('voice-recording');
       await page.mouse.move(x + (language === 'ar' ? SLIDE_DISTANCE : -SLIDE_DISTANCE), y, { steps: 10 });
       await capture('voice-sliding');
