@@ -6,7 +6,8 @@ import { toInstant, toLocalTime } from '../../../domain/calendar';
 import type { ReplyDraft } from '../../../domain/chat';
 import type { CorrectionTarget } from '../../../domain/conversation';
 import { createAmount } from '../../../domain/money';
-import { deleteSplitExpense, updateSplitExpense } from '../groups/splitExpenses';
+import { undoSplit } from '../groupChat/undoSplit';
+import { updateSplitExpense } from '../groups/splitExpenses';
 import { updateTransaction, type TransactionFields } from '../transactions';
 import { describeEntryEffect, joinReplySentences } from './budgetSentences';
 import { findCategoryByKey } from './entryCategory';
@@ -95,7 +96,7 @@ export async function applyUndo(context: ReplyContext, target: CorrectionTarget)
     return null;
   }
   if (attachment.kind === 'splitExpense') {
-    const deletedExpense = await deleteSplitExpense(session, executor, attachment.splitExpenseId);
+    const deletedExpense = await undoSplit(session, executor, { ...target, splitExpenseId: attachment.splitExpenseId });
     return deletedExpense === null ? null : createNeutralReply(t('chat.reply.splitUndone'));
   }
   if (attachment.kind !== 'entry') return null;

@@ -10,7 +10,7 @@ export function findCategoryByKey(categories: readonly Category[], key: string |
 }
 
 /** Prefers the category that the user last chose for the note. Skips one that was removed or does not suit `type`. */
-export async function resolveCategoryId(
+export async function selectCategoryId(
   { executor, categories }: ReplyContext,
   { note, category }: { note: string; category: string },
   type: TransactionType

@@ -6,7 +6,7 @@ import type { TransactionType } from '../../../domain/transaction';
 import { applySplitEntry } from '../groupChat/applySplitEntry';
 import { createTransaction } from '../transactions';
 import { describeEntryEffect, joinReplySentences } from './budgetSentences';
-import { resolveCategoryId } from './entryCategory';
+import { selectCategoryId } from './entryCategory';
 import { classifyEntry, renderComment, type LoggedEntry } from './entryComment';
 import type { MessageContext, ReplyContext } from './replyContext';
 
@@ -18,7 +18,7 @@ async function logEntry(context: MessageContext, type: TransactionType, entry: P
   const transaction = await createTransaction(session, executor, {
     type,
     amount: createAmount(entry.amount),
-    categoryId: await resolveCategoryId(context, entry, type),
+    categoryId: await selectCategoryId(context, entry, type),
     occurredAt: entry.occurredAt,
     // `occurredAt` carries the UTC offset of the time zone in which the message was typed.
     localDate: entry.occurredAt.slice(0, 'YYYY-MM-DD'.length),
@@ -55,7 +55,7 @@ export async function logEntries(
 
   for (const entry of entries) {
     if (entry.intent === 'split') {
-      const categoryId = await resolveCategoryId(context, entry, 'expense');
+      const categoryId = await selectCategoryId(context, entry, 'expense');
       const messageId = queued.message.id;
       const splitReply = await applySplitEntry(session, executor, { entry, categoryId, messageId, language });
       splitReplies.push(splitReply);

@@ -2,7 +2,7 @@ import type { Executor } from '../../../db/database';
 import { listCategories } from '../../../db/queries/categories';
 import { replaceAttachment } from '../../../db/queries/chatMessages';
 import { deleteTransaction, findTransaction, insertTransaction } from '../../../db/queries/transactions';
-import { OTHER_CATEGORY_ID } from '../../../domain/category';
+import { resolveCategoryId } from '../../../domain/category';
 import type { AttachmentLocation } from '../../../domain/chat';
 import type { Transaction } from '../../../domain/transaction';
 import type { Session } from '../session';
@@ -27,10 +27,10 @@ export async function restoreEntry(
   executor: Executor,
   { messageId, attachmentIndex, undoneTransaction }: AttachmentLocation & { undoneTransaction: Transaction }
 ): Promise<void> {
-  const { id, categoryId } = undoneTransaction;
+  const { id } = undoneTransaction;
   await replaceAttachment(executor, messageId, attachmentIndex, { kind: 'entry', transactionId: id });
   if ((await findTransaction(executor, id)) !== null) return;
 
-  const hasCategory = (await listCategories(executor)).some((category) => category.id === categoryId);
-  await insertTransaction(executor, { ...undoneTransaction, categoryId: hasCategory ? categoryId : OTHER_CATEGORY_ID });
+  const categoryId = resolveCategoryId(await listCategories(executor), undoneTransaction.categoryId);
+  await insertTransaction(executor, { ...undoneTransaction, categoryId });
 }
