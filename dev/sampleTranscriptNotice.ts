@@ -1,5 +1,5 @@
-import { detectLanguage } from '../domain/text';
 import { showToast } from '../src/components/ui/toast';
+import { i18n } from '../src/locales/i18n';
 import type { AppDependencies } from '../src/ports/dependencies';
 
 const NOTICES = {
@@ -16,7 +16,7 @@ export function addSampleTranscriptNotice(dependencies: AppDependencies): AppDep
       ...functionsClient,
       async transcribe(request, options) {
         const result = await functionsClient.transcribe(request, options);
-        if (result.isOk) showToast({ type: 'info', message: NOTICES[detectLanguage(result.response.text, 'en')] });
+        if (result.isOk) showToast({ type: 'info', message: i18n.language === 'ar' ? NOTICES.ar : NOTICES.en });
         return result;
       },
     },
