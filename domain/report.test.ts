@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_AMOUNT } from './money';
-import { calculatePercentages, collapseCategoryShares } from './report';
+import { calculatePercentages, collapseCategoryShares, roundHeadlineAmount } from './report';
 
 const amountsArbitrary = fc.array(fc.integer({ min: 1, max: MAX_AMOUNT }), { minLength: 1, maxLength: 30 });
 
@@ -27,6 +27,16 @@ describe('calculatePercentages', () => {
         expect(Math.max(...errors.map(Math.abs))).toBeLessThan(1);
       })
     );
+  });
+});
+
+describe('roundHeadlineAmount', () => {
+  it.each([
+    [999_990, 999_990],
+    [2_359_100, 2_359_000],
+    [-1_000_500, -1_001_000],
+  ])('rounds %d thousandths to %d', (amount, expected) => {
+    expect(roundHeadlineAmount(amount)).toBe(expected);
   });
 });
 

@@ -9,10 +9,11 @@ import {
   type Month,
 } from './calendar';
 import type { Category } from './category';
-import { divideAmount, roundAmount, sumAmounts, type Amount } from './money';
+import { createAmount, divideAmount, roundAmount, sumAmounts, toMajorUnits, type Amount } from './money';
 import type { CashFlow } from './transaction';
 
 const TREND_MONTH_COUNT = 6;
+const MIN_ROUNDED_HEADLINE_AMOUNT = createAmount(1000);
 
 /** Sums over one category's entries in one month. */
 export interface CategoryTotals {
@@ -68,6 +69,13 @@ export interface MonthReportInput {
 export function getTrendRange(month: Month): DateRange {
   const firstMonth = addMonths(month, 1 - TREND_MONTH_COUNT);
   return { startDate: getMonthRange(firstMonth).startDate, endDate: getMonthRange(month).endDate };
+}
+
+/** Rounds to whole units from 1,000 up, so that three totals fit side by side. */
+export function roundHeadlineAmount(amount: Amount): Amount {
+  const magnitude = Math.abs(amount);
+  if (magnitude < MIN_ROUNDED_HEADLINE_AMOUNT) return amount;
+  return Math.sign(amount) * createAmount(Math.round(toMajorUnits(magnitude)));
 }
 
 /** Uses the largest remainder method, so that the whole percentages of positive `amounts` sum to 100. */

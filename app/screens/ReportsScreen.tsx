@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MonthPicker } from '../../src/components/common/MonthPicker';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
@@ -16,9 +17,20 @@ import { useAddEntryInMonth } from '../../src/hooks/transaction/useAddEntryInMon
 import { useFormatters } from '../../src/hooks/useFormatters';
 import { useSelectedMonth } from '../../src/hooks/useSelectedMonth';
 import type { BudgetedMonthReport } from '../../src/services/reports/monthReport';
-import { RADII } from '../../src/theme/tokens';
+import { RADII, SPACING } from '../../src/theme/tokens';
 
 const SKELETON_HEIGHTS = [66, 270, 200];
+
+function ReportSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>
+      {SKELETON_HEIGHTS.map((height) => (
+        <Skeleton key={height} height={height} radius={RADII.card} />
+      ))}
+    </View>
+  );
+}
 
 function EmptyReport({ report }: { report: BudgetedMonthReport }): ReactNode {
   const { t } = useTranslation();
@@ -60,12 +72,7 @@ export function ReportsScreen(): ReactNode {
         <ScreenHeader title={t('common.tabs.Reports')} action={<MonthPicker month={month} onChange={selectMonth} />} />
       }
     >
-      <QueryBoundary
-        query={reportQuery}
-        fallback={SKELETON_HEIGHTS.map((height) => (
-          <Skeleton key={height} height={height} radius={RADII.card} />
-        ))}
-      >
+      <QueryBoundary query={reportQuery} fallback={<ReportSkeleton />}>
         {(report) => (
           // The key clears the charts' selections when the month changes.
           <Fragment key={report.month}>
@@ -76,3 +83,5 @@ export function ReportsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });

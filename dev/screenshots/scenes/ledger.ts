@@ -29,14 +29,21 @@ async function captureActivity(context: SceneContext, suffix: string): Promise<v
   await capture(`ledger-day${suffix}`);
 }
 
-async function captureReports(context: SceneContext, suffix: string): Promise<void> {
+async function openReports(context: SceneContext): Promise<void> {
   await context.openTab('Reports');
-  await context.capture(`ledger-reports${suffix}`);
-  await context.page
-    .getByText(/^(January|يناير) 2027$/)
-    .last()
-    .scrollIntoViewIfNeeded();
+  await findChart(context, 0).waitFor();
+}
+
+/** The last chart stays in view while the capture resizes the viewport. */
+async function captureTrend(context: SceneContext, suffix: string): Promise<void> {
+  await findChart(context, 2).evaluate((chart) => new ResizeObserver(() => chart.scrollIntoView()).observe(chart));
   await context.capture(`ledger-reports-trend${suffix}`);
+}
+
+async function captureReports(context: SceneContext, suffix: string): Promise<void> {
+  await openReports(context);
+  await context.capture(`ledger-reports${suffix}`);
+  await captureTrend(context, suffix);
 }
 
 async function runActivityScene(context: SceneContext): Promise<void> {
@@ -51,12 +58,17 @@ async function runActivityScene(context: SceneContext): Promise<void> {
 
 async function runReportsScene(context: SceneContext): Promise<void> {
   const { t, capture } = context;
-  await captureReports(context, '');
+  await openReports(context);
+  await capture('ledger-reports');
   await findChart(context, 0).click({ position: { x: 128, y: 74 } });
   await findChart(context, 1).click({ position: { x: 56, y: 40 } });
   await capture('ledger-reports-selection');
+  await captureTrend(context, '');
   await findButton(context, new RegExp(`^${t('common.categories.dining')},`)).click();
   await capture('ledger-category');
+  await pressBack(context);
+  await findButton(context, t('common.nextMonth')).click();
+  await capture('ledger-reports-empty-with-trend');
 }
 
 async function runEditScene(context: SceneContext): Promise<void> {
@@ -79,6 +91,8 @@ async function runEditScene(context: SceneContext): Promise<void> {
   await capture('ledger-edit-invalid');
   await pressBack(context);
   await capture('ledger-edit-discard');
+  await findButton(context, t('common.discard')).click();
+  await page.getByRole('searchbox').waitFor();
 }
 
 async function runEmptyScene(context: SceneContext): Promise<void> {
@@ -91,11 +105,20 @@ async function runEmptyScene(context: SceneContext): Promise<void> {
   await capture('ledger-add-keyboard', { keyboard: true });
   await page.getByRole('tab', { name: t('transaction.types.income') }).click();
   await capture('ledger-add-income');
+  await page.getByLabel(t('transaction.amount')).fill('٤٥٠');
+  await findButton(context, t('common.date')).click();
+  await page.locator('input[type=date]').fill('2027-01-05');
+  await findButton(context, t('common.done')).click();
+  await findButton(context, t('common.save')).click();
+  await pressBack(context);
+  await capture('ledger-calendar-income-only');
+  await openReports(context);
+  await capture('ledger-reports-income-only');
 }
 
 async function runTwentyCategoriesScene(context: SceneContext): Promise<void> {
   const { t, openTab, capture } = context;
-  await openTab('Reports');
+  await openReports(context);
   await capture('ledger-reports-twenty');
   await findButton(context, t('reports.categories.remainder', { count: 15 })).click();
   await capture('ledger-reports-twenty-expanded');

@@ -13,7 +13,7 @@ import { applyOpacity } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Text, type TextProps } from '../ui/Text';
 
 const MIN_TINT_OPACITY = 0.03;
 const TINT_OPACITY_RANGE = 0.11;
@@ -25,12 +25,12 @@ function CellAmount({ amount }: { amount: Amount }): ReactNode {
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const parts = formatAmountParts(amount, { language, currency, sign: 'always', compact: true });
-  const textProps = {
+  const textProps: TextProps = {
     variant: 'tab',
     color: amount < 0 ? 'onNegativeTint' : 'onPositiveTint',
     maxFontSizeMultiplier: 1.1,
     style: [styles.amountText, isNarrow && styles.narrowAmountText],
-  } as const;
+  };
 
   return (
     <View style={styles.amount}>
@@ -83,5 +83,5 @@ const useStyles = createStyles(({ colors, isRtl }) => ({
     marginHorizontal: -2,
   },
   amountText: { fontSize: 10.5, lineHeight: 15 },
-  narrowAmountText: { fontSize: 9.5, letterSpacing: -0.3 },
+  narrowAmountText: { fontSize: 9.5, letterSpacing: isRtl ? 0 : -0.3 },
 }));

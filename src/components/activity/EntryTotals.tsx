@@ -29,6 +29,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     columnGap: SPACING.md,
     marginTop: SPACING.xs,
     paddingHorizontal: SPACING.lg,

@@ -32,13 +32,14 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
   const matches = useEntrySearch(entries, query);
   const days = useMemo(() => groupByDay(matches), [matches]);
   const isSearching = query.trim() !== '';
-  const calendar = isCalendarSelected && !isSearching ? <CalendarGrid month={entries.month} days={days} /> : undefined;
+  const calendar = isCalendarSelected ? <CalendarGrid month={entries.month} days={days} /> : undefined;
+  const header = isSearching ? <EntryTotals transactions={matches} /> : calendar;
   const month = formatMonth(entries.month, 'name');
 
   if (matches.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
-        {calendar}
+        {header}
         {isSearching ? (
           <EmptyState
             title={t('activity.noMatches.title', { month })}
@@ -65,7 +66,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
         key={[entries.month, isCalendarSelected, isSearching].join()}
         days={days}
         categoriesById={entries.categoriesById}
-        header={isSearching ? <EntryTotals transactions={matches} /> : calendar}
+        header={header}
       />
       {!isSearching && !isCalendarSelected && <AddEntryButton onPress={onAddEntry} />}
     </>

@@ -9,11 +9,13 @@ import { FittedText } from '../ui/FittedText';
 import { Text } from '../ui/Text';
 
 /** The window width that one character of a figure needs to stay legible, with its share of the padding. */
-const MIN_CHARACTER_WIDTH = 11.5;
+const MIN_CHARACTER_WIDTH = 13;
 
 interface Figure {
   label: string;
   value: string;
+  /** Replaces a rounded `value` for screen readers. */
+  exactValue?: string;
   color: ColorName;
 }
 
@@ -26,11 +28,11 @@ export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
 
   return (
     <View style={[styles.cards, !isStacked && styles.row]}>
-      {figures.map(({ label, value, color }) => (
+      {figures.map(({ label, value, exactValue = value, color }) => (
         <Card
           key={label}
           accessible
-          accessibilityLabel={`${label}, ${value}`}
+          accessibilityLabel={`${label}, ${exactValue}`}
           style={[styles.card, isStacked ? styles.stackedCard : styles.columnCard]}
         >
           <Text variant="caption" color="textSecondary">

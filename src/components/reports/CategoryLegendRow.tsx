@@ -30,7 +30,7 @@ export function CategoryLegendRow({ item }: { item: LegendItem }): ReactNode {
           {label}
         </Text>
         <Text variant="tab" color="textSecondary">
-          {formatAmount(amount, { symbol: 'short', trimZeros: true })}
+          {formatAmount(amount, { symbol: 'short' })}
         </Text>
       </View>
       <Text variant="label" style={styles.name}>

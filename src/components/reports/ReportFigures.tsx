@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthReport } from '../../../domain/report';
+import type { Amount } from '../../../domain/money';
+import { roundHeadlineAmount, type MonthReport } from '../../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { AmountStyle } from '../../locales/formatAmount';
 import { FigureCards } from '../common/FigureCards';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -14,13 +16,20 @@ export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
   const { formatAmount } = useFormatters();
   const { expense, income, net, savedIncome, excludedExpense } = report;
 
+  function formatFigure(amount: Amount, sign?: AmountStyle['sign']): { value: string; exactValue: string } {
+    return {
+      value: formatAmount(roundHeadlineAmount(amount), { ...FIGURE_STYLE, sign }),
+      exactValue: formatAmount(amount, { trimZeros: true, sign }),
+    };
+  }
+
   return (
     <>
       <FigureCards
         figures={[
-          { label: t('reports.expenses'), value: formatAmount(expense, FIGURE_STYLE), color: 'negative' },
-          { label: t('reports.income'), value: formatAmount(income, FIGURE_STYLE), color: 'positive' },
-          { label: t('reports.net'), value: formatAmount(net, { ...FIGURE_STYLE, sign: 'always' }), color: 'text' },
+          { label: t('reports.expenses'), ...formatFigure(expense), color: 'negative' },
+          { label: t('reports.income'), ...formatFigure(income), color: 'positive' },
+          { label: t('reports.net'), ...formatFigure(net, 'always'), color: 'text' },
         ]}
       />
       {(savedIncome > 0 || excludedExpense > 0) && (

@@ -7,7 +7,7 @@ import type { MonthCashFlow } from '../../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DirectionRoot } from '../../theme/DirectionRoot';
 import { useTheme } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, TEXT_VARIANTS } from '../../theme/tokens';
 import { AmountText } from '../common/AmountText';
 import { Text } from '../ui/Text';
 import { ChartCard } from './ChartCard';
@@ -18,6 +18,8 @@ const CHART_HEIGHT = 120;
 /** The padding that the library puts around the plot. */
 const PLOT_INSET = { left: 10, right: 18 };
 const LINE_WIDTH = 2.5;
+/** The widest month name, أغسطس, with a gap to its neighbour. */
+const MAX_LABEL_WIDTH_EM = 4.3;
 
 function SeriesLegend({ label, color }: { label: string; color: 'positive' | 'negative' }): ReactNode {
   const { colors } = useTheme();
@@ -67,6 +69,7 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
               yDomain={{ includeZero: true, nice: false }}
               legend={false}
               showDots={false}
+              activeDot={{ fill: colors.card, stroke: 'series', strokeWidth: LINE_WIDTH, radius: 4.5 }}
               showHorizontalGridLines={false}
               formatYLabel={formatEmptyLabel}
               labelStrategy="hide"
@@ -88,7 +91,10 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 onPress={() => setSelectedIndex(index)}
-                style={{ width: labelWidth }}
+                style={{
+                  width: labelWidth,
+                  fontSize: Math.min(TEXT_VARIANTS.tab.fontSize, labelWidth / MAX_LABEL_WIDTH_EM),
+                }}
               >
                 {formatMonth(month, 'shortName')}
               </Text>
@@ -130,6 +136,7 @@ const styles = StyleSheet.create({
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     columnGap: SPACING.md,
     marginTop: SPACING.md,
     paddingTop: SPACING.md,
