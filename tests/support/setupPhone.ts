@@ -20,3 +20,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The emulators close an idle connection after 5 s. While Jest blocks the event loop to load modules, Node's fetch
+// misses that, and its next request on the connection fails. Each request therefore gets its own connection.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (url, options = {}) => {
+  const headers = new Headers(options.headers);
+  headers.set('Connection', 'close');
+  return nodeFetch(url, { ...options, headers });
+};
