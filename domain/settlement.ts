@@ -6,7 +6,7 @@ import { calculateMemberTotals } from './split';
 const MAX_SUBSET_SEARCH_SIZE = 12;
 
 /** Positive when the member is owed money. */
-export interface Balance {
+interface Balance {
   memberId: string;
   amount: Amount;
 }

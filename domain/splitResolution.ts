@@ -31,7 +31,7 @@ function omitNames(names: readonly string[], omittedNames: readonly string[]): s
 }
 
 /** Returns the people other than the user who pay or share. A name that appears only after "except" is not one. */
-export function listInvolvedNames(draft: SplitDraft): string[] {
+function listInvolvedNames(draft: SplitDraft): string[] {
   const names = [draft.payerName, ...omitNames(draft.sharedByNames, draft.excludeNames)];
   return omitNames(listUniqueNames(names), [SELF_NAME]);
 }

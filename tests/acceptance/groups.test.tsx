@@ -5,11 +5,8 @@ import { listSettlements } from '../../db/queries/settlements';
 import { listLatestTransactions } from '../../db/queries/transactions';
 import { createAmount } from '../../domain/money';
 import { addGroup, addSplitExpense } from '../support/groupBuilders';
+import { pressButton } from '../support/pressButton';
 import { openTab, renderSignedInApp, sendChatMessage } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function seedGroup(session) {
   return addGroup(session, ['A', 'B', 'C']);

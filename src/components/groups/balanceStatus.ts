@@ -1,7 +1,7 @@
 import type { Amount } from '../../../domain/money';
 import type { ColorName } from '../../theme/colors';
 
-export type BalanceStatus = 'credit' | 'debt' | 'settled';
+type BalanceStatus = 'credit' | 'debt' | 'settled';
 
 export const BALANCE_COLORS: Record<BalanceStatus, ColorName> = {
   credit: 'positive',
