@@ -23,10 +23,8 @@ describe('settings', () => {
   it('relabels a cap of $50 as €50 after the warning', async () => {
     await renderSignedInApp({ settings: createDailyCapSettings(50) });
     await openSettingsRow('Currency, USD');
-    await screen.findByLabelText('Euro, EUR');
 
-    // The list remounts its rows after its first layout, so the row is queried again.
-    fireEvent.press(screen.getByLabelText('Euro, EUR'));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Euro, EUR' }));
     await screen.findByText(/relabelled, not converted: \$100 becomes €100/);
     await pressButton('Switch currency');
 

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface UnsavedChangesGuard {
   /** The screen must render this. */
@@ -13,7 +12,6 @@ interface UnsavedChangesGuard {
 
 /** Asks before a back button or gesture removes a screen that has unsaved changes. */
 export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeaving = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -39,13 +37,8 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   }
 
   const discardDialog = (
-    <ConfirmDialog
+    <DiscardChangesDialog
       isVisible={blockedAction !== null}
-      title={t('common.unsavedChanges.title')}
-      message={t('common.unsavedChanges.message')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.unsavedChanges.keepEditing')}
-      isDestructive
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { normalizeText } from '../../../domain/text';
@@ -59,7 +59,20 @@ function OptionList({ options, value, onSelect, searchPlaceholder }: OptionListP
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const matches = options.filter((option) => matchesQuery(option, query));
-  const optionsByValue = new Map(matches.map((option) => [option.value, option]));
+
+  function renderOption(optionValue: string | undefined): ReactElement | null {
+    const option = matches.find((match) => match.value === optionValue);
+    if (option === undefined) return null;
+    return (
+      <ListRow
+        title={option.label}
+        value={option.detail}
+        leading={option.leading}
+        isSelected={option.value === value}
+        onPress={() => onSelect(option.value)}
+      />
+    );
+  }
 
   return (
     <>
@@ -74,16 +87,13 @@ function OptionList({ options, value, onSelect, searchPlaceholder }: OptionListP
         listMode="FLATLIST"
         dropDownDirection="BOTTOM"
         itemSeparator
-        flatListProps={{ keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag', initialNumToRender: 14 }}
-        renderListItem={(item) => (
-          <ListRow
-            title={item.label}
-            value={optionsByValue.get(item.value)?.detail}
-            leading={optionsByValue.get(item.value)?.leading}
-            isSelected={item.value === value}
-            onPress={() => onSelect(item.value)}
-          />
-        )}
+        // The dropdown uses `renderListItem` as a component type, which would remount every row on each render.
+        flatListProps={{
+          renderItem: ({ item }) => renderOption(item.value),
+          keyboardShouldPersistTaps: 'handled',
+          keyboardDismissMode: 'on-drag',
+          initialNumToRender: 14,
+        }}
         ListEmptyComponent={NoMatches}
         props={{ style: styles.trigger }}
         containerStyle={styles.container}
