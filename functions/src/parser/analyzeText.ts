@@ -6,6 +6,7 @@ import { parseNumbers } from './amounts/parseNumbers';
 import { parseDates } from './dates/parseDates';
 import type { LocalDateTime } from './timeZone';
 import type { Token, Tokens } from './token';
+import { correctKeywordTypos } from './words/correctTypos';
 import { disambiguateNames } from './words/disambiguateNames';
 import type { Lexicon } from './words/lexicon';
 import { matchTerms } from './words/matchTerms';
@@ -26,7 +27,7 @@ export function selectAmounts(candidates: Tokens, currency: string): Token[] {
 
 /** Turns text into tokens annotated with vocabulary, dates and amounts. */
 export function analyzeText(text: string, { names, currency, now }: AnalysisContext): Token[] {
-  const terms = disambiguateNames(matchTerms(tokenizeText(text), names));
+  const terms = disambiguateNames(correctKeywordTypos(matchTerms(tokenizeText(text), names)));
   const dated = parseDates(parseNumbers(terms, currency), now);
   return selectAmounts(parseAmounts(dated, currency), currency);
 }

@@ -11,8 +11,8 @@ import {
   type Tokens,
 } from '../token';
 import { VOCABULARY } from '../words/lexicon';
-import { isPlural } from './excludeNonAmounts';
 import { createMoney } from './parseAmounts';
+import { isPlural } from './quantities';
 
 /** How many tokens before an amount "total" can be. */
 const MARKER_WINDOW = 2;

@@ -34,12 +34,11 @@ const REASON_BY_ERROR: Readonly<Record<AmountTextError, UnclearReason>> = {
   tooLarge: 'amountTooLarge',
 };
 
-/** Returns the currencies that the token can denote. An ISO code that is also a word ("cup") must be in capitals. */
+/** Returns the currencies that the token can denote. An ISO code that is also a term ("cup") is not a currency. */
 function readCurrencies(token: Token | undefined, currency: string): readonly string[] | undefined {
   if (!token || token.term?.currencies) return token?.term?.currencies;
   const code = token.key.toUpperCase();
-  const canBeCode = code === currency || !token.term || token.text === code;
-  return canBeCode && isCurrencyCode(code) ? [code] : undefined;
+  return code === currency || (!token.term && isCurrencyCode(code)) ? [code] : undefined;
 }
 
 export function isForeignCurrency(currencies: readonly string[] | undefined, currency: string): boolean {
@@ -55,7 +54,9 @@ function getMinorUnitDivisor(token: Token | undefined, currency: string): number
 function readMajorPart(tokens: Tokens, index: number, currency: string): Reading | null {
   const [token, next, afterNext] = tokens.slice(index, index + 3);
   const prefixCurrencies = readCurrencies(token, currency);
-  const unitCount = token?.key.startsWith(ARABIC_ARTICLE) ? undefined : token?.term?.unitCount;
+  // "الريال" and "ولا ريال" ("not a riyal") name the currency, and no amount.
+  const isOnlyName = token?.key.startsWith(ARABIC_ARTICLE) || hasRole(tokens[index - 1], 'rangeMarker', 'question');
+  const unitCount = isOnlyName ? undefined : token?.term?.unitCount;
   if (prefixCurrencies && next?.number && (unitCount === undefined || (isArabic(token) && unitCount === 1))) {
     const suffixCurrencies = afterNext?.kind === 'word' ? readCurrencies(afterNext, currency) : undefined;
     const currencies = suffixCurrencies?.length ? suffixCurrencies : prefixCurrencies;

@@ -64,7 +64,8 @@ function readLeadingFraction(tokens: Tokens, index: number): TokenMatch | null {
   if (fraction === undefined) return null;
   const endIndex = index + (hasRole(tokens[index + 1], 'article') ? 2 : 1);
   const next = tokens[endIndex];
-  if (!hasRole(next, 'scale', 'unit') && next?.term?.currencies === undefined) return null;
+  if (!hasRole(next, 'scale', 'unit') && (next?.term?.currencies ?? next?.term?.durationMinutes) === undefined)
+    return null;
   return createMatch(extendNumber(startNumber(fraction, endIndex), tokens), true);
 }
 

@@ -90,9 +90,9 @@ function completeDirection(previous: AnalyzedText, answer: AnalyzedText): string
 }
 
 function completeParticipants(previous: AnalyzedText, answer: AnalyzedText): string | null {
-  const isPerson = (token: Token): boolean =>
+  const namesPerson = (token: Token): boolean =>
     readKnownName(token) !== null || hasRole(token, 'everyone') || isUnknownWord(token);
-  if (!answer.tokens.some(isPerson) || answer.tokens.some(hasCategory)) return null;
+  if (!answer.tokens.some(namesPerson) || answer.tokens.some(hasCategory)) return null;
   const isVague = (token: Token): boolean =>
     (token.number !== undefined && !token.money) || hasRole(token, 'person', 'halves');
   return `${replaceTokens(previous.text, previous.tokens.filter(isVague), '')}, split with ${answer.text}`;

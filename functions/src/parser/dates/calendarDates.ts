@@ -6,6 +6,7 @@ import { hasRole, isArabic, isNoun, type DateReference, type TokenMatch, type To
 
 /** Two readings of "3/1" that both lie within this many months are equally plausible. */
 const RECENT_MONTH_COUNT = 1;
+const MIN_YEAR = 2000;
 /** Reaches the previous 29 February. */
 const MAX_LOOKBACK_MONTH_COUNT = 96;
 
@@ -44,6 +45,7 @@ function listNumericDateReadings(text: string, today: LocalDate): LocalDate[] {
   if (!start?.isCertain('day') || !day || !month) return [];
 
   const year = start.isCertain('year') ? (start.get('year') ?? undefined) : undefined;
+  if (year !== undefined && year < MIN_YEAR) return [];
   const canSwap = day <= 12 && !text.startsWith(String(year));
   const readings = [{ day, month, year }, ...(canSwap ? [{ day: month, month: day, year }] : [])];
   return [...new Set(readings.flatMap((parts) => resolveDateParts(parts, today) ?? []))].sort();

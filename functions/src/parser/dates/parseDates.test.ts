@@ -11,6 +11,7 @@ describe('dates, on Wednesday 13 January 2027', () => {
     ['gas 40 on Wednesday', '2027-01-13'],
     ['gas 40 last Wednesday', '2027-01-06'],
     ['gas 40 on Thursday', '2027-01-07'],
+    ['gas 40 yestrday', '2027-01-12'],
     ['gas 40 last week on Monday', '2027-01-04'],
     ['gas 40 on Monday, no wait, Tuesday', '2027-01-12'],
     ['on the 20th paid 40 for gas', '2026-12-20'],
@@ -31,12 +32,15 @@ describe('dates, on Wednesday 13 January 2027', () => {
     expect(parseText(text)).toMatchObject({ amount: 40, occurredAt: `${date}T14:30:00+03:00` });
   });
 
-  it.each(['shoes 60 last week', 'gas 40 on 31 February', 'gas 40 on Monday or Tuesday', 'gas 40 on 3/4'])(
-    'asks for the date of "%s"',
-    (text) => {
-      expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDate' });
-    }
-  );
+  it.each([
+    'shoes 60 last week',
+    'gas 40 on 31 February',
+    'gas 40 on Monday or Tuesday',
+    'gas 40 on 3/4',
+    'gas 40 on 0001-01-01',
+  ])('asks for the date of "%s"', (text) => {
+    expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDate' });
+  });
 
   it('counts any number of days back by the calendar', () => {
     fc.assert(

@@ -7,11 +7,12 @@ import { hasUnequalShares, isSplit, listSplitTokens } from '../splits/detectSpli
 import { discardParticipants, resolveParticipants } from '../splits/resolveParticipants';
 import { formatZonedInstant, type LocalDateTime } from '../timeZone';
 import { containsRole, hasCategory, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
-import { correctTypos } from '../words/correctTypos';
+import { correctCategoryTypos } from '../words/correctTypos';
 import { classifyCategory } from './classifyCategory';
-import { classifyIntents, type Direction } from './classifyIntent';
+import { classifyIntents } from './classifyIntent';
 import { extractNote } from './extractNote';
 import { findRestraint, type Restraint } from './findRestraint';
+import type { Direction } from './nounDirection';
 import { createRejection, type Rejection } from './rejection';
 import { splitSegments, type Segment } from './splitSegments';
 import { isExcluded, isWholeMessageWorkCost } from './workCosts';
@@ -78,7 +79,9 @@ function findAmountProblem({ tokens, money }: Segment, category: string, currenc
 function buildEntry(segment: Segment, context: EntryContext): EntryDraft | Rejection {
   const { request, now, direction, splitTokens } = context;
   const participants = splitTokens && resolveParticipants(splitTokens, request.memberNames);
-  const tokens = correctTypos(participants ? discardParticipants(segment.tokens, participants) : segment.tokens);
+  const tokens = correctCategoryTypos(
+    participants ? discardParticipants(segment.tokens, participants) : segment.tokens
+  );
   const { category, isCertain } = classifyCategory(tokens, direction === 'income' ? 'income' : 'expense');
   const { date, time, isUnclear } = resolveOccurrence(tokens, context.defaultDate, now);
 

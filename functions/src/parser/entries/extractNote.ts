@@ -3,7 +3,7 @@ import { hasCategory, hasRole, isArabic, isMoneyVerb, isNoun, isSeparator, type 
 import { findCategoryTermIndex } from './classifyCategory';
 
 /** A note extends at most this many tokens to either side of the word that names the item. */
-const MAX_ITEM_DISTANCE = 5;
+const MAX_ITEM_DISTANCE = 7;
 
 function isNoteWord(token: Token | undefined): boolean {
   if (!token || token.money || token.when || token.isDiscarded) return false;

@@ -29,6 +29,7 @@ describe('restraint words that govern something else', () => {
     ["coffee 5 and I'll buy shoes for 80 tomorrow", 5],
     ['بعد ما خلصت الدوام اشتريت قهوة 15', 15],
     ['ابي حول لي 500', 500],
+    ['ما صرفت إلا 20 على قهوة', 20],
   ])('reads "%s" as %d', (text, amount) => {
     expect(parseEntryAmounts(text)).toEqual([amount]);
   });

@@ -48,6 +48,9 @@ function isQuestion({ tokens, amountIndex }: Segment): boolean {
 
 function isNegated(segment: Segment): boolean {
   const { tokens, amountIndex } = segment;
+  // "ما صرفت إلا 20" and "didn't spend anything except 20" report the 20.
+  const isException = hasRole(tokens[amountIndex - 1], 'exceptMarker') && !hasRole(tokens[amountIndex - 1], 'negator');
+  if (isException) return false;
   const isMarker = (_: Token, index: number): boolean => isNegation(tokens, index);
   if (governsAmount(segment, isMarker)) return true;
   const isCompleted = containsRole(tokens.slice(0, amountIndex), 'payVerb', 'buyVerb');
@@ -57,24 +60,27 @@ function isNegated(segment: Segment): boolean {
   });
 }
 
-function isPlanned(segment: Segment): boolean {
-  const { tokens, amountIndex } = segment;
-  if (governsAmount(segment, (_, index) => isPlan(tokens, index))) return true;
+/** "tomorrow" dates the payment unless the verb is in the past: "booked a hotel, arriving tomorrow". */
+function isDatedInFuture({ tokens, amountIndex }: Segment): boolean {
   const futureIndex = tokens.findIndex((token) => token.when?.problem === 'plan');
+  if (futureIndex === -1 || containsRole(tokens, 'completedVerb', 'reimbursement', 'repayment')) return false;
   const verbIndex = tokens.slice(0, amountIndex).findIndex(isMoneyVerb);
-  if (verbIndex !== -1)
-    return (
-      futureIndex !== -1 &&
-      !containsRole(tokens, 'completedVerb') &&
-      (futureIndex < verbIndex || hasRole(tokens[verbIndex], 'baseVerb'))
-    );
-  if (containsRole(tokens, 'workCost', 'reimbursement', 'repayment', 'split', 'halves')) return false;
-  if (futureIndex !== -1) return true;
+  return verbIndex === -1 || futureIndex < verbIndex || hasRole(tokens[verbIndex], 'baseVerb');
+}
 
+/** True for "rent 1200 is due" and "shoes 80, will buy them". In "taxi 40, work will repay it", the taxi is paid. */
+function isPlannedAfterAmount({ tokens, amountIndex }: Segment): boolean {
+  if (tokens.slice(0, amountIndex).some(isMoneyVerb)) return false;
+  if (containsRole(tokens, 'workCost', 'reimbursement', 'repayment', 'split', 'halves')) return false;
   const { end } = findClauseBounds(tokens, amountIndex);
   const isPlannedPayment = (token: Token, index: number): boolean =>
     isPlan(tokens, index) && (index < end || isMoneyVerb(token) || isMoneyVerb(tokens[index + 1]));
   return tokens.some((token, index) => index > amountIndex && isPlannedPayment(token, index));
+}
+
+function isPlanned(segment: Segment): boolean {
+  const isPlannedBeforeAmount = governsAmount(segment, (_, index) => isPlan(segment.tokens, index));
+  return isPlannedBeforeAmount || isPlannedAfterAmount(segment) || isDatedInFuture(segment);
 }
 
 /** True for a balance, a price or a debt: "I have 200 left", "my rent is 1200". */

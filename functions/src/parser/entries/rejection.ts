@@ -1,6 +1,6 @@
 import type { UnclearReason } from '../../../../domain/api/parseMessage';
 import { containsRole, hasCategory, hasRole, isMoneyVerb, type Tokens } from '../token';
-import { correctTypos } from '../words/correctTypos';
+import { correctCategoryTypos } from '../words/correctTypos';
 import { isNegation } from './findRestraint';
 
 /** Why a message logs nothing. */
@@ -27,7 +27,7 @@ export function createRejection(reason: UnclearReason, tokens: Tokens): Rejectio
 
 /** Explains a message that holds no amount. */
 export function rejectWithoutAmount(rawTokens: Tokens): Rejection {
-  const tokens = correctTypos(rawTokens);
+  const tokens = correctCategoryTypos(rawTokens);
   if (containsRole(tokens, 'question', 'questionMark', 'edit', 'undo')) return createRejection('notUnderstood', []);
   const isSplitRequest = containsRole(tokens, 'split');
   if (isSplitRequest && tokens.length === 1) return { reason: 'unclearParticipants', isCertain: true, tokens: [] };

@@ -1,4 +1,4 @@
-import { precedesItem } from '../amounts/excludeNonAmounts';
+import { precedesItem } from '../amounts/candidate';
 import {
   containsRole,
   findAmountIndexes,

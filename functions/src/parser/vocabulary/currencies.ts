@@ -9,7 +9,7 @@ const DIRHAMS = ['AED', 'MAD'];
 const LIRAS = ['TRY', 'LBP', 'SYP', 'JOD'];
 const RUPEES = 'INR PKR LKR NPR MUR SCR'.split(' ');
 
-/** Currency names in both languages. An ISO 4217 code in capitals needs no row. */
+/** Currency names in both languages. An ISO 4217 code needs no row. */
 export const CURRENCIES: TermTable = [
   { currencies: [], terms: `bucks, buck` },
   { currencies: [], unitCount: 1, terms: `a buck` },

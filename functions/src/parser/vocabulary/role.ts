@@ -37,7 +37,7 @@ type NumberRole =
   | 'addition' // "plus".
   | 'total'
   | 'each' // Marks a unit price that needs a count.
-  | 'rate' // Marks a unit price whose count may be 1: "per".
+  | 'rate' // Marks a unit price whose count may be 1: "الكيلو".
   | 'ratePrefix' // Marks the amount after it as a unit price: "@".
   | 'times' // "x".
   | 'correction' // "I mean".
@@ -75,6 +75,7 @@ type DirectionRole =
   | 'payment' // Income when it is "from" someone: "transfer".
   | 'selfObject' // "me".
   | 'person' // "brother".
+  | 'thirdPartyPronoun' // "they".
   | 'incomeSource' // A person who pays the user: "client".
   | 'employer' // "the company".
   | 'employee' // A person whom the user pays: "maid".

@@ -5,6 +5,9 @@ import type { Definition } from '../vocabulary/termTable';
 import { VOCABULARY } from './lexicon';
 import { ARABIC_ARTICLE } from './wordForms';
 
+/** Single-word terms, grouped by first letter and length. */
+type TypoIndex = ReadonlyMap<string, readonly [word: string, definition: Definition][]>;
+
 /** Shorter words have too many neighbours at an edit distance of 1. */
 const MIN_TYPO_LENGTH = 5;
 const MIN_DOUBLE_TYPO_LENGTH = 9;
@@ -29,44 +32,62 @@ function getBucketKey(word: string, length: number): string {
   return `${word.charAt(0)}${length}`;
 }
 
-/** Single-word category terms, grouped by first letter and length. */
-function buildBuckets(): Map<string, [string, Definition][]> {
-  const buckets = new Map<string, [string, Definition][]>();
+function buildTypoIndex(isIncluded: (definition: Definition) => boolean): TypoIndex {
+  const index = new Map<string, [string, Definition][]>();
   for (const [key, { definition }] of VOCABULARY.children ?? []) {
-    if (definition?.category === undefined || definition.evidence === 'hint') continue;
+    if (!definition || !isIncluded(definition)) continue;
     const word = foldSpelling(key);
     const bucketKey = getBucketKey(word, word.length);
-    buckets.set(bucketKey, [...(buckets.get(bucketKey) ?? []), [word, definition]]);
+    index.set(bucketKey, [...(index.get(bucketKey) ?? []), [word, definition]]);
   }
-  return buckets;
+  return index;
 }
 
-const TERMS_BY_BUCKET = buildBuckets();
+const CATEGORY_TERMS = buildTypoIndex(
+  ({ category, evidence }) => category !== undefined && category !== 'salary' && evidence !== 'hint'
+);
+const KEYWORDS = buildTypoIndex(
+  ({ dayOffset, weekday, roles = [] }) =>
+    (dayOffset ?? weekday) !== undefined || roles.some((role) => ['future', 'incomeVerb', 'incomeNoun'].includes(role))
+);
 
-function isTransposition(word: string, term: string): boolean {
+/** True when `word` is `term` with two letters swapped, an inner letter dropped, or a letter doubled. */
+function isKeyboardSlip(word: string, term: string): boolean {
+  if (word.length < MIN_TYPO_LENGTH) return false;
   const index = Array.from(word).findIndex((letter, position) => letter !== term[position]);
-  return word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2) === term;
+  if (index === -1) return false;
+  const [before, letter, after] = [word.slice(0, index), word.charAt(index), word.slice(index + 1)];
+  const isSwapped = before + after.charAt(0) + letter + after.slice(1) === term;
+  const isDropped = before + term.charAt(index) + letter + after === term;
+  return isSwapped || isDropped || (before.endsWith(letter) && before + after === term);
 }
 
-/** A substitution turns one real word into another more often than the other edits do, so it needs a longer word. */
-function isTypo(word: string, term: string): boolean {
-  if (word === term) return true;
-  const length = Math.max(word.length, term.length);
-  if (length < MIN_TYPO_LENGTH) return false;
+/** A substitution turns one real word into another more often than other edits do, so it needs a longer word. */
+function isCloseSpelling(word: string, term: string): boolean {
+  if (word === term || isKeyboardSlip(word, term)) return true;
   if (word.length >= MIN_DOUBLE_TYPO_LENGTH && word.at(-1) === term.at(-1)) return distance(word, term) <= 2;
-  if (word.length !== term.length) return distance(word, term) === 1;
-  return isTransposition(word, term) || (length > MIN_TYPO_LENGTH && distance(word, term) === 1);
+  const minLength = word.length === term.length ? MIN_TYPO_LENGTH + 1 : MIN_TYPO_LENGTH;
+  return Math.max(word.length, term.length) >= minLength && distance(word, term) === 1;
 }
 
-function findIntendedTerm(token: Token): Definition | undefined {
+function correctToken(token: Token, index: TypoIndex, isTypo: (word: string, term: string) => boolean): Token {
+  if (!isUnknownWord(token)) return token;
   const word = foldSpelling(token.key);
-  const lengths = isArabic(token) && word.length < 4 ? [word.length] : [word.length, word.length + 1, word.length - 1];
-  const terms = lengths.flatMap((length) => TERMS_BY_BUCKET.get(getBucketKey(word, length)) ?? []);
-  return terms.find(([term]) => isTypo(word, term))?.[1];
+  const lengths = [word.length, word.length + 1, word.length - 1];
+  const terms = lengths.flatMap((length) => index.get(getBucketKey(word, length)) ?? []);
+  return { ...token, term: terms.find(([term]) => isTypo(word, term))?.[1] };
 }
 
-/** When no word names a category, gives unknown words the definition of a category term one typo away. */
-export function correctTypos(tokens: Tokens): Tokens {
+/**
+ * Corrects English words that decide an entry's date or direction. A wrong correction would log a wrong entry, so it
+ * accepts only slips, and no Arabic words, where a slip usually gives another form of the verb.
+ */
+export function correctKeywordTypos(tokens: Tokens): Token[] {
+  return tokens.map((token) => (isArabic(token) ? token : correctToken(token, KEYWORDS, isKeyboardSlip)));
+}
+
+/** When no word names a category, gives unknown words the definition of a closely spelled category term. */
+export function correctCategoryTypos(tokens: Tokens): Tokens {
   if (tokens.some((token) => hasCategory(token) && token.term?.evidence !== 'hint')) return tokens;
-  return tokens.map((token) => (isUnknownWord(token) ? { ...token, term: findIntendedTerm(token) } : token));
+  return tokens.map((token) => correctToken(token, CATEGORY_TERMS, isCloseSpelling));
 }

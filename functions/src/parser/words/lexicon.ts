@@ -53,9 +53,10 @@ export function buildContextLexicon({ memberNames, groupNames = [], categoryName
   const lexicon: Lexicon = {};
   const otherNames = memberNames.filter((name) => name !== SELF_NAME);
   for (const memberName of otherNames) {
-    for (const phrase of [memberName.replaceAll(' ', ''), memberName.replace(COMPOUND_NAME_PREFIX, '$1 ')]) {
-      addPhrase(lexicon, phrase, { memberName });
-    }
+    const variant = memberName.includes(' ')
+      ? memberName.replaceAll(' ', '')
+      : memberName.replace(COMPOUND_NAME_PREFIX, '$1 ');
+    if (variant !== memberName) addPhrase(lexicon, variant, { memberName });
   }
   // An exact spelling replaces another member's variant.
   for (const memberName of otherNames) addPhrase(lexicon, memberName, { memberName });

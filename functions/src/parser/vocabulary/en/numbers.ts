@@ -34,7 +34,8 @@ export const ENGLISH_NUMBERS: TermTable = [
     terms: `kg, kilo, kilogram, g, gram, lb, lbs, pounds of, pound of, oz, ounce, l, ltr, liter, litre, ml, gal,
       gallon, km, kms, kilometer, kilometre, mile, meter, metre, cm, inch, ft, feet, gb, tb, mb, gig, mg, kwh, watt,
       pack, pk, pc, pcs, piece, slice, bottle, can, box, bag, cup, carton, dozen, pair, item, scoop, load, stop, star,
-      year, yr, month, mo, night, times, person, people, guest, adult, kids, session, round, hole, seat, page, degree`,
+      year, yr, month, mo, night, times, person, people, guest, adult, kids, session, round, hole, seat, page, degree,
+      step, calorie`,
   },
   {
     roles: ['label'],
@@ -66,7 +67,7 @@ export const ENGLISH_NUMBERS: TermTable = [
   { roles: ['addition'], terms: `plus` },
   { roles: ['total'], terms: `total, in total, altogether, all together, grand total, all in, overall` },
   { roles: ['each'], terms: `each, apiece, a piece, ea, a pop, per person, a head, per head, pp` },
-  { roles: ['rate'], terms: `per, a night, a gallon, a liter, a litre, a kilo, a ticket, a bottle` },
+  { roles: ['each'], terms: `per, a night, a gallon, a liter, a litre, a kilo, a ticket, a bottle` },
   { roles: ['times'], terms: `times` },
   {
     roles: ['correction'],

@@ -65,7 +65,8 @@ export const ENGLISH_TIME: TermTable = [
   { roles: ['next'], terms: `next, this coming, coming` },
   {
     roles: ['future'],
-    terms: `tomorrow, tmrw, tmr, tomorow, next week, next month, next year, next weekend, later today, later this week`,
+    terms: `tomorrow, tmrw, 2moro, 2morrow, tomoz, tmr, tomorow, next week, next month, next year, next weekend,
+      later today, later this week`,
   },
   { period: 'week', terms: `this week, the week, last 7 days, past week, last seven days` },
   { period: 'month', terms: `this month, the month, last 30 days` },

@@ -1,0 +1,90 @@
+import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from '../token';
+import {
+  followsLeadingAmount,
+  hasOtherCandidate,
+  isItem,
+  isMarkedAsPrice,
+  listTokensToNext,
+  precedesItem,
+  type Candidate,
+} from './candidate';
+import { MAX_COUNT, readInteger } from './parseNumbers';
+
+/** Up to this, a number before an item is a count even with little other evidence. */
+const MAX_SMALL_COUNT = 4;
+const MAX_DURATION_COUNT = 120;
+const PLURAL_ENDING = /[^s']s$/;
+
+export function isPlural(token: Token | undefined): boolean {
+  const isCountable = isNoun(token) || hasRole(token, 'unit') || token?.term?.durationMinutes !== undefined;
+  return isCountable && token?.term?.evidence !== 'venue' && PLURAL_ENDING.test(token?.key ?? '');
+}
+
+/** "2 kg", "20%" and "3 nights". */
+export function isMeasurement(tokens: Tokens, index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (hasRole(next, 'percent')) return true;
+  // The unit of "اشتريت ب 50 كيلو لحمة" belongs to the item.
+  if (isArabic(previous) && hasRole(previous, 'pricePrefix')) return false;
+  if (next?.term?.durationMinutes !== undefined) return (token?.number?.value ?? 0) <= MAX_DURATION_COUNT;
+  return hasRole(next, 'unit', 'headCount');
+}
+
+/** The 2 of "dinner for 2, 58" and the 3 of "split between 3". */
+export function isPartySize(candidate: Candidate): boolean {
+  const { tokens, index, nextIndex } = candidate;
+  const [beforePrevious, previous] = [tokens[index - 2], tokens[index - 1]];
+  const size = readInteger(tokens[index], 2, MAX_COUNT);
+  if (size === null) return false;
+  if (hasRole(tokens[index], 'headCount')) return true;
+  const isAfterSplit = hasRole(beforePrevious, 'split') && hasRole(previous, 'purposeMarker', 'stopword');
+  if (isAfterSplit || hasRole(previous, 'amongMarker', 'us')) return hasOtherCandidate(candidate);
+  if (!hasRole(previous, 'beneficiaryMarker')) return false;
+
+  const isAfterMeal = beforePrevious?.term?.typicalHour !== undefined;
+  if ((isAfterMeal && size <= MAX_SMALL_COUNT) || followsLeadingAmount(candidate)) return true;
+  return nextIndex !== undefined && !listTokensToNext(candidate).some(isItem) && !precedesItem(tokens, nextIndex);
+}
+
+/** True where goods are expected: "bought 3 shirts", "paid 45 for 3 shirts". */
+function isInGoodsPosition({ tokens, index, previousIndex }: Candidate): boolean {
+  const previous = tokens[index - 1];
+  if (previousIndex === index - 1 || hasRole(previous, 'buyVerb', 'getVerb', 'sellVerb')) return true;
+  const isAfterPayment = previousIndex === index - 2 || isMoneyVerb(tokens[index - 2]);
+  return isAfterPayment && hasRole(previous, 'purposeMarker', 'recipientMarker');
+}
+
+/** True when the next candidate is the price of the `count` items, and not of another entry. */
+function isPricedByNext(candidate: Candidate, count: number, nextIndex: number): boolean {
+  const { tokens, index } = candidate;
+  const between = listTokensToNext(candidate);
+  const separatorOffset = between.findIndex(isSeparator);
+  const isSameClause = separatorOffset === -1;
+  const hasPluralItem = isPlural(tokens[index + 1]);
+
+  // "coffee 5 bus 2" and "2 coffee. bus 3".
+  if (isItem(tokens[index - 1]) && (between.some(isItem) || !isMarkedAsPrice(tokens, nextIndex))) return false;
+  if (containsRole(between, 'sentenceBreak') && between.slice(1).some(isItem)) return false;
+  // "5 coffee 12 lunch", unlike "2 tickets 30 for the concert".
+  if (precedesItem(tokens, nextIndex) && !hasRole(tokens[nextIndex - 1], 'pricePrefix')) {
+    return hasPluralItem && count <= (isSameClause ? MAX_COUNT : MAX_SMALL_COUNT);
+  }
+  // "30 eggs for 9".
+  if (isSameClause) return count <= MAX_COUNT || hasPluralItem || isMarkedAsPrice(tokens, nextIndex);
+  // "2 coffees and a muffin 14", unlike "20 taxi and lunch 15".
+  const namesOtherItem = between.slice(separatorOffset).some(isNoun);
+  return count <= (hasPluralItem || !namesOtherItem ? MAX_COUNT : MAX_SMALL_COUNT);
+}
+
+/** The 3 of "3 sandwiches for 45". */
+export function isItemCount(candidate: Candidate): boolean {
+  const { tokens, index, nextIndex } = candidate;
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  const count = readInteger(tokens[index], 1, Infinity);
+  const isMoneyExpected =
+    hasRole(previous, 'pricePrefix', 'payVerb', 'incomeVerb') || hasRole(next, 'incomeNoun', 'surcharge');
+  if (count === null || !isNoun(next) || isMoneyExpected) return false;
+  if (count <= MAX_COUNT && isInGoodsPosition(candidate)) return true;
+  if (nextIndex !== undefined) return isPricedByNext(candidate, count, nextIndex);
+  return count <= MAX_SMALL_COUNT && isPlural(next) && !isItem(previous);
+}

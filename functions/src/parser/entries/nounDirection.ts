@@ -1,0 +1,49 @@
+import type { TransactionType } from '../../../../domain/transaction';
+import { containsRole, hasCategory, hasRole, isArabic, type Token, type Tokens } from '../token';
+import type { Segment } from './splitSegments';
+
+export type Direction = TransactionType | 'unclear';
+
+export function isPerson(token: Token | undefined): boolean {
+  return hasRole(token, 'person', 'incomeSource', 'employee') || token?.term?.memberName !== undefined;
+}
+
+export function isExpenseItem(token: Token): boolean {
+  return hasCategory(token) && !hasRole(token, 'incomeNoun') && !isPerson(token);
+}
+
+/** Returns the next token that is not a stopword. */
+export function findNextContent(tokens: Tokens, index: number): Token | undefined {
+  return tokens.slice(index + 1, index + 4).find((token) => !hasRole(token, 'stopword') || isPerson(token));
+}
+
+export function hasPersonAfter(tokens: Tokens, markerRole: 'sourceMarker' | 'recipientMarker'): boolean {
+  return tokens.some((token, index) => hasRole(token, markerRole) && isPerson(findNextContent(tokens, index)));
+}
+
+/** True for "50 from Jake", "Venmo from Jake 50" and "gift from mom 50", but not for "uber from work 12". */
+function isFromOtherParty({ tokens, amountIndex }: Segment): boolean {
+  const purchaseIndex = tokens.findIndex(
+    (token) => isExpenseItem(token) && !hasRole(token, 'gratuity') && token.term?.category !== 'bills'
+  );
+  const sourceIndex = tokens.findIndex((token) => hasRole(token, 'sourceMarker'));
+  if (hasPersonAfter(tokens, 'sourceMarker')) return purchaseIndex === -1 || purchaseIndex > sourceIndex;
+  const isSourceOfMoney = sourceIndex - 1 === amountIndex || hasRole(tokens[sourceIndex - 1], 'payment');
+  return isSourceOfMoney && !tokens.some(isExpenseItem) && !containsRole(tokens, 'ownAccount');
+}
+
+/** "refund from Amazon" is income, but an income noun can also describe a cost: "commission fee", "maid's salary". */
+function classifyIncomeNoun(tokens: Tokens): Direction {
+  if (hasPersonAfter(tokens, 'recipientMarker') || containsRole(tokens, 'employee')) return 'expense';
+  const next = tokens[tokens.findIndex((token) => hasRole(token, 'incomeNoun')) + 1];
+  return hasRole(next, 'charge') && !isArabic(next) ? 'expense' : 'income';
+}
+
+/** Returns the direction that the segment's nouns and prepositions give, or null when they give none. */
+export function classifyByNouns(segment: Segment): Direction | null {
+  const { tokens } = segment;
+  if (containsRole(tokens, 'expenseNoun')) return 'expense';
+  if (containsRole(tokens, 'incomeNoun')) return classifyIncomeNoun(tokens);
+  if (isFromOtherParty(segment)) return 'income';
+  return hasPersonAfter(tokens, 'recipientMarker') ? 'expense' : null;
+}

@@ -1,0 +1,119 @@
+import {
+  containsRole,
+  findClauseBounds,
+  hasCategory,
+  hasRole,
+  isMoneyVerb,
+  isNoun,
+  isUnknownWord,
+  type Token,
+  type Tokens,
+} from '../token';
+import {
+  classifyByNouns,
+  findNextContent,
+  hasPersonAfter,
+  isExpenseItem,
+  isPerson,
+  type Direction,
+} from './nounDirection';
+import type { Segment } from './splitSegments';
+
+/** Returns the verb that governs the amount: the last one before it, else the first one after it. */
+function findVerbIndex({ tokens, amountIndex }: Segment): number {
+  const beforeIndex = tokens.slice(0, amountIndex).findLastIndex(isMoneyVerb);
+  if (beforeIndex !== -1) return beforeIndex;
+  // In "taxi 40, got reimbursed", the verb describes a later event.
+  const namesExpense = tokens.slice(0, amountIndex).some(isExpenseItem);
+  if (namesExpense && containsRole(tokens, 'reimbursement', 'repayment', 'workCost')) return -1;
+  return tokens.findIndex(isMoneyVerb);
+}
+
+/** "got 450 for the logo" is income; "got a haircut for 20" and "got 20 of gas" are expenses. */
+function classifyGetVerb(segment: Segment, verbIndex: number): Direction {
+  const { tokens, amountIndex } = segment;
+  const byNouns = classifyByNouns(segment);
+  const between = tokens.slice(verbIndex + 1, amountIndex);
+  const isPriced = containsRole(between, 'pricePrefix', 'beneficiaryMarker');
+  if (byNouns && (!isPriced || containsRole(tokens, 'incomeNoun'))) return byNouns;
+  // "اخذت من خالد 50" may be goods or money.
+  const firstWord = between.find((token) => !token.when);
+  if (hasRole(firstWord, 'sourceMarker') && !isPriced) return 'unclear';
+
+  const hasGoods = isPriced || between.some(isNoun);
+  if (verbIndex > amountIndex || hasGoods || hasCategory(tokens[verbIndex - 1])) return 'expense';
+
+  const object = findNextContent(tokens, amountIndex);
+  if (object && isExpenseItem(object)) return hasRole(object, 'gratuity') ? 'income' : 'expense';
+  return containsRole(between, 'article') ? 'unclear' : 'income';
+}
+
+/** Returns the word before the verb, unless a preposition governs it: "lunch with my wife paid 50". */
+function findSubject(tokens: Tokens, verbIndex: number): Token | undefined {
+  const before = tokens.slice(Math.max(0, verbIndex - 3), Math.max(0, verbIndex - 1));
+  const governor = before.findLast((token) => !hasRole(token, 'stopword'));
+  return hasRole(governor, 'withMarker', 'purposeMarker', 'recipientMarker') ? undefined : tokens[verbIndex - 1];
+}
+
+/** True for "paid me" and "sent it to me". */
+function isToSelf(tokens: Tokens, verbIndex: number): boolean {
+  const clause = tokens.slice(verbIndex, findClauseBounds(tokens, verbIndex).end);
+  return clause.some(
+    (token, index) => hasRole(token, 'selfObject') && (index === 1 || hasRole(clause[index - 1], 'recipientMarker'))
+  );
+}
+
+/** True for "Emma sent 50" and "John paid 300 for the logo", but not for a bill: "Zorba paid 300". */
+function hasUnknownSubject({ tokens, amountIndex }: Segment, verbIndex: number): boolean {
+  const verb = tokens[verbIndex];
+  if (verbIndex !== 1 || !isUnknownWord(tokens[0]) || hasRole(verb, 'firstPerson')) return false;
+  return (
+    hasRole(verb, 'transferVerb') && (!hasRole(verb, 'payVerb') || hasRole(tokens[amountIndex + 1], 'purposeMarker'))
+  );
+}
+
+/** Decides "paid", "sent" and "bought" by their subject and object. */
+function classifyOutgoingVerb(segment: Segment, verbIndex: number): Direction {
+  const { tokens } = segment;
+  const verb = tokens[verbIndex];
+  const subject = findSubject(tokens, verbIndex);
+  const isTransfer = hasRole(verb, 'transferVerb');
+  const isIncomePaid = hasRole(subject, 'incomeNoun') && verbIndex <= 2 && !hasRole(verb, 'firstPerson');
+  if (isTransfer && isToSelf(tokens, verbIndex)) return 'income';
+  if (isIncomePaid && !containsRole(tokens, 'employee')) return 'income';
+  if (hasUnknownSubject(segment, verbIndex)) return 'unclear';
+
+  const isByOther = isPerson(subject) || hasRole(subject, 'thirdPartyPronoun');
+  if (!isByOther || hasRole(tokens[verbIndex + 1], 'recipientMarker')) return 'expense';
+  if (isTransfer && (hasRole(subject, 'incomeSource') || !hasRole(verb, 'payVerb'))) return 'income';
+  // Someone else's purchase is unclear, but "the landlord charged 50" is the user's expense.
+  return isTransfer || hasRole(verb, 'buyVerb', 'completedVerb') ? 'unclear' : 'expense';
+}
+
+/** "returned" and the Egyptian "بعت" are income when their object is goods, and a transfer when it is money. */
+function classifySellVerb(segment: Segment, verbIndex: number): Direction {
+  const { tokens, amountIndex } = segment;
+  const hasPrice = hasRole(tokens[amountIndex - 1], 'pricePrefix', 'beneficiaryMarker');
+  const hasGoods = tokens.slice(0, amountIndex).some(isExpenseItem);
+  if (!hasRole(tokens[verbIndex], 'transferVerb') || hasPrice || hasGoods) return 'income';
+  const hasParty = tokens.some(isPerson) || containsRole(tokens, 'recipientMarker', 'selfObject');
+  return hasParty ? classifyOutgoingVerb(segment, verbIndex) : 'unclear';
+}
+
+/** Receiving a bill or a fine is an expense: "جاتني مخالفة 150". */
+function classifyIncomeVerb({ tokens, amountIndex }: Segment, verbIndex: number): Direction {
+  const isChargeReceived = containsRole(tokens.slice(0, amountIndex + 2), 'charge');
+  const namesIncome = containsRole(tokens, 'incomeNoun', 'reimbursement', 'repayment', 'incomeSource');
+  const isPayment = namesIncome || hasCategory(tokens[verbIndex]) || hasPersonAfter(tokens, 'sourceMarker');
+  return isChargeReceived && !isPayment ? 'expense' : 'income';
+}
+
+/** Returns the direction that the segment's verb gives, or null when it has no money verb. */
+export function classifyByVerb(segment: Segment): Direction | null {
+  const verbIndex = findVerbIndex(segment);
+  const verb = segment.tokens[verbIndex];
+  if (!verb) return null;
+  if (hasRole(verb, 'sellVerb')) return classifySellVerb(segment, verbIndex);
+  if (hasRole(verb, 'incomeVerb')) return classifyIncomeVerb(segment, verbIndex);
+  return hasRole(verb, 'getVerb') ? classifyGetVerb(segment, verbIndex) : classifyOutgoingVerb(segment, verbIndex);
+}
