@@ -13,7 +13,6 @@ import { VoiceNotice } from '../../src/components/voice/VoiceNotice';
 import { VoiceProvider } from '../../src/components/voice/VoiceProvider';
 import { useMessageDraft } from '../../src/hooks/chat/useMessageDraft';
 import { useMessageQueue } from '../../src/hooks/chat/useMessageQueue';
-import { useReplyFeedback } from '../../src/hooks/chat/useReplyFeedback';
 import { createStyles } from '../../src/theme/createStyles';
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -24,7 +23,6 @@ export function ChatScreen({ navigation, route }: TabScreenProps<'Chat'>): React
   const { insertSuggestion } = draft;
   const { mutate: sendMessage } = useMutation({ mutationFn: useMessageQueue().send });
   const routeDraft = route.params?.draft;
-  useReplyFeedback();
 
   const fillComposer = useCallback(
     (text: string) => {

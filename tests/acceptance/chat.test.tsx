@@ -68,6 +68,7 @@ it('check 4: celebrates a salary of 3000, of which 1800 is spendable and 1200 is
 
   await logByChat('got 3000 salary');
 
+  expect(screen.getByTestId('coin-burst', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Qirsh, celebrating.*\$1,200 goes to savings/)).toBeOnTheScreen();
   expect(await listTransactions(app)).toMatchObject([
     { type: 'income', amount: createAmount(3000), savedPortion: createAmount(1200) },

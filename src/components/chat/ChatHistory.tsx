@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useChatPage } from '../../hooks/chat/useChatPage';
+import { useReplyFeedback } from '../../hooks/chat/useReplyFeedback';
 import { RADII, SPACING } from '../../theme/tokens';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Chip } from '../ui/Chip';
@@ -61,6 +62,7 @@ function HistorySkeleton(): ReactNode {
 /** Memoized, so that typing in the composer renders no message row. */
 export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHistoryProps): ReactNode {
   const { query, loadOlderRows } = useChatPage();
+  const answeredMessageId = useReplyFeedback();
 
   return (
     <QueryBoundary query={query} fallback={<HistorySkeleton />}>
@@ -68,7 +70,7 @@ export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHi
         rows.length === 0 ? (
           <Welcome onSelectExample={onSelectExample} />
         ) : (
-          <MessageList rows={rows} onLoadOlderRows={loadOlderRows} />
+          <MessageList rows={rows} answeredMessageId={answeredMessageId} onLoadOlderRows={loadOlderRows} />
         )
       }
     </QueryBoundary>

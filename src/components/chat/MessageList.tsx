@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +16,8 @@ const CONTENT_POSITION = { startRenderingFromBottom: true };
 interface MessageListProps {
   /** Oldest first. */
   rows: ChatRow[];
+  /** The user message whose reply plays the arrival animations. */
+  answeredMessageId: string | undefined;
   onLoadOlderRows: () => void;
 }
 
@@ -27,14 +29,12 @@ function getRowType({ message }: ChatRow): string {
   return `${message.role}.${message.attachments[0]?.kind ?? 'text'}`;
 }
 
-export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactNode {
+export function MessageList({ rows, answeredMessageId, onLoadOlderRows }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const { isFollowingEnd, scrollToEnd, listProps } = useAutoScroll(listRef);
   const lastId = rows.at(-1)?.message.id;
-  const [initialLastId] = useState(lastId);
-  const newMessageId = lastId === initialLastId ? null : lastId;
 
   useEffect(scrollToEnd, [lastId, scrollToEnd]);
 
@@ -44,7 +44,7 @@ export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactN
         ref={listRef}
         testID="chat-messages"
         data={rows}
-        renderItem={({ item }) => <MessageRow row={item} isNew={item.message.id === newMessageId} />}
+        renderItem={({ item }) => <MessageRow row={item} isNew={item.message.replyToId === answeredMessageId} />}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListFooterComponent={ThinkingBubble}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useDependencies } from '../useDependencies';
@@ -7,19 +7,26 @@ import { useMessageQueue } from './useMessageQueue';
 
 const HAPTIC_BY_MOOD = { happy: 'success', celebrate: 'success', concerned: 'warning', neutral: 'tap' } as const;
 
-/** While the screen is focused, gives each reply a haptic and announces it to screen readers. */
-export function useReplyFeedback(): void {
+/**
+ * While the screen is focused, gives each reply a haptic and announces it to screen readers.
+ * Returns the id of the user message that was answered last, so that its reply can animate.
+ */
+export function useReplyFeedback(): string | undefined {
   const { device } = useDependencies();
   const messageQueue = useMessageQueue();
+  const [answeredMessageId, setAnsweredMessageId] = useState<string>();
 
   useFocusEffect(
     useCallback(
       () =>
-        messageQueue.subscribeToReplies(({ text, mood }) => {
+        messageQueue.subscribeToReplies(({ userMessageId, text, mood }) => {
+          setAnsweredMessageId(userMessageId);
           device.playHaptic(HAPTIC_BY_MOOD[mood]);
           AccessibilityInfo.announceForAccessibility(text);
         }),
       [device, messageQueue]
     )
   );
+
+  return answeredMessageId;
 }
