@@ -8,6 +8,17 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// The preset's Modal never calls `onDismiss`, which iOS does after hiding a modal.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: PresetModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal');
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps: { visible: boolean }) {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // Jest has no layout engine, and FlashList renders no row until it has measured its viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 4000 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,12 +25,14 @@ export function Overlay({ isVisible, onClose, onHidden, position, children }: Ov
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;
+  // `onModalHide` fires before iOS has dismissed the view controller. `onDismiss` fires after it, and only on iOS.
+  const hiddenProps = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenProps}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={DURATIONS_MS.medium}
@@ -47,6 +49,8 @@ export function Overlay({ isVisible, onClose, onHidden, position, children }: Ov
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <DirectionRoot
+          // A flattened view has no native view to receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.layer, styles[position], { paddingTop: insets.top + SPACING.md }]}
         >
