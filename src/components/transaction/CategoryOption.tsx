@@ -9,6 +9,9 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
+/** A longer label is truncated. Both platforms ignore `minimumFontScale`, and would shrink it as far as 4 pt. */
+const MAX_FITTED_LABEL_LENGTH = 12;
+
 interface CategoryOptionProps {
   tile: Pick<Category, 'icon' | 'color'>;
   label: string;
@@ -42,8 +45,7 @@ export function CategoryOption({ tile, label, pickerLabel, isSelected, onPress }
         color={isSelected ? 'text' : 'textSecondary'}
         align="center"
         numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.75}
+        adjustsFontSizeToFit={label.length <= MAX_FITTED_LABEL_LENGTH}
         style={styles.label}
       >
         {label}

@@ -31,6 +31,16 @@ function addDescenderRoom(style: TextStyle): TextStyle {
   };
 }
 
+/**
+ * iOS shrinks fitted text to 4 pt when the line is taller than its box, and layout rounding can leave the box short by
+ * a floating-point error. The measured height rounds up to whole pixels, so this allowance does not change the layout.
+ */
+const FITTED_LINE_ALLOWANCE = 0.1;
+
+function addFittingAllowance(style: TextStyle): TextStyle {
+  return style.lineHeight === undefined ? style : { ...style, lineHeight: style.lineHeight - FITTED_LINE_ALLOWANCE };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -50,8 +60,9 @@ export function Text({
     { color: colors[color] },
     style,
   ]);
+  const lineStyle = textProps.adjustsFontSizeToFit ? addFittingAllowance(textStyle) : textStyle;
 
-  return <NativeText maxFontSizeMultiplier={2} {...textProps} style={addDescenderRoom(textStyle)} />;
+  return <NativeText maxFontSizeMultiplier={2} {...textProps} style={addDescenderRoom(lineStyle)} />;
 }
 
 const useStyles = createStyles(({ isRtl }) => ({
