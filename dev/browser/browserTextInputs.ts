@@ -1,9 +1,9 @@
 const COMPOSER_SELECTOR = '[data-testid="chat-composer"]';
 
-/** On a phone a multiline input grows with its text and the composer's return key sends. react-native-web does neither. */
+/** As on a phone: an input has no focus outline, a multiline one grows with its text, and Enter sends in the composer. */
 export function adaptTextInputsToBrowser(): void {
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
+  style.textContent = 'input, textarea { outline: none; } textarea { field-sizing: content; }';
   document.head.append(style);
 
   document.addEventListener(

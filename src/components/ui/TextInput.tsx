@@ -35,7 +35,5 @@ const useStyles = createStyles(({ colors, isRtl }) => ({
     fontSize: 15,
     // Unlike Text, TextInput does not mirror `textAlign`.
     textAlign: isRtl ? 'right' : 'left',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));
