@@ -6,14 +6,12 @@ import ToastManager, { Toast } from 'toastify-react-native';
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
-import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface ToastOptions {
   message: string;
   type?: 'success' | 'error' | 'info';
-  action?: { label: string; onPress: () => void };
 }
 
 /** Keeps a toast off the header's back button. */
@@ -27,24 +25,13 @@ const TYPE_ICONS = {
   info: { name: 'information-circle', color: 'primary' },
 } satisfies Record<string, { name: IconName; color: ColorName }>;
 
-function ToastCard({ message, type = 'success', action }: ToastOptions): ReactNode {
+function ToastCard({ message, type = 'success' }: ToastOptions): ReactNode {
   const styles = useStyles();
 
   return (
     <Animated.View role="alert" entering={FadeInUp.duration(DURATIONS_MS.short)} style={styles.card}>
       <Icon {...TYPE_ICONS[type]} size={22} />
       <Text style={styles.message}>{message}</Text>
-      {action && (
-        <Button
-          label={action.label}
-          variant="text"
-          size="small"
-          onPress={() => {
-            Toast.hide();
-            action.onPress();
-          }}
-        />
-      )}
     </Animated.View>
   );
 }
@@ -66,7 +53,7 @@ export function ToastHost(): ReactNode {
 }
 
 export function showToast(options: ToastOptions): void {
-  const visibilityTime = options.action || options.type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
+  const visibilityTime = options.type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
   Toast.show({ type: 'default', props: options, visibilityTime });
   AccessibilityInfo.announceForAccessibility(options.message);
 }
