@@ -44,6 +44,7 @@ export async function openNodeSession(options: {
         uses24HourClock: false,
       }),
       openSettings: async () => undefined,
+      setNativeTheme: () => undefined,
       playHaptic: () => undefined,
     },
     createId: randomUUID,

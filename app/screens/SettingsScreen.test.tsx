@@ -51,6 +51,15 @@ describe('settings', () => {
     await screen.findByRole('button', { name: 'لغة التطبيق, العربية' });
   });
 
+  it('applies the dark theme to system dialogs too', async () => {
+    const { dependencies } = await renderSignedInApp();
+    await openSettingsRow(/^Theme/);
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+    await waitFor(() => expect(dependencies.device.setNativeTheme).toHaveBeenLastCalledWith('dark'));
+  });
+
   it('says that 1 message is pending, and cancels the reminder on sign-out', async () => {
     const { dependencies } = await renderSignedInApp({
       settings: { dailyReminder: true },

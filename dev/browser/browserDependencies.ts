@@ -19,6 +19,7 @@ export async function createBrowserDependencies(firebaseAuth: Auth, functionsUrl
     device: {
       ...commonDependencies.device,
       openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+      setNativeTheme: () => undefined,
       playHaptic: () => undefined,
     },
     secureStorage: commonDependencies.storage,

@@ -1,6 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import { isCurrencyCode } from '../../domain/currency';
 import type { Clock, Device, DeviceLocale } from '../ports/device';
@@ -32,6 +33,7 @@ export function createDevice(): Device {
   return {
     getLocale: () => locale,
     openSettings,
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     playHaptic: (pattern) => void HAPTIC_PLAYERS[pattern]().catch(() => undefined),
   };
 }

@@ -35,6 +35,7 @@ export function createTestDependencies(now = DEFAULT_NOW, overrides = {}) {
     device: {
       getLocale: () => ({ language: 'en', currency: 'USD', firstWeekday: 1, uses24HourClock: false }),
       openSettings: jest.fn(async () => {}),
+      setNativeTheme: jest.fn(),
       playHaptic: jest.fn(),
     },
     recorder: createFakeRecorder(),
