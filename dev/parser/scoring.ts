@@ -4,7 +4,7 @@ import { resolveMessage } from '../../functions/src/resolveMessage';
 import { createEvalRequest, type EvalRow, type ExpectedEntry } from './evalData';
 
 /** `notLogged` asks instead of logging; `falseEntry` logs something other than the expected entries. */
-export type Verdict = 'correct' | 'wrongCategory' | 'notLogged' | 'falseEntry';
+type Verdict = 'correct' | 'wrongCategory' | 'notLogged' | 'falseEntry';
 
 export interface ScoredRow {
   row: EvalRow;
@@ -13,7 +13,7 @@ export interface ScoredRow {
 }
 
 /** Ratios from 0 to 1. */
-export interface Scores {
+interface Scores {
   entryAccuracy: number;
   categoryAccuracy: number;
   falseEntryRate: number;

@@ -12,7 +12,7 @@ import type { Lexicon } from './words/lexicon';
 import { matchTerms } from './words/matchTerms';
 import { tokenizeText } from './words/tokenizeText';
 
-export interface AnalysisContext {
+interface AnalysisContext {
   /** The request's member, group and category names. */
   names: Lexicon;
   currency: string;

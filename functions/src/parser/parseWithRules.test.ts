@@ -42,6 +42,7 @@ describe('parseWithRules', () => {
     ['spent 15', 'certain', { category: 'other', parser: 'rules' }],
     ['bought a charger', 'certain', { intent: 'unclear', parser: 'rules' }],
     ['spent 20 on a theremin', 'categoryUnknown', { amount: 20, category: 'other', parser: 'fallback' }],
+    ['need to cook more, takeout 30', 'uncertain', { intent: 'unclear', parser: 'fallback' }],
     ['theremin 20 35', 'uncertain', { intent: 'unclear', parser: 'fallback' }],
   ])('rates "%s" as %s', (text, certainty, response) => {
     expect(parseWithRules(createParseRequest(text))).toMatchObject({ certainty, response });

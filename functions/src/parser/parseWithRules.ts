@@ -42,7 +42,7 @@ function interpretAnswer(request: ParseRequest, answer: Interpretation, names: L
 
   const completed = interpretMessage({ ...previousRequest, text: completedText }, names);
   const isAmountAnswer = answer.tokens.some((token) => token.money);
-  return Array.isArray(completed.outcome) || (isAmountAnswer && 'reason' in completed.outcome) ? completed : null;
+  return Array.isArray(completed.outcome) || isAmountAnswer ? completed : null;
 }
 
 function createRuleResult({ text, outcome }: Interpretation): RuleResult {

@@ -1,11 +1,11 @@
 import type { AmountTextError } from '../../../domain/amountText';
 import type { UnclearReason } from '../../../domain/api/parseMessage';
 import type { LocalDate } from '../../../domain/calendar';
-import type { Amount } from '../../../domain/money';
+import { toMajorUnits, type Amount } from '../../../domain/money';
 import type { Role } from './vocabulary/role';
 import type { Definition } from './vocabulary/termTable';
 
-export interface ParsedNumber {
+interface ParsedNumber {
   value: number;
   isSpelled: boolean;
   isOrdinal?: boolean;
@@ -57,14 +57,7 @@ export interface TokenMatch {
 
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 
-export const MONEY_VERB_ROLES: readonly Role[] = [
-  'payVerb',
-  'buyVerb',
-  'getVerb',
-  'transferVerb',
-  'incomeVerb',
-  'sellVerb',
-];
+const MONEY_VERB_ROLES: readonly Role[] = ['payVerb', 'buyVerb', 'getVerb', 'transferVerb', 'incomeVerb', 'sellVerb'];
 const NOUN_ROLES: readonly Role[] = [
   'incomeNoun',
   'person',
@@ -164,4 +157,16 @@ export function discardToken({ text, key, start, end }: Token): Token {
 export function replaceMoney(tokens: Token[], index: number, changes: Partial<Money>): void {
   const token = tokens[index];
   if (token?.money) tokens[index] = { ...token, money: { ...token.money, ...changes } };
+}
+
+/** True when the token at `index` is the currency of the number before it, unlike the "$" of "Dec 30 $165". */
+export function isCurrencySuffix(tokens: Tokens, index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const startsNextAmount = next?.number !== undefined && areAdjacent(token, next) && !areAdjacent(previous, token);
+  return token?.term?.currencies !== undefined && !startsNextAmount;
+}
+
+/** Returns the amounts in major units. */
+export function listAmounts(tokens: Tokens): number[] {
+  return tokens.flatMap(({ money }) => (money ? [toMajorUnits(money.amount)] : []));
 }

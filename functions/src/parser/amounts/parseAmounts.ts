@@ -6,6 +6,7 @@ import {
   areAdjacent,
   hasRole,
   isArabic,
+  isCurrencySuffix,
   isNoun,
   mergeMatches,
   type Money,
@@ -68,8 +69,7 @@ function readMajorPart(tokens: Tokens, index: number, currency: string): Reading
   const { value } = token.number;
   const divisor = getMinorUnitDivisor(next, currency);
   if (divisor !== undefined) return { value: value / divisor, endIndex: index + 2, currencies: [] };
-  // The symbol of "2 $5 coffees" belongs to the second number.
-  const startsNextAmount = afterNext?.number && areAdjacent(next, afterNext) && !areAdjacent(token, next);
+  const startsNextAmount = next?.term?.currencies !== undefined && !isCurrencySuffix(tokens, index + 1);
   const currencies = startsNextAmount ? undefined : readCurrencies(next, currency);
   return { value, endIndex: index + (currencies ? 2 : 1), currencies };
 }

@@ -26,12 +26,18 @@ describe('changes to the last entry', () => {
     expect(parseAction(text)).toEqual({ ...unchanged, ...changes });
   });
 
-  it.each(['cancel netflix', "don't delete it", 'it was 25 for lunch'])(
-    'does not change the last entry for "%s"',
-    (text) => {
-      expect(parseAction(text)).toBeUndefined();
-    }
-  );
+  it.each([
+    'cancel netflix',
+    'delete my account',
+    'remove Sam',
+    'no coffee today',
+    'امسح كل شي',
+    "it's Friday",
+    "don't delete it",
+    'it was 25 for lunch',
+  ])('does not change the last entry for "%s"', (text) => {
+    expect(parseAction(text)).toBeUndefined();
+  });
 });
 
 describe('questions', () => {
@@ -72,6 +78,8 @@ describe('repayments', () => {
     ['got 15 back from Sam', 'Sam', 'Me', 15],
     ['I paid Sam back', 'Me', 'Sam', null],
     ['Sam repaid Lina 10', 'Sam', 'Lina', 10],
+    ['Sam sent me 30', 'Sam', 'Me', 30],
+    ['I sent Sam 30', 'Me', 'Sam', 30],
     ['كريم رجعلي 50', 'كريم', 'Me', 50],
     ['رجعت لكريم 50', 'Me', 'كريم', 50],
   ])('reads "%s" as from %s to %s', (text, fromName, toName, amount) => {

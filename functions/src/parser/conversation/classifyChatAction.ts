@@ -1,27 +1,24 @@
-import { SELF_NAME, type ChatAction } from '../../../../domain/api/parseMessage';
-import { toMajorUnits } from '../../../../domain/money';
+import type { ChatAction } from '../../../../domain/api/parseMessage';
 import { resolveOccurrence } from '../dates/resolveOccurrence';
 import { findCategoryTermIndex } from '../entries/classifyCategory';
 import type { LocalDateTime } from '../timeZone';
 import {
   containsRole,
-  findIndexes,
   hasCategory,
   hasRole,
   isMoneyVerb,
   isNoun,
+  isSeparator,
   isUnknownWord,
+  listAmounts,
   type Token,
   type Tokens,
 } from '../token';
+import { readRepayment } from './readRepayment';
 
 /** "make that" can follow an opener such as "no, sorry, that one". */
 const MAX_OPENER_TOKEN_COUNT = 6;
 const SMALL_TALK_TOPICS = ['help', 'thanks', 'greeting'] as const;
-
-function listAmounts(tokens: Tokens): number[] {
-  return tokens.flatMap(({ money }) => (money ? [toMajorUnits(money.amount)] : []));
-}
 
 function findNamedCategory(tokens: Tokens): string | null {
   const term = (tokens[findCategoryTermIndex(tokens)] ?? tokens.find(hasCategory))?.term;
@@ -32,9 +29,14 @@ function isAsked(tokens: Tokens): boolean {
   return containsRole(tokens, 'question', 'questionMark', 'report');
 }
 
+/** An object other than the last entry makes it another request: "cancel Netflix", "remove Sam", "delete all". */
 function readUndo(tokens: Tokens): ChatAction | null {
+  const isOtherObject = (token: Token): boolean =>
+    isNoun(token) ||
+    Boolean(token.money ?? token.when ?? token.term?.memberName) ||
+    hasRole(token, 'ownAccount', 'everyone', 'plan');
   const isUndo = containsRole(tokens, 'undo') && !containsRole(tokens, 'negator', 'question');
-  return isUndo && !tokens.some((token) => hasCategory(token) || token.money) ? { kind: 'undo' } : null;
+  return isUndo && !tokens.some(isOtherObject) ? { kind: 'undo' } : null;
 }
 
 function readExcludedFlag(tokens: Tokens): boolean | null {
@@ -42,12 +44,22 @@ function readExcludedFlag(tokens: Tokens): boolean | null {
   return containsRole(tokens, 'workCost', 'workPurpose', 'reimbursement') ? !containsRole(tokens, 'negator') : null;
 }
 
+function hasCorrectionMarker(tokens: Tokens): boolean {
+  const [first, second] = tokens;
+  if (containsRole(tokens.slice(0, MAX_OPENER_TOKEN_COUNT), 'edit')) return true;
+  // "it's Friday" and "no coffee today" are remarks.
+  if (hasRole(first, 'presentReference')) return !tokens.some((token) => token.when);
+  if (hasRole(first, 'hesitation')) return !isNoun(second);
+  // "25 not 20" and "not dining, groceries".
+  const isRejectedValue = (token: Token, index: number): boolean =>
+    hasRole(tokens[index - 1], 'negator') &&
+    (token.isDiscarded ?? (hasCategory(token) && isSeparator(tokens[index + 1])));
+  return hasRole(first, 'backReference', 'correction') || tokens.some(isRejectedValue);
+}
+
 /** Reads "make that 25", "that was yesterday", "no, 25" and "put it under groceries". */
 function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction | null {
-  const isEdit = containsRole(tokens.slice(0, MAX_OPENER_TOKEN_COUNT), 'edit');
-  const opensWithMarker = hasRole(tokens[0], 'backReference', 'correction', 'hesitation');
-  const rejectsAmount = tokens.some((token, index) => token.isDiscarded && hasRole(tokens[index - 1], 'negator'));
-  if (!isEdit && !opensWithMarker && !rejectsAmount) return null;
+  if (!hasCorrectionMarker(tokens)) return null;
   if (containsRole(tokens, 'question', 'statement', 'plan') || tokens.some(isMoneyVerb)) return null;
 
   const amounts = listAmounts(tokens);
@@ -61,34 +73,19 @@ function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction | null {
   return hasChange && !isUnclear && !tokens.some(isUnknownWord) ? { kind: 'correction', ...changes } : null;
 }
 
-/** Reads "Sam paid me back 15" and "I paid Sam back", when Sam is a member. */
-function readRepayment(tokens: Tokens): ChatAction | null {
-  const markerIndex = tokens.findIndex((token) => hasRole(token, 'repayment'));
-  const isCompleted = !containsRole(tokens, 'plan', 'negator', 'question', 'questionMark', 'split');
-  if (markerIndex === -1 || !isCompleted) return null;
-  const memberIndexes = findIndexes(tokens, (token) => token.term?.memberName !== undefined);
-  const [firstName, secondName] = memberIndexes.map((index) => tokens[index]?.term?.memberName);
-  const [amount = null, ...otherAmounts] = listAmounts(tokens);
-  if (firstName === undefined || otherAmounts.length > 0) return null;
-  if (secondName !== undefined) return { kind: 'repayment', fromName: firstName, toName: secondName, amount };
-
-  const [memberIndex = 0] = memberIndexes;
-  const verbIndex = tokens.findIndex((token) => isMoneyVerb(token) || hasRole(token, 'repayment'));
-  const isRecipient = hasRole(tokens[memberIndex - 1], 'recipientMarker');
-  const isSource = hasRole(tokens[memberIndex - 1], 'sourceMarker') || containsRole(tokens, 'incomeVerb', 'selfObject');
-  const isToSelf = !isRecipient && (isSource || memberIndex < verbIndex);
-  const [fromName, toName] = isToSelf ? [firstName, SELF_NAME] : [SELF_NAME, firstName];
-  return { kind: 'repayment', fromName, toName, amount };
-}
-
 function readAffordabilityQuery(tokens: Tokens): ChatAction | null {
   const [amount, ...otherAmounts] = listAmounts(tokens);
   const isQuery = containsRole(tokens, 'affordability') && amount !== undefined && otherAmounts.length === 0;
   return isQuery ? { kind: 'affordabilityQuery', amount } : null;
 }
 
-function isUnsupportedPeriod(token: Token): boolean {
-  return token.term?.period === undefined && (token.when !== undefined || token.term?.month !== undefined);
+/** True for a period or a subject that a total cannot be filtered by: "in December", "this year", "on theremins". */
+function hasUnsupportedFilter(tokens: Tokens, category: string | null): boolean {
+  return tokens.some((token, index) => {
+    const isPeriod = (token.when ?? token.number ?? token.term?.month) !== undefined || hasRole(token, 'unit');
+    const isSubject = isUnknownWord(token) && hasRole(tokens[index - 1], 'purposeMarker');
+    return (isPeriod && token.term?.period === undefined) || (isSubject && category === null);
+  });
 }
 
 /** Reads the questions that hold no amount. */
@@ -105,13 +102,8 @@ function readQuery(tokens: Tokens): ChatAction | null {
   const category = findNamedCategory(tokens);
   const asksAboutMoney = isIncome || containsRole(tokens, 'payVerb', 'expenseNoun', 'report', 'total');
   const isTotal = asksAboutMoney || (containsRole(tokens, 'amountQuestion') && (category ?? period) !== undefined);
-  if (!isAsked(tokens) || !isTotal || containsRole(tokens, 'help') || tokens.some(isUnsupportedPeriod)) return null;
-  if (
-    category === null &&
-    tokens.some((token, index) => isUnknownWord(token) && hasRole(tokens[index - 1], 'purposeMarker'))
-  ) {
-    return null;
-  }
+  const isRequest = isAsked(tokens) || (period !== undefined && hasRole(tokens[0], 'total', 'expenseNoun'));
+  if (!isRequest || !isTotal || containsRole(tokens, 'help') || hasUnsupportedFilter(tokens, category)) return null;
   return { kind: 'totalQuery', type: isIncome ? 'income' : 'expense', category, period: period ?? 'month' };
 }
 

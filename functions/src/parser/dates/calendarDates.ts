@@ -2,7 +2,15 @@ import { strict } from 'chrono-node';
 
 import { addMonths, getDaysInMonth, getMonth, type LocalDate, type Month } from '../../../../domain/calendar';
 import { readInteger } from '../amounts/parseNumbers';
-import { hasRole, isArabic, isNoun, type DateReference, type TokenMatch, type Tokens } from '../token';
+import {
+  hasRole,
+  isArabic,
+  isCurrencySuffix,
+  isNoun,
+  type DateReference,
+  type TokenMatch,
+  type Tokens,
+} from '../token';
 
 /** Two readings of "3/1" that both lie within this many months are equally plausible. */
 const RECENT_MONTH_COUNT = 1;
@@ -65,7 +73,7 @@ export function readNumericDate(tokens: Tokens, index: number, today: LocalDate)
 
 function readDay(tokens: Tokens, index: number): number | null {
   const isAmount = tokens[index - 1]?.term?.currencies !== undefined && tokens[index - 1]?.kind === 'symbol';
-  return isAmount || tokens[index + 1]?.term?.currencies ? null : readInteger(tokens[index], 1, 31);
+  return isAmount || isCurrencySuffix(tokens, index + 1) ? null : readInteger(tokens[index], 1, 31);
 }
 
 function skipStopword(tokens: Tokens, index: number): number {

@@ -1,5 +1,5 @@
 import { readInteger } from '../amounts/parseNumbers';
-import { hasRole, isNoun, type Token, type TokenMatch, type Tokens } from '../token';
+import { hasRole, isCurrencySuffix, isNoun, type TokenMatch, type Tokens } from '../token';
 
 export const MINUTES_PER_DAY = 24 * 60;
 const NOON = 12;
@@ -29,20 +29,17 @@ function readClockDigits(tokens: Tokens, index: number): ClockReading | null {
 
   const hour = Math.floor(token.number.value);
   const next = tokens[index + 1];
-  const canHaveMinutes = token.number.isSpelled && next?.number?.isSpelled && !isCurrency(tokens[index + 2]);
+  const canHaveMinutes = token.number.isSpelled && next?.number?.isSpelled && !isCurrencySuffix(tokens, index + 2);
   const spokenMinute = canHaveMinutes ? readInteger(next, 10, 59) : null;
   if (spokenMinute !== null) return { hour, minute: spokenMinute, endIndex: index + 2 };
   return { hour, minute: Math.round((token.number.value - hour) * 60), endIndex: index + 1 };
 }
 
-function isCurrency(token: Token | undefined): boolean {
-  return token?.term?.currencies !== undefined;
-}
-
 /** "at 5" is a time, but "at 4.50", "at 5 dollars" and "at 5 each" are prices. */
 function isTimeAfterPreposition(tokens: Tokens, index: number, { endIndex }: ClockReading): boolean {
   const next = tokens[endIndex];
-  const isPrice = isCurrency(next) || hasRole(next, 'each', 'rate', 'unit', 'percent') || isNoun(next);
+  const isPrice =
+    isCurrencySuffix(tokens, endIndex) || hasRole(next, 'each', 'rate', 'unit', 'percent') || isNoun(next);
   return hasRole(tokens[index - 1], 'timePreposition') && readInteger(tokens[index], 1, NOON) !== null && !isPrice;
 }
 
@@ -51,7 +48,7 @@ export function readClockTime(tokens: Tokens, index: number): TokenMatch | null 
   const hasMarker = hasRole(tokens[index], 'hourMarker');
   const clockIndex = hasMarker ? index + 1 : index;
   const reading = readClockDigits(tokens, clockIndex);
-  if (!reading || reading.hour > 23 || reading.minute > 59 || isCurrency(tokens[reading.endIndex])) return null;
+  if (!reading || reading.hour > 23 || reading.minute > 59 || isCurrencySuffix(tokens, reading.endIndex)) return null;
 
   const { hour, minute, endIndex } = reading;
   const suffix = hasRole(tokens[endIndex], 'clockSuffix') && hour <= NOON ? tokens[endIndex] : undefined;

@@ -16,6 +16,7 @@ describe('dates, on Wednesday 13 January 2027', () => {
     ['gas 40 on Monday, no wait, Tuesday', '2027-01-12'],
     ['on the 20th paid 40 for gas', '2026-12-20'],
     ['Dec 28 gas 40', '2026-12-28'],
+    ['gas Dec 28 $40', '2026-12-28'],
     ['gas 40 on February 29', '2024-02-29'],
     ['gas 40 on 1/11/2027', '2027-01-11'],
     ['gas 40 on 28/12', '2026-12-28'],

@@ -4,7 +4,7 @@ import { containsRole, findIndexes, hasRole, type DateReference, type Tokens } f
 import { formatMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from './clockTimes';
 
 /** A null field is not stated in the text. */
-export interface Occurrence {
+interface Occurrence {
   date: LocalDate | null;
   /** HH:mm. */
   time: string | null;

@@ -11,9 +11,9 @@ import { correctCategoryTypos } from '../words/correctTypos';
 import { classifyCategory } from './classifyCategory';
 import { classifyIntents } from './classifyIntent';
 import { extractNote } from './extractNote';
-import { findRestraint, type Restraint } from './findRestraint';
 import type { Direction } from './nounDirection';
 import { createRejection, type Rejection } from './rejection';
+import { selectCompletedSegments } from './selectCompletedSegments';
 import { splitSegments, type Segment } from './splitSegments';
 import { isExcluded, isWholeMessageWorkCost } from './workCosts';
 
@@ -36,20 +36,6 @@ interface EntryContext {
 const MIN_PLAUSIBLE_PAIR_AMOUNT = createAmount(3);
 const CHEAP_CATEGORIES = ['dining', 'transport'];
 
-/** Drops plans, negations and questions. A segment without a verb shares the restraint of the one before it. */
-function selectCompletedSegments(segments: readonly Segment[]): Segment[] | Rejection {
-  const completed: Segment[] = [];
-  let firstRejection: Rejection | undefined;
-  let restraint: Restraint | null = null;
-  for (const segment of segments) {
-    const isContinuation: boolean = restraint !== 'notUnderstood' && !segment.tokens.some(isMoneyVerb);
-    restraint = findRestraint(segment) ?? (isContinuation ? restraint : null);
-    if (restraint === null) completed.push(segment);
-    else firstRejection ??= createRejection(restraint, segment.tokens);
-  }
-  return completed.length === 0 && firstRejection ? firstRejection : completed;
-}
-
 /**
  * Finds an amount with no item, date or direction of its own, which may restate or adjust the one beside it.
  * Returns the tokens of both, or null.
@@ -64,6 +50,13 @@ function findUnexplainedPair(segments: readonly Segment[], directions: readonly 
   });
   const firstIndex = Math.max(0, faultIndex - 1);
   return faultIndex === -1 ? null : segments.slice(firstIndex, firstIndex + 2).flatMap(({ tokens }) => tokens);
+}
+
+/** True for "dinner was 90, I had 30 of it", whose second amount is part of the first. */
+function statesPartOfExpense(segments: readonly Segment[], directions: readonly Direction[]): boolean {
+  return segments.some(
+    ({ tokens }, index) => directions[index - 1] === 'expense' && containsRole(tokens, 'partOfAmount')
+  );
 }
 
 function findAmountProblem({ tokens, money }: Segment, category: string, currency: string): UnclearReason | null {
@@ -123,6 +116,7 @@ export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDa
   const directions = classifyIntents(segments).map((direction, index) =>
     splitTokenLists[index] && direction === 'unclear' ? 'expense' : direction
   );
+  if (statesPartOfExpense(segments, directions)) return createRejection('unequalSplit', segments[0]?.tokens ?? []);
   const unexplainedTokens = findUnexplainedPair(segments, directions);
   if (unexplainedTokens) return createRejection('multipleAmounts', unexplainedTokens);
 

@@ -1,9 +1,18 @@
 import { OTHER_CATEGORY_ID } from '../../../../domain/category';
 import type { TransactionType } from '../../../../domain/transaction';
-import { findClauseBounds, hasCategory, hasRole, isArabic, isUnknownWord, type Token, type Tokens } from '../token';
+import {
+  findClauseBounds,
+  hasCategory,
+  hasRole,
+  isArabic,
+  isMoneyVerb,
+  isUnknownWord,
+  type Token,
+  type Tokens,
+} from '../token';
 import type { Evidence } from '../vocabulary/termTable';
 
-export interface CategoryChoice {
+interface CategoryChoice {
   /** A seeded category id or a custom category name. */
   category: string;
   /** False when unknown words might name a better category. */
@@ -11,7 +20,7 @@ export interface CategoryChoice {
 }
 
 const SCORE_BY_EVIDENCE: Readonly<Record<Evidence, number>> = { item: 6, venue: 4, hint: 1 };
-const CUSTOM_CATEGORY_SCORE = 10;
+const CUSTOM_CATEGORY_SCORE = 8;
 const AMOUNT_CLAUSE_BONUS = 1;
 const DESTINATION_PENALTY = 2.5;
 const FOOD_CATEGORIES: readonly (string | undefined)[] = ['groceries', 'dining'];
@@ -22,14 +31,15 @@ function getEvidence(token: Token | undefined): Evidence {
 
 function scoreTerm(tokens: Tokens, index: number): number {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  if (token?.term?.customCategory !== undefined) return CUSTOM_CATEGORY_SCORE;
+
   if (!hasCategory(token) || token?.money || token?.when || token?.term?.category === 'salary') return 0;
 
   // The last noun of an English compound is its head: "gym shoes".
   const isModifier = !isArabic(token) && hasCategory(next) && getEvidence(next) === 'item' && !next?.money;
   const marker = hasRole(previous, 'stopword') ? tokens[index - 2] : previous;
   const isDestination = hasRole(marker, 'recipientMarker') && !isArabic(marker);
-  const score = SCORE_BY_EVIDENCE[getEvidence(token)];
+  const isCustom = token?.term?.customCategory !== undefined;
+  const score = isCustom ? CUSTOM_CATEGORY_SCORE : SCORE_BY_EVIDENCE[getEvidence(token)];
   return Math.max(0.5, score - (isModifier ? 0.5 : 0) - (isDestination ? DESTINATION_PENALTY : 0));
 }
 
@@ -37,10 +47,13 @@ function scoreTerm(tokens: Tokens, index: number): number {
 export function findCategoryTermIndex(tokens: Tokens): number {
   const amountIndex = tokens.findIndex((token) => token.money);
   const { start, end } = findClauseBounds(tokens, Math.max(0, amountIndex));
+  // The items of "pizza and milk 20" are equals, unlike those of "went to the gym and bought milk 20".
+  const isItemList = hasRole(tokens[start - 1], 'conjunction') && !tokens.slice(start, end).some(isMoneyVerb);
+  const bonus = isItemList ? 0 : AMOUNT_CLAUSE_BONUS;
   let [bestIndex, bestScore] = [-1, 0];
   for (const index of tokens.keys()) {
     const termScore = scoreTerm(tokens, index);
-    const score = termScore > 0 && index >= start && index < end ? termScore + AMOUNT_CLAUSE_BONUS : termScore;
+    const score = termScore > 0 && index >= start && index < end ? termScore + bonus : termScore;
     if (score > bestScore) [bestIndex, bestScore] = [index, score];
   }
   return bestIndex;

@@ -38,6 +38,10 @@ describe('several entries in one message', () => {
     expect(parseText('coffee 5 and rent 1.200')).toMatchObject({ intent: 'unclear', note: 'Rent' });
   });
 
+  it('logs none of the entries when one may be only a price', () => {
+    expect(parseText('coffee is 5 and lunch 12').intent).toBe('unclear');
+  });
+
   it('drops and merges no entry of a list', () => {
     const items = fc.constantFrom('coffee', 'taxi', 'rent', 'قهوة', 'صيدلية', 'سينما');
     const entries = fc.array(fc.tuple(items, fc.integer({ min: 1, max: 5000 })), { minLength: 1, maxLength: 8 });

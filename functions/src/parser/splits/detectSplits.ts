@@ -33,9 +33,9 @@ function isShare({ tokens, amountIndex }: Segment): boolean {
 export function hasUnequalShares(tokens: Tokens, segments: readonly Segment[]): boolean {
   const hasRatio = tokens.some((token) => token.kind === 'numericDate' && token.when?.problem === 'unclearDate');
   const hasPercentage = containsRole(tokens, 'percent') && !containsRole(tokens, 'surcharge', 'referenceSuffix');
-  const hasStatedShare = segments.length > 1 && containsRole(tokens, 'partOfAmount');
+
   const hasShareSegment = segments.slice(1).some(isShare);
-  return hasRatio || hasPercentage || hasStatedShare || hasShareSegment || containsRole(tokens, 'unequalShare');
+  return hasRatio || hasPercentage || hasShareSegment || containsRole(tokens, 'unequalShare');
 }
 
 /**

@@ -41,7 +41,7 @@ function findKnownSubject(tokens: Tokens, verbIndex: number): Mention | null {
 function findNewSubject(tokens: Tokens, verbIndex: number): Mention | null {
   const isFirstPerson = hasRole(tokens[verbIndex], 'firstPerson');
   const index = listSubjectIndexes(tokens, verbIndex).find(
-    (candidate) => canBeNewName(tokens[candidate]) && (candidate < verbIndex || !isFirstPerson)
+    (candidate) => canBeNewName(tokens, candidate) && (candidate < verbIndex || !isFirstPerson)
   );
   if (index === undefined) return null;
   const previous = tokens[index - 1];

@@ -1,5 +1,5 @@
 import { SELF_NAME } from '../../../../domain/api/parseMessage';
-import { hasRole, isMoneyVerb, isUnknownWord, type Token, type Tokens } from '../token';
+import { hasCategory, hasRole, isMoneyVerb, isSeparator, isUnknownWord, type Token, type Tokens } from '../token';
 import type { Role } from '../vocabulary/role';
 import { isInitial } from '../words/disambiguateNames';
 
@@ -10,9 +10,14 @@ export function readKnownName(token: Token | undefined): string | null {
   return token?.term?.memberName ?? (hasRole(token, 'self') ? SELF_NAME : null);
 }
 
-/** True for a word that can be the name of someone who is not a member yet. */
-export function canBeNewName(token: Token | undefined): token is Token {
+/** True when the word at `index` can be the name of someone who is not a member yet. */
+export function canBeNewName(tokens: Tokens, index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || token.money || token.when || token.term?.groupName !== undefined) return false;
+  if (hasRole(token, 'givenName')) {
+    const endsName = next === undefined || isSeparator(next) || isMoneyVerb(next) || hasAttachedConjunction(next);
+    return endsName && !hasRole(tokens[index - 1], 'stopword', 'article') && !hasCategory(tokens[index - 1]);
+  }
   const isCapitalizedNoun = CAPITALIZED_WORD.test(token.text) && token.term?.roles === undefined;
   return isUnknownWord(token) || isInitial(token) || isCapitalizedNoun;
 }
@@ -57,10 +62,11 @@ function readNameList(tokens: Tokens, startIndex: number, { payerName, needsKnow
     if (isAfterConnector && isPredicate(next)) break;
 
     const name = readKnownName(token) ?? (hasRole(token, 'payerPronoun') ? payerName : null);
-    const repeatsMarker = isAfterConnector && hasRole(token, 'purposeMarker');
+    const isNewName = canBeNewName(tokens, index) && (isStarted || !needsKnownName);
+    const repeatsMarker = isAfterConnector && hasRole(token, 'purposeMarker') && !isNewName;
     if (name !== null) names.push(name);
     else if ((isStarted && isListConnector(token)) || repeatsMarker) continue;
-    else if (!canBeNewName(token) || (needsKnownName && !isStarted) || !appendNewName(names, token, previous)) break;
+    else if (!token || !isNewName || !appendNewName(names, token, previous)) break;
   }
   return names;
 }

@@ -41,6 +41,11 @@ describe('participants', () => {
     expect(parseText(text, ARABIC_MEMBERS)).toMatchObject({ intent: 'split', payer, sharedBy, excludeNames });
   });
 
+  it('keeps a new name that is also an ordinary word', () => {
+    const { sharedBy } = parseText('دفعت 60 للعشاء، قسّمها مع لينا وكريم وعلي', { memberNames: ['Me'] });
+    expect(sharedBy).toEqual(['Me', 'لينا', 'كريم', 'علي']);
+  });
+
   it('returns the group that the text names', () => {
     expect(parseText('ski trip: gas 60, split', ENGLISH_MEMBERS)).toMatchObject({ groupName: 'Ski trip' });
   });
@@ -67,6 +72,7 @@ describe('messages that are not splits', () => {
 describe('splits that log nothing', () => {
   it.each([
     ['dinner 90 split with Sam, I had 30 of it', 'unequalSplit'],
+    ['دفعت 90 عشا وانا اكلت ب 30 منها', 'unequalSplit'],
     ['dinner 100 split 60/40 with Sam', 'unequalSplit'],
     ['dinner 100 split with Sam, he owes 70', 'unequalSplit'],
     ['dinner 90 split 3 ways', 'unclearParticipants'],

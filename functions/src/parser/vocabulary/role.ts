@@ -109,6 +109,7 @@ type SplitRole =
   | 'partOfAmount' // "of it".
   | 'self' // "I".
   | 'payerPronoun' // "him".
+  | 'givenName' // An ordinary word that is also a name, and so can be a new member: "bill".
   | 'us'
   | 'everyone'
   | 'amongMarker' // Lists all who share: "between".
@@ -123,6 +124,7 @@ type ChatRole =
   | 'undo'
   | 'edit' // "make that".
   | 'backReference' // "that was".
+  | 'presentReference' // "it's".
   | 'remaining'
   | 'affordability'
   | 'debt'

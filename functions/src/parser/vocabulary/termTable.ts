@@ -2,7 +2,7 @@ import type { ChatAction } from '../../../../domain/api/parseMessage';
 import type { SeededCategoryId } from '../../../../domain/category';
 import type { Role } from './role';
 
-export type Period = Extract<ChatAction, { kind: 'totalQuery' }>['period'];
+type Period = Extract<ChatAction, { kind: 'totalQuery' }>['period'];
 
 /** An `item` ("latte") outweighs a `venue` ("Starbucks"), which outweighs a `hint` ("ticket"). */
 export type Evidence = 'item' | 'venue' | 'hint';

@@ -110,6 +110,6 @@ export const ARABIC_DIRECTION: TermTable = [
   { roles: ['firstPerson'], terms: `حولت, ارسلت, بعثت, بعت, اعطيت, عطيت, اديت, اهديت, طرشت, صيفطت, رجعت, رديت, عيدت` },
   { roles: ['allEntries', 'stopword'], terms: `كلها, كلهم, كله` },
   { roles: ['gratuity'], terms: `بقشيش, اكرامية, هدية, نقوط` },
-  { roles: ['ownAccount'], terms: `صراف, الصراف, ادخار, الادخار, التوفير, الحصالة, المدخرات` },
+  { roles: ['ownAccount'], terms: `صراف, الصراف, ادخار, الادخار, التوفير, الحصالة, حسابي, المدخرات` },
   { roles: ['payment'], terms: `تحويل, حوالة, دفعة, فلوس, مصاري, مبلغ, شيك, انستاباي, فودافون كاش, كليك` },
 ];

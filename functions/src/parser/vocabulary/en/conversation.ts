@@ -22,7 +22,7 @@ export const ENGLISH_CONVERSATION: TermTable = [
   {
     roles: ['everyone'],
     terms: `everyone, everybody, every one, all, all of us, us all, the group, whole group, the gang, the guys,
-      the others, the rest, everyone else, the house, the flat, roommates, flatmates, housemates`,
+      the others, the rest, everyone else, the house, the flat, everything, roommates, flatmates, housemates`,
   },
   { roles: ['amongMarker'], terms: `between, among, amongst, btw, btwn, b/w, across` },
   { roles: ['withMarker'], terms: `with, w/, w` },
@@ -56,7 +56,7 @@ export const ENGLISH_CONVERSATION: TermTable = [
       mark it, mark that, mark as, recategorize, categorize, switch it, exclude that, exclude it, include it, count it`,
   },
   { roles: ['workCost'], terms: `exclude that, exclude it` },
-  { roles: ['backReference'], terms: `that was, it was, that's, it's, that is, that one was, last one was, this was` },
+  { roles: ['backReference'], terms: `that was, it was, that one was, last one was, this was` },
   { roles: ['copula'], terms: `that was, it was, that is, that one was, last one was, this was` },
   {
     roles: ['remaining'],
@@ -85,4 +85,6 @@ export const ENGLISH_CONVERSATION: TermTable = [
   },
   { roles: ['partOfAmount', 'stopword'], terms: `of it, of that` },
   { roles: ['selfObject'], terms: `paid me back, pay me back, paying me back, pays me back` },
+  { roles: ['givenName'], terms: `will, bill, may, april, june, august, jan, ross, ola, bob, ginger, jordan` },
+  { roles: ['presentReference'], terms: `it's, that's, that is, it is` },
 ];

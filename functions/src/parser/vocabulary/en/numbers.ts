@@ -74,7 +74,10 @@ export const ENGLISH_NUMBERS: TermTable = [
     terms: `i mean, i meant, no wait, wait no, make that, make it, scratch that, or rather, correction, no sorry,
       sorry no`,
   },
-  { roles: ['hesitation'], terms: `no, nope, wait, sorry, actually, oops, whoops, hang on, hold on, my bad` },
+  {
+    roles: ['hesitation'],
+    terms: `no, nope, wait, sorry, actually, oops, whoops, hang on, hold on, my bad, my mistake, wrong, mistake, typo`,
+  },
   {
     roles: ['costly'],
     terms: `rent, mortgage, flight, hotel, airbnb, laptop, tv, iphone, ipad, sofa, couch, fridge, mattress, tuition,
