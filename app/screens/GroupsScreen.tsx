@@ -13,13 +13,11 @@ import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { SectionHeader } from '../../src/components/ui/SectionHeader';
 import { useGroupSummaries } from '../../src/hooks/groups/useGroupSummaries';
 import { useDatabaseMutation } from '../../src/hooks/useDatabaseMutation';
-import { useSettings } from '../../src/hooks/useSettings';
 import { createGroup } from '../../src/services/groups/groups';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactNode {
   const { t } = useTranslation();
-  const language = useSettings((settings) => settings.language);
   const query = useGroupSummaries();
   const create = useDatabaseMutation(createGroup);
   const [isCreating, setIsCreating] = useState(false);
@@ -50,7 +48,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactNod
               <GroupTotals groups={groups} />
               <SectionHeader title={t('groups.listTitle')} />
               {groups.map((group) => (
-                <GroupCard key={group.id} group={group} language={language} onPress={() => openGroup(group.id)} />
+                <GroupCard key={group.id} group={group} onPress={() => openGroup(group.id)} />
               ))}
             </>
           )

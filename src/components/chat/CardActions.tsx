@@ -2,21 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Language } from '../../../domain/text';
 import { Button } from '../ui/Button';
 
 interface CardActionsProps {
   /** Names the card's entry for screen readers. */
   item: string;
-  /** Defaults to the interface language. */
-  language?: Language;
   onEdit: () => void;
   onUndo: () => void;
 }
 
 /** The Edit and Undo buttons at the bottom of a card. */
-export function CardActions({ item, language, onEdit, onUndo }: CardActionsProps): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
+export function CardActions({ item, onEdit, onUndo }: CardActionsProps): ReactNode {
+  const { t } = useTranslation();
 
   return (
     <View style={styles.actions}>

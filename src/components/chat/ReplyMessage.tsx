@@ -7,7 +7,6 @@ import type { ChatAttachment } from '../../../domain/chat';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import type { ChatRow } from '../../services/chat/chatPage';
 import { createStyles } from '../../theme/createStyles';
-import { DirectionRoot } from '../../theme/DirectionRoot';
 import { DURATIONS_MS, SPACING } from '../../theme/tokens';
 import { GroupAttachmentView } from '../groupChat/GroupAttachmentView';
 import { Button } from '../ui/Button';
@@ -36,11 +35,7 @@ function renderAttachment(
   const location = { messageId: message.id, attachmentIndex };
   if (attachment.kind === 'retry') return <RetryButton key={attachmentIndex} replyId={message.id} />;
   if (attachment.kind !== 'entry') {
-    return (
-      <DirectionRoot key={attachmentIndex} isRtl={message.language === 'ar'}>
-        <GroupAttachmentView {...location} attachment={attachment} language={message.language} />
-      </DirectionRoot>
-    );
+    return <GroupAttachmentView key={attachmentIndex} {...location} attachment={attachment} />;
   }
   const entry = entries.find(({ transaction }) => transaction.id === attachment.transactionId);
   return <EntryCard key={attachmentIndex} location={location} attachment={attachment} entry={entry} />;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import type { AttachmentLocation } from '../../../domain/chat';
 import type { GroupAttachment } from '../../../domain/groupChat';
-import type { Language } from '../../../domain/text';
 import { GroupLinkCard } from './GroupLinkCard';
 import { SplitAnswerBadge, SplitChoiceButtons } from './SplitChoiceButtons';
 import { SplitExpenseCard } from './SplitExpenseCard';
@@ -10,20 +9,19 @@ import { TransferOfferCard } from './TransferOfferCard';
 
 interface GroupAttachmentViewProps extends AttachmentLocation {
   attachment: GroupAttachment;
-  language: Language;
 }
 
-export function GroupAttachmentView({ attachment, language, ...location }: GroupAttachmentViewProps): ReactNode {
+export function GroupAttachmentView({ attachment, ...location }: GroupAttachmentViewProps): ReactNode {
   switch (attachment.kind) {
     case 'splitExpense':
-      return <SplitExpenseCard location={location} attachment={attachment} language={language} />;
+      return <SplitExpenseCard location={location} attachment={attachment} />;
     case 'splitQuestion':
-      return <SplitChoiceButtons location={location} choices={attachment.choices} language={language} />;
+      return <SplitChoiceButtons location={location} choices={attachment.choices} />;
     case 'splitAnswer':
-      return <SplitAnswerBadge choice={attachment.choice} language={language} />;
+      return <SplitAnswerBadge choice={attachment.choice} />;
     case 'transferOffer':
-      return <TransferOfferCard id={attachment.settlementId} language={language} />;
+      return <TransferOfferCard id={attachment.settlementId} />;
     case 'groupLink':
-      return <GroupLinkCard groupId={attachment.groupId} language={language} />;
+      return <GroupLinkCard groupId={attachment.groupId} />;
   }
 }

@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Language } from '../../../domain/text';
 import { ListRow } from '../ui/ListRow';
 
 interface GroupLinkRowProps {
   groupId: string;
   groupName: string;
-  language: Language;
 }
 
-export function GroupLinkRow({ groupId, groupName, language }: GroupLinkRowProps): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
+export function GroupLinkRow({ groupId, groupName }: GroupLinkRowProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (

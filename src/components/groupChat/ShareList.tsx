@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMember, type Member, type Split } from '../../../domain/group';
 import { calculateShares } from '../../../domain/split';
-import type { Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getMemberName } from '../../locales/formatMembers';
 import { SPACING } from '../../theme/tokens';
@@ -17,12 +16,11 @@ const MAX_SHARE_COUNT = 8;
 interface ShareListProps {
   split: Split;
   members: readonly Member[];
-  language: Language;
 }
 
-export function ShareList({ split, members, language }: ShareListProps): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
-  const { formatAmount } = useFormatters(language);
+export function ShareList({ split, members }: ShareListProps): ReactNode {
+  const { t } = useTranslation();
+  const { language, formatAmount } = useFormatters();
   const shares = calculateShares(split);
   const remainingCount = shares.length - MAX_SHARE_COUNT;
 
@@ -35,7 +33,7 @@ export function ShareList({ split, members, language }: ShareListProps): ReactNo
         const weight = member.isMe ? 'semibold' : 'regular';
         return (
           <View key={memberId} accessible accessibilityLabel={`${name}, ${amountText}`} style={styles.row}>
-            <MemberAvatar member={member} language={language} size={24} />
+            <MemberAvatar member={member} size={24} />
             <Text variant="caption" weight={weight} numberOfLines={1} style={styles.name}>
               {name}
             </Text>

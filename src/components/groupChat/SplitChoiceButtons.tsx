@@ -7,6 +7,7 @@ import type { SplitChoice } from '../../../domain/groupChat';
 import type { Language } from '../../../domain/text';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatters } from '../../hooks/useFormatters';
 import { formatNameList } from '../../locales/formatMembers';
 import { getTranslator } from '../../locales/i18n';
 import { answerSplitQuestion } from '../../services/groupChat/answerSplitQuestion';
@@ -41,11 +42,11 @@ function getChoiceVariant(choice: SplitChoice, choices: readonly SplitChoice[]):
 interface SplitChoiceButtonsProps {
   location: AttachmentLocation;
   choices: readonly SplitChoice[];
-  language: Language;
 }
 
-export function SplitChoiceButtons({ location, choices, language }: SplitChoiceButtonsProps): ReactNode {
+export function SplitChoiceButtons({ location, choices }: SplitChoiceButtonsProps): ReactNode {
   const { device } = useDependencies();
+  const { language } = useFormatters();
   const answer = useDatabaseMutation(answerSplitQuestion);
   const [isCreatingGroup, setIsCreatingGroup] = useState(false);
   const groupChoice = choices.find((choice) => choice.kind === 'createGroup');
@@ -82,8 +83,9 @@ export function SplitChoiceButtons({ location, choices, language }: SplitChoiceB
   );
 }
 
-export function SplitAnswerBadge({ choice, language }: { choice: SplitChoice; language: Language }): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
+export function SplitAnswerBadge({ choice }: { choice: SplitChoice }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
   const label = choice.kind === 'createGroup' ? choice.groupName : getChoiceLabel(choice, language);
 
   return (

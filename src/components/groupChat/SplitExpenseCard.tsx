@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttachmentLocation } from '../../../domain/chat';
 import type { SplitAttachment } from '../../../domain/groupChat';
-import type { Language } from '../../../domain/text';
 import { useSplitExpenseDetail } from '../../hooks/groups/useSplitExpenseDetail';
 import { useCategories } from '../../hooks/useCategories';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
@@ -22,15 +21,9 @@ import { ShareList } from './ShareList';
 interface SplitExpenseCardProps {
   location: AttachmentLocation;
   attachment: SplitAttachment;
-  language: Language;
 }
 
-function LoggedSplitCard({
-  expense,
-  group,
-  location,
-  language,
-}: SplitExpenseDetail & SplitExpenseCardProps): ReactNode {
+function LoggedSplitCard({ expense, group, location }: SplitExpenseDetail & SplitExpenseCardProps): ReactNode {
   const navigation = useNavigation();
   const { data: categories } = useCategories();
   const undo = useDatabaseMutation(undoSplit);
@@ -45,15 +38,13 @@ function LoggedSplitCard({
         expense={expense}
         members={group.members}
         category={categories?.find(({ id }) => id === expense.categoryId)}
-        language={language}
         isSelfShareShown={false}
         onPress={openEditor}
       />
-      <ShareList split={expense} members={group.members} language={language} />
-      <GroupLinkRow groupId={group.id} groupName={group.name} language={language} />
+      <ShareList split={expense} members={group.members} />
+      <GroupLinkRow groupId={group.id} groupName={group.name} />
       <CardActions
         item={expense.description || group.name}
-        language={language}
         onEdit={openEditor}
         onUndo={() => undo.mutate({ ...location, splitExpenseId: expense.id })}
       />
@@ -61,9 +52,9 @@ function LoggedSplitCard({
   );
 }
 
-function RemovedSplitCard({ location, attachment: { undoneExpense }, language }: SplitExpenseCardProps): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
-  const { formatAmount } = useFormatters(language);
+function RemovedSplitCard({ location, attachment: { undoneExpense } }: SplitExpenseCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const restore = useDatabaseMutation(restoreSplit);
 
   if (undoneExpense === undefined) return <RemovedCard message={t('groupChat.card.removed')} />;
@@ -81,7 +72,7 @@ export function SplitExpenseCard(props: SplitExpenseCardProps): ReactNode {
   const query = useSplitExpenseDetail(props.attachment.splitExpenseId);
 
   return (
-    <CardQueryBoundary query={query} height={270} language={props.language}>
+    <CardQueryBoundary query={query} height={270}>
       {(detail) => (detail === null ? <RemovedSplitCard {...props} /> : <LoggedSplitCard {...props} {...detail} />)}
     </CardQueryBoundary>
   );

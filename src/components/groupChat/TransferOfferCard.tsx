@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Language } from '../../../domain/text';
 import { useSettlementDetail } from '../../hooks/groups/useSettlementDetail';
 import { SPACING } from '../../theme/tokens';
 import { TransferAction } from '../groups/TransferAction';
@@ -13,23 +12,23 @@ import { LIST_ROW_INSET } from '../ui/ListRow';
 import { CardQueryBoundary } from './CardQueryBoundary';
 import { GroupLinkRow } from './GroupLinkRow';
 
-export function TransferOfferCard({ id, language }: { id: string; language: Language }): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
+export function TransferOfferCard({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
 
   return (
-    <CardQueryBoundary query={useSettlementDetail(id)} height={170} language={language}>
+    <CardQueryBoundary query={useSettlementDetail(id)} height={170}>
       {(transfer) =>
         transfer === null ? (
           <Banner tone="neutral" icon="swap-horizontal" message={t('groupChat.repayment.outdated')} />
         ) : (
           <ListGroup>
             <View>
-              <TransferRow transfer={transfer} language={language} />
+              <TransferRow transfer={transfer} />
               <View style={styles.action}>
-                <TransferAction transfer={transfer} language={language} />
+                <TransferAction transfer={transfer} />
               </View>
             </View>
-            <GroupLinkRow groupId={transfer.groupId} groupName={transfer.groupName} language={language} />
+            <GroupLinkRow groupId={transfer.groupId} groupName={transfer.groupName} />
           </ListGroup>
         )
       }

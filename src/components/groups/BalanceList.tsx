@@ -30,7 +30,7 @@ function BalanceRow({ breakdown }: { breakdown: MemberBreakdown }): ReactNode {
   return (
     <View accessible accessibilityLabel={[name, formatAmount(balance, { sign: 'always' }), ...lines].join(', ')}>
       <AmountRowContent
-        leading={<MemberAvatar member={member} language={language} />}
+        leading={<MemberAvatar member={member} />}
         title={name}
         caption={lines.join('\n')}
         amount={<AmountText amount={balance} maxFontSizeMultiplier={1.3} />}

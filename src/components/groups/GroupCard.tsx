@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { listActiveMembers } from '../../../domain/group';
 import type { GroupSummary } from '../../../domain/groupOverview';
-import type { Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -19,13 +18,12 @@ const MAX_AVATAR_COUNT = 3;
 
 interface GroupCardProps {
   group: GroupSummary;
-  language: Language;
   onPress: () => void;
 }
 
-export function GroupCard({ group, language, onPress }: GroupCardProps): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
-  const { formatAmount } = useFormatters(language);
+export function GroupCard({ group, onPress }: GroupCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const styles = useStyles();
   const members = listActiveMembers(group.members);
   const status = getBalanceStatus(group.selfBalance);
@@ -49,7 +47,7 @@ export function GroupCard({ group, language, onPress }: GroupCardProps): ReactNo
           <View style={styles.members}>
             {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
               <View key={member.id} style={styles.avatar}>
-                <MemberAvatar member={member} language={language} size={28} />
+                <MemberAvatar member={member} size={28} />
               </View>
             ))}
             <Text variant="caption" color="textSecondary" style={styles.memberCount}>

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type { SplitExpense } from '../../../domain/group';
 import type { GroupOverview } from '../../../domain/groupOverview';
 import { useCategories } from '../../hooks/useCategories';
-import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { GradientOverlap } from '../ui/GradientHeader';
@@ -36,7 +35,6 @@ interface GroupContentProps {
 /** One virtualized list. Its items are the expenses, and everything else is its header and footer. */
 export function GroupContent({ group, onOpenExpense, onDeleted }: GroupContentProps): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormatters();
   const { data: categories } = useCategories();
   const [tab, setTab] = useState(selectInitialTab(group));
   const { expenses, members } = group;
@@ -76,7 +74,6 @@ export function GroupContent({ group, onOpenExpense, onDeleted }: GroupContentPr
             expense={item}
             members={members}
             category={categories?.find(({ id }) => id === item.categoryId)}
-            language={language}
             onPress={onOpenExpense}
           />
         </ListGroupItem>

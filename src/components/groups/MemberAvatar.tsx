@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
 import type { Member } from '../../../domain/group';
-import type { Language } from '../../../domain/text';
+import { useFormatters } from '../../hooks/useFormatters';
 import { getMemberName } from '../../locales/formatMembers';
 import { Avatar } from '../ui/Avatar';
 
 interface MemberAvatarProps {
   member: Member;
-  language: Language;
   size?: number;
 }
 
-export function MemberAvatar({ member, language, size }: MemberAvatarProps): ReactNode {
+export function MemberAvatar({ member, size }: MemberAvatarProps): ReactNode {
+  const { language } = useFormatters();
   return <Avatar name={getMemberName(member, language)} colorIndex={member.sortOrder} size={size} />;
 }

@@ -23,7 +23,7 @@ function ArchivedMemberRow({ member }: { member: Member }): ReactNode {
 
   return (
     <ListRow
-      leading={<MemberAvatar member={member} language={language} size={36} />}
+      leading={<MemberAvatar member={member} size={36} />}
       title={member.name}
       subtitle={t('groups.member.archived')}
       trailing={
@@ -57,7 +57,7 @@ export function MemberList({ group }: { group: GroupOverview }): ReactNode {
         {activeMembers.map((member) => (
           <ListRow
             key={member.id}
-            leading={<MemberAvatar member={member} language={language} size={36} />}
+            leading={<MemberAvatar member={member} size={36} />}
             title={getMemberName(member, language)}
             onPress={member.isMe ? undefined : () => setSheet({ isVisible: true, member })}
           />

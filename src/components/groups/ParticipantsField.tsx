@@ -37,7 +37,7 @@ function ParticipantRow({ member, isSelected, share, onPress }: ParticipantRowPr
       onPress={onPress}
       style={styles.row}
     >
-      <MemberAvatar member={member} language={language} size={32} />
+      <MemberAvatar member={member} size={32} />
       <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} style={styles.name}>
         {name}
       </Text>

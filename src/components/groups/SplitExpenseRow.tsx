@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { Category } from '../../../domain/category';
 import { getMember, getSelfMember, type Member, type SplitExpense } from '../../../domain/group';
 import { calculateMemberShare } from '../../../domain/split';
-import type { Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeFirstLetter } from '../../locales/capitalize';
 import { isolateName } from '../../locales/formatMembers';
@@ -17,7 +16,6 @@ interface SplitExpenseRowProps {
   expense: SplitExpense;
   members: readonly Member[];
   category: Category | undefined;
-  language: Language;
   /** False for a parent that lists every share. */
   isSelfShareShown?: boolean;
   onPress: (expense: SplitExpense) => void;
@@ -27,12 +25,11 @@ export const SplitExpenseRow = memo(function SplitExpenseRow({
   expense,
   members,
   category,
-  language,
   isSelfShareShown = true,
   onPress,
 }: SplitExpenseRowProps): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
-  const { formatAmount, formatRelativeDay, getCategoryName } = useFormatters(language);
+  const { t } = useTranslation();
+  const { language, formatAmount, formatRelativeDay, getCategoryName } = useFormatters();
   const payer = getMember(members, expense.payerMemberId);
   const selfShare = calculateMemberShare(expense, getSelfMember(members).id);
 

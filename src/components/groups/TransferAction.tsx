@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { SettlementDetail } from '../../../domain/group';
-import type { Language } from '../../../domain/text';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,9 +14,9 @@ import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Pressable } from '../ui/Pressable';
 
-function MarkPaidButton({ transfer, language }: { transfer: SettlementDetail; language: Language }): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
-  const { formatAmount } = useFormatters(language);
+function MarkPaidButton({ transfer }: { transfer: SettlementDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { language, formatAmount } = useFormatters();
   const { device } = useDependencies();
   const markPaid = useDatabaseMutation(markTransferPaid);
 
@@ -38,9 +37,9 @@ function MarkPaidButton({ transfer, language }: { transfer: SettlementDetail; la
 }
 
 /** Undoing asks first, because the badge appears under the finger that may still double-tap "Mark paid". */
-function PaidBadge({ transfer, language }: { transfer: SettlementDetail; language: Language }): ReactNode {
-  const { t } = useTranslation(undefined, { lng: language });
-  const { formatAmount } = useFormatters(language);
+function PaidBadge({ transfer }: { transfer: SettlementDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { language, formatAmount } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
   const undoPayment = useDatabaseMutation(undoTransferPayment);
   const transferText = formatTransfer(transfer, language);
@@ -74,7 +73,7 @@ function PaidBadge({ transfer, language }: { transfer: SettlementDetail; languag
 }
 
 /** "Mark paid" for an open transfer, and the badge that undoes a paid one. */
-export function TransferAction(props: { transfer: SettlementDetail; language: Language }): ReactNode {
+export function TransferAction(props: { transfer: SettlementDetail }): ReactNode {
   return props.transfer.status === 'open' ? <MarkPaidButton {...props} /> : <PaidBadge {...props} />;
 }
 

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupOverview } from '../../../domain/groupOverview';
-import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -14,7 +13,6 @@ const COLLAPSED_ROW_COUNT = 7;
 
 export function TransferList({ group }: { group: GroupOverview }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const { transfers } = group;
   if (transfers.length === 0) return null;
@@ -29,12 +27,7 @@ export function TransferList({ group }: { group: GroupOverview }): ReactNode {
       <SectionHeader title={t('groups.detail.settleUp')} />
       <ListGroup>
         {(isExpanded ? transfers : collapsedTransfers).map((transfer) => (
-          <TransferRow
-            key={transfer.id}
-            transfer={transfer}
-            language={language}
-            trailing={<TransferAction transfer={transfer} language={language} />}
-          />
+          <TransferRow key={transfer.id} transfer={transfer} trailing={<TransferAction transfer={transfer} />} />
         ))}
         {collapsedTransfers.length < transfers.length && (
           <Button

@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { toLocalDate } from '../../../domain/calendar';
 import type { SettlementDetail } from '../../../domain/group';
-import type { Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatTransfer } from '../../locales/formatMembers';
 import { ListRow } from '../ui/ListRow';
@@ -14,12 +13,11 @@ const MIN_WIDTH_WITH_AVATAR = 360;
 
 interface TransferRowProps {
   transfer: SettlementDetail;
-  language: Language;
   trailing?: ReactNode;
 }
 
-export function TransferRow({ transfer, language, trailing }: TransferRowProps): ReactNode {
-  const { formatAmount, formatRelativeDay } = useFormatters(language);
+export function TransferRow({ transfer, trailing }: TransferRowProps): ReactNode {
+  const { language, formatAmount, formatRelativeDay } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = trailing === undefined || width >= MIN_WIDTH_WITH_AVATAR * fontScale;
   const amountText = formatAmount(transfer.amount, { symbol: 'short' });
@@ -28,7 +26,7 @@ export function TransferRow({ transfer, language, trailing }: TransferRowProps):
   // An empty `leading` keeps the row's medium title weight.
   return (
     <ListRow
-      leading={hasAvatar ? <MemberAvatar member={transfer.fromMember} language={language} /> : <></>}
+      leading={hasAvatar ? <MemberAvatar member={transfer.fromMember} /> : <></>}
       title={formatTransfer(transfer, language)}
       subtitle={paidDate === null ? amountText : `${amountText} · ${formatRelativeDay(paidDate)}`}
       trailing={trailing}
