@@ -7,7 +7,7 @@ export default {
     examples: { en: '“Spent 20 on groceries”', ar: '«صرفت 20 على البقالة»' },
   },
   currency: { title: 'بأي عملة تصرف؟', searchAll: 'ابحث في كل العملات' },
-  budget: { title: 'كيف أحسب لك مصروفك اليومي؟' },
+  budget: { title: 'كيف أحسب المتاح لك كل يوم؟' },
   openingSpend: {
     title: 'كم صرفت هذا الشهر؟',
     message: 'يكفيني رقم تقريبي لما قبل اليوم. إن تركته فارغًا افترضت أنك التزمت بالخطة.',

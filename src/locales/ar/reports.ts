@@ -1,5 +1,5 @@
 export default {
-  expenses: 'المصروف',
+  expenses: 'المصاريف',
   income: 'الدخل',
   net: 'الصافي',
   saved: 'ادّخرته تلقائيًا',
@@ -10,7 +10,7 @@ export default {
   },
   categories: {
     title: 'أين ذهبت فلوسك',
-    spent: 'المصروف',
+    spent: 'المصاريف',
     remainder_zero: 'لا فئات أخرى',
     remainder_one: 'فئة أخرى',
     remainder_two: 'فئتان أخريان',
@@ -19,20 +19,20 @@ export default {
     remainder_other: '{{count}} فئة أخرى',
     showFewer: 'عرض أقل',
     belowOnePercent: 'دون 1%',
-    summary: 'المصروف حسب الفئة. من أصل {{total}}، النصيب الأكبر لفئة {{category}} بنسبة {{percentage}}.',
+    summary: 'المصاريف حسب الفئة. من أصل {{total}}، النصيب الأكبر لفئة {{category}} بنسبة {{percentage}}.',
     none: 'فلوس دخلت ولم يخرج منها شيء. أبهرتني!',
   },
   daily: {
     title: 'يومًا بيوم',
     average: 'المتوسط {{amount}}',
     budget: 'الميزانية: {{amount}} يوميًا',
-    summary: 'المصروف اليومي. المتوسط {{average}}، وأعلى يوم {{date}} بمبلغ {{highest}}.',
+    summary: 'المصاريف اليومية. المتوسط {{average}}، وأعلى يوم {{date}} بمبلغ {{highest}}.',
   },
   trend: {
     title: 'ستة أشهر',
-    income: 'دخل',
-    expense: 'مصروف',
-    monthSummary: '{{month}}: الدخل {{income}}، والمصروف {{expense}}.',
-    summary: 'الدخل والمصروف خلال ستة أشهر. {{months}}',
+    income: 'الدخل',
+    expense: 'المصاريف',
+    monthSummary: '{{month}}: الدخل {{income}}، والمصاريف {{expense}}.',
+    summary: 'الدخل والمصاريف خلال ستة أشهر. {{months}}',
   },
 };

@@ -10,7 +10,7 @@ export default {
   },
   budgetRow: { none: 'الميزانية', auto: 'ميزانية تلقائية', customCap: 'الحد اليومي', savingsGoal: 'هدف الادخار' },
   notSet: 'غير محددة',
-  spendableIncome: 'المتاح من الدخل',
+  spendableIncome: 'نسبة الصرف من الدخل',
   currencyChange: {
     title: 'تغيير العملة إلى {{currency}}؟',
     message: 'يتغير اسم العملة فقط ولا تُحوَّل المبالغ: {{before}} تصبح {{after}}. يمكنك الرجوع متى شئت.',
@@ -24,7 +24,7 @@ export default {
   themes: { system: 'حسب النظام', light: 'فاتح', dark: 'داكن' },
   dailyReminder: 'التذكير اليومي',
   reminderTime: 'وقت التذكير',
-  overspendAlert: 'تنبيه تجاوز المصروف',
+  overspendAlert: 'تنبيه الصرف الزائد',
   notificationsDenied: 'إشعارات قرش متوقفة على هذا الهاتف.',
   exportCsv: 'تصدير ملف CSV',
   dataFootnote:
@@ -43,7 +43,7 @@ export default {
   budget: { title: 'الميزانية', saved: 'تم حفظ الميزانية' },
   categories: {
     title: 'الفئات',
-    kinds: { expense: 'المصروفات', income: 'الدخل', both: 'المصروفات والدخل' },
+    kinds: { expense: 'المصاريف', income: 'الدخل', both: 'المصاريف والدخل' },
     otherFootnote: 'هنا يذهب كل ما لا تناسبه فئة، لذلك لا يمكن حذفها.',
     add: 'فئة جديدة',
     edit: 'تعديل الفئة',
@@ -52,7 +52,7 @@ export default {
     icon: 'الأيقونة',
     color: 'اللون',
     colorOption: 'اللون {{number}}',
-    limit: 'بلغت الحد الأقصى وهو {{limit}} فئة. احذف واحدة لتضيف غيرها.',
+    limit: 'بلغت الحد الأقصى للفئات ({{limit}}). احذف واحدة لتضيف غيرها.',
     nameErrors: {
       empty: 'اكتب اسمًا.',
       tooLong: 'لا يزيد الاسم على {{limit}} حرفًا.',
@@ -120,7 +120,7 @@ export default {
       emptyPassword: 'اكتب كلمة المرور.',
       wrongCredentials: 'كلمة المرور غير صحيحة. حاول مرة أخرى.',
       noNetwork: 'لا يوجد اتصال. حذف الحساب يحتاج إلى الإنترنت.',
-      tooManyAttempts: 'محاولات كثيرة. انتظر بضع دقائق ثم حاول مجددًا.',
+      tooManyAttempts: 'محاولات كثيرة. انتظر بضع دقائق ثم حاول مرة أخرى.',
       unknown: 'تعذّر حذف الحساب. حاول مرة أخرى.',
     },
   },
