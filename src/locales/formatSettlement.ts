@@ -3,7 +3,7 @@ import type { GroupOverview } from '../../domain/groupOverview';
 import type { Amount } from '../../domain/money';
 import type { Language } from '../../domain/text';
 import { formatAmount } from './formatAmount';
-import { isolateName } from './formatMembers';
+import { getTransferWording, isolateName } from './formatMembers';
 import { getTranslator } from './i18n';
 
 /** Returns the settlement as plain text for the other members. The user is its sender, so is "Me" and not "You". */
@@ -18,9 +18,9 @@ export function formatSettlement(group: GroupOverview, language: Language, curre
     return member.isMe ? t('groups.share.self') : isolateName(member.name, language);
   }
 
-  function formatTransferLine({ fromMember, toMember, amount }: SettlementDetail): string {
-    const values = { from: formatName(fromMember), to: formatName(toMember), amount: formatMoney(amount) };
-    return t('groups.share.transferLine', values);
+  function formatTransferLine(transfer: SettlementDetail): string {
+    const { direction, names } = getTransferWording(transfer, language);
+    return t(`groups.share.transferLine.${direction}`, { ...names, amount: formatMoney(transfer.amount) });
   }
 
   const openLines = group.openTransfers.map(formatTransferLine);

@@ -52,6 +52,7 @@ function RemovedEntryCard(props: { location: AttachmentLocation; undoneTransacti
   return (
     <RemovedCard
       message={t('chat.card.undone', { amount: formatAmount(undoneTransaction.amount) })}
+      note={undoneTransaction.note}
       restoreAction={{
         label: t('chat.card.restore'),
         onPress: () => restore.mutate({ ...location, undoneTransaction }),

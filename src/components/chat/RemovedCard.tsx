@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { capitalizeFirstLetter } from '../../locales/capitalize';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -10,17 +11,26 @@ import { Text } from '../ui/Text';
 
 interface RemovedCardProps {
   message: string;
+  /** The subject's note. It tells apart the cards of one reply. */
+  note?: string;
   restoreAction?: { label: string; onPress: () => void };
 }
 
 /** Replaces a card whose subject was undone or deleted. */
-export function RemovedCard({ message, restoreAction }: RemovedCardProps): ReactNode {
+export function RemovedCard({ message, note = '', restoreAction }: RemovedCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <Icon name={restoreAction ? 'arrow-undo-outline' : 'trash-outline'} size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        {note !== '' && (
+          <Text variant="caption" color="textSecondary" weight="semibold" numberOfLines={1}>
+            {capitalizeFirstLetter(note)}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {message}
+        </Text>
+      </View>
       {restoreAction && <Button size="small" variant="text" {...restoreAction} />}
     </Card>
   );
@@ -35,5 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingHorizontal: LIST_ROW_INSET,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -9,6 +9,7 @@ import type { ChatRow } from '../../services/chat/chatPage';
 import { createStyles } from '../../theme/createStyles';
 import { DURATIONS_MS, SPACING } from '../../theme/tokens';
 import { GroupAttachmentView } from '../groupChat/GroupAttachmentView';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { MascotBubble } from '../ui/MascotBubble';
 import { useWindowSizeClass } from '../ui/useWindowSizeClass';
@@ -24,15 +25,35 @@ function RetryButton({ replyId }: { replyId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { retry } = useMessageActions(replyId);
-  return <Button size="small" icon="refresh" label={t('chat.message.retry')} onPress={retry} style={styles.retry} />;
+  return (
+    <Button
+      size="small"
+      icon="refresh"
+      label={t('chat.message.retry')}
+      onPress={retry}
+      style={styles.compactAttachment}
+    />
+  );
+}
+
+/** A second card with the same figures would read as a duplicate entry. */
+function SupersededBadge(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.compactAttachment}>
+      <Badge icon="arrow-down" label={t('chat.card.superseded')} />
+    </View>
+  );
 }
 
 function renderAttachment(
-  { message, entries }: ChatRow,
+  { message, entries, supersededIndexes }: ChatRow,
   attachment: ChatAttachment,
   attachmentIndex: number
 ): ReactNode {
   const location = { messageId: message.id, attachmentIndex };
+  if (supersededIndexes.includes(attachmentIndex)) return <SupersededBadge key={attachmentIndex} />;
   if (attachment.kind === 'retry') return <RetryButton key={attachmentIndex} replyId={message.id} />;
   if (attachment.kind !== 'entry') {
     return <GroupAttachmentView key={attachmentIndex} {...location} attachment={attachment} />;
@@ -85,5 +106,5 @@ const useStyles = createStyles(({ colors }) => ({
   quote: { marginBottom: 6, paddingStart: SPACING.sm, borderStartWidth: 3, borderStartColor: colors.primary },
   attachments: { gap: 6 },
   inset: { marginStart: ATTACHMENT_INSET, marginEnd: SPACING.md },
-  retry: { alignSelf: 'flex-start' },
+  compactAttachment: { alignSelf: 'flex-start' },
 }));

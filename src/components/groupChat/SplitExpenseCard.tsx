@@ -62,6 +62,7 @@ function RemovedSplitCard({ location, attachment: { undoneExpense } }: SplitExpe
   return (
     <RemovedCard
       message={t('chat.card.undone', { amount: formatAmount(undoneExpense.amount) })}
+      note={undoneExpense.description}
       restoreAction={{ label: t('chat.card.restore'), onPress: () => restore.mutate(location) }}
     />
   );

@@ -44,11 +44,12 @@ export default {
     undo: 'Undo {{item}}',
     undone: 'Undone · {{amount}}',
     restore: 'Restore',
+    superseded: 'Updated further down',
     deleted: 'This entry was deleted',
   },
   welcome: {
     title: 'Hi, I’m Qirsh!',
-    message: 'Tell me what you spent or earned and I’ll do the maths. Try one:',
+    message: 'Type what you spent or earned, or hold the mic and say it. Try one:',
     examples: {
       expense: 'Spent 20 on groceries',
       income: 'Got 3000 salary',
@@ -85,6 +86,7 @@ export default {
     missingAmountWithItem: '{{item}}, got it. How much was it?',
     multipleAmounts: 'I see more than one amount, so I logged nothing. Which one is right?',
     ambiguousSeparator: 'Is that thousands or decimals? Send the amount again, like 1250 or 1.25.',
+    ambiguousSeparatorWithValues: 'Is that {{grouped}} or {{decimal}}? Send me the right one.',
     amountNotPositive: 'I need an amount above zero. How much was it?',
     amountTooLarge: 'That’s more than I can swallow: my limit is 9,999,999,999. What’s the amount?',
     foreignCurrency: 'I keep your books in {{currency}} and don’t convert. How much was it in {{currency}}?',

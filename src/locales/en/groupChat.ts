@@ -1,5 +1,5 @@
 export default {
-  logged: 'I split {{amount}} in {{group}} and noted your share.',
+  shareExplanation: 'That’s your share of {{amount}} in {{group}}.',
   loggedWithShare: 'I split {{amount}} in {{group}}. Your share is {{share}}.',
   loggedWithoutShare: '{{amount}} split in {{group}}, and none of it is yours. My favourite kind of bill.',
   questions: {
@@ -8,6 +8,7 @@ export default {
     similarName: 'There’s no {{name}} in {{group}}. Did you mean {{suggestion}}?',
     newNames: 'I don’t see {{names}} in {{group}}. Add them and split {{amount}}?',
     unknownExclusion: 'There’s no {{name}} in {{group}} to leave out. Split {{amount}} anyway?',
+    buttonRequired: 'Tap one of the buttons above, so I get it right.',
   },
   choices: {
     createGroup: 'New group',
@@ -23,6 +24,8 @@ export default {
   },
   repayment: {
     offer: 'That matches an open transfer. Shall I mark it paid?',
+    accepted: 'Marked as paid. I love a clean slate.',
+    declined: 'Okay, that transfer stays as it is.',
     otherAmount: 'That doesn’t match what’s open, so I changed nothing.',
     noTransfer: 'Nothing is open between {{names}}, so I changed nothing.',
     outdated: 'This transfer has changed. Open the group to see what’s due now.',
@@ -30,7 +33,11 @@ export default {
   debts: {
     noGroups: 'Nobody owes you. Yet. Try “I paid 60 for dinner, split with Sam”.',
     none: 'Nobody owes you, and you owe nobody. Smooth waters.',
-    summary: { noCredit: 'Nobody owes you right now.', noDebt: 'You owe nobody.', both: 'Here’s where you stand.' },
+    summary: {
+      noCredit: 'Nobody owes you, and you owe {{debt}}.',
+      noDebt: 'You’re owed {{credit}}, and you owe nobody.',
+      both: 'You’re owed {{credit}}, and you owe {{debt}}.',
+    },
     toSelf: '{{from}} owes you {{amount}} in {{group}}.',
     fromSelf: 'You owe {{to}} {{amount}} in {{group}}.',
     betweenOthers: '{{from}} owes {{to}} {{amount}} in {{group}}.',

@@ -119,7 +119,11 @@ export default {
     heading: '{{group}}: {{amount}} spent',
     openHeading: 'Still to pay:',
     paidHeading: 'Already paid:',
-    transferLine: '• {{from}} → {{to}}: {{amount}}',
+    transferLine: {
+      fromSelf: '• Me → {{to}}: {{amount}}',
+      toSelf: '• {{from}} → Me: {{amount}}',
+      betweenOthers: '• {{from}} → {{to}}: {{amount}}',
+    },
     settled: 'Everyone is settled up.',
     breakdownHeading: 'Per person:',
     breakdownLine: '• {{name}}: paid {{paid}}, share {{share}}',

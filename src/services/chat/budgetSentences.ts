@@ -28,10 +28,14 @@ export async function describeEntryEffect(context: ReplyContext, transaction: Tr
   return t('chat.reply.remainingToday', { amount: formatMoney(status.remainingToday) });
 }
 
+export function isSpeakable(text: string): boolean {
+  return removeInvisibleCharacters(text).length <= MAX_SPEECH_LENGTH;
+}
+
 /** Joins the sentences, omitting any that would make the reply too long to be spoken whole. */
 export function joinReplySentences([firstSentence, ...otherSentences]: [string, ...(string | null)[]]): string {
   return otherSentences.reduce<string>((text, sentence) => {
     const extendedText = sentence === null ? text : `${text} ${sentence}`;
-    return removeInvisibleCharacters(extendedText).length <= MAX_SPEECH_LENGTH ? extendedText : text;
+    return isSpeakable(extendedText) ? extendedText : text;
   }, firstSentence);
 }

@@ -1,4 +1,5 @@
 import { deleteTransaction } from '../../../db/queries/transactions';
+import { respondWithCorrection, respondWithEntries } from '../../../tests/support/parseResults';
 import { createTestChat } from '../../../tests/support/testChat';
 import { updateTransaction } from '../transactions';
 import { loadChatPage } from './chatPage';
@@ -45,4 +46,13 @@ it('omits an entry after it is deleted', async () => {
   await chat.session.database.write((executor) => deleteTransaction(executor, transactionId));
 
   expect((await chat.listRows())[1].entries).toEqual([]);
+});
+
+it('marks only the corrected card as superseded', async () => {
+  const chat = await createTestChat();
+  await chat.send('tea and taxi', respondWithEntries({ note: 'tea' }, { note: 'taxi' }));
+
+  await chat.send('make that 25', respondWithCorrection({ amount: 25 }));
+
+  expect((await chat.listRows()).map(({ supersededIndexes }) => supersededIndexes)).toEqual([[], [1], [], []]);
 });

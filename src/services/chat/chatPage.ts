@@ -4,7 +4,7 @@ import { listChatHistory } from '../../../db/queries/chatMessages';
 import { listTransactionsByIds } from '../../../db/queries/transactions';
 import { toLocalDate, type LocalDate } from '../../../domain/calendar';
 import type { Category } from '../../../domain/category';
-import type { ChatMessage, QueueStatus } from '../../../domain/chat';
+import type { ChatAttachment, ChatMessage, QueueStatus } from '../../../domain/chat';
 import type { Transaction } from '../../../domain/transaction';
 
 export interface CardEntry {
@@ -21,6 +21,8 @@ export interface ChatRow {
   quotedText: string | null;
   /** The current state of the entries that the attachments refer to. A deleted entry is absent. */
   entries: CardEntry[];
+  /** The attachments whose entry or split has a newer card, after a correction or an undo. */
+  supersededIndexes: number[];
 }
 
 export interface ChatPage {
@@ -31,6 +33,29 @@ export interface ChatPage {
 
 function listTransactionIds({ attachments }: ChatMessage): string[] {
   return attachments.flatMap((attachment) => (attachment.kind === 'entry' ? attachment.transactionId : []));
+}
+
+function getCardSubjectId(attachment: ChatAttachment): string | null {
+  if (attachment.kind === 'entry') return attachment.transactionId;
+  return attachment.kind === 'splitExpense' ? attachment.splitExpenseId : null;
+}
+
+/** `messages` is ordered oldest first, so the last write for each subject is its newest card. */
+function mapSubjectsToNewestMessage(messages: readonly ChatMessage[]): Map<string | null, string> {
+  return new Map(
+    messages.flatMap(({ id, attachments }) =>
+      attachments.map((attachment) => [getCardSubjectId(attachment), id] as const)
+    )
+  );
+}
+
+function listSupersededIndexes(
+  { id, attachments }: ChatMessage,
+  newestMessageIds: Map<string | null, string>
+): number[] {
+  return attachments
+    .map(getCardSubjectId)
+    .flatMap((subjectId, index) => (subjectId !== null && newestMessageIds.get(subjectId) !== id ? index : []));
 }
 
 function getMessageDate({ createdAt }: ChatMessage): LocalDate {
@@ -51,10 +76,9 @@ async function loadCardEntries(executor: Executor, messages: ChatMessage[]): Pro
 export async function loadChatPage(executor: Executor, rowLimit: number): Promise<ChatPage> {
   // The extra row precedes the page: it decides the first row's separator and quote.
   const history = await listChatHistory(executor, rowLimit + 1);
-  const entryById = await loadCardEntries(
-    executor,
-    history.map(({ message }) => message)
-  );
+  const messages = history.map(({ message }) => message).reverse();
+  const entryById = await loadCardEntries(executor, messages);
+  const newestMessageIds = mapSubjectsToNewestMessage(messages);
 
   const rows = history.slice(0, rowLimit).map(({ message, queueStatus, replyToText }, index): ChatRow => {
     const previousMessage = history[index + 1]?.message;
@@ -65,6 +89,7 @@ export async function loadChatPage(executor: Executor, rowLimit: number): Promis
       separatorDate: previousMessage !== undefined && getMessageDate(previousMessage) === date ? null : date,
       quotedText: previousMessage?.id === message.replyToId ? null : replyToText,
       entries: listTransactionIds(message).flatMap((id) => entryById.get(id) ?? []),
+      supersededIndexes: listSupersededIndexes(message, newestMessageIds),
     };
   });
   return { rows: rows.reverse(), hasOlderRows: history.length > rowLimit };

@@ -16,7 +16,9 @@ it("lists credits before debts across groups, and omits other people's transfers
   await addSplitExpense(session, await addGroup(session, ['Sam'], 'Flat'), { amount: 30 });
   await addSplitExpense(session, await addGroup(session, ['Lina', 'Omar'], 'Trip'), { amount: 60, payer: 'Lina' });
 
-  expect(await readAnswer()).toBe('Here’s where you stand.\nSam owes you $15 in Flat.\nYou owe Lina $20 in Trip.');
+  expect(await readAnswer()).toBe(
+    'You’re owed $15, and you owe $20.\nSam owes you $15 in Flat.\nYou owe Lina $20 in Trip.'
+  );
 });
 
 it('omits paid transfers', async () => {

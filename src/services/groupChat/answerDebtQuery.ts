@@ -1,6 +1,9 @@
 import type { Executor } from '../../../db/database';
 import type { ReplyDraft } from '../../../domain/chat';
+import type { SettlementDetail } from '../../../domain/group';
+import { sumAmounts } from '../../../domain/money';
 import type { Language } from '../../../domain/text';
+import { formatAmount } from '../../locales/formatAmount';
 import { getTranslator } from '../../locales/i18n';
 import { createNeutralReply } from '../chat/replies';
 import { loadGroupSummaries } from '../groups/groupViews';
@@ -24,6 +27,11 @@ export async function answerDebtQuery(session: Session, executor: Executor, lang
   const outgoing = transfers.filter(({ fromMember }) => fromMember.isMe);
   if (incoming.length + outgoing.length === 0) return createNeutralReply(t('groupChat.debts.none'));
 
-  const introduction = t(`groupChat.debts.summary.${selectSummary(incoming.length, outgoing.length)}`);
+  function formatTotal(subset: readonly SettlementDetail[]): string {
+    return formatAmount(sumAmounts(subset.map(({ amount }) => amount)), { language, currency, trimZeros: true });
+  }
+
+  const totals = { credit: formatTotal(incoming), debt: formatTotal(outgoing) };
+  const introduction = t(`groupChat.debts.summary.${selectSummary(incoming.length, outgoing.length)}`, totals);
   return createDebtReply([...incoming, ...outgoing], { introduction, language, currency });
 }

@@ -11,7 +11,7 @@ import { createGroup } from '../groups/groups';
 import type { Session } from '../session';
 import { processSplitDraft } from './processSplitDraft';
 
-async function applyChoice(
+async function updateDraft(
   { session, executor }: ReplyContext,
   draft: SplitDraft,
   choice: Exclude<SplitChoice, { kind: 'cancel' }>
@@ -35,11 +35,18 @@ async function applyChoice(
   }
 }
 
-async function createAnswerReply(context: ReplyContext, draft: SplitDraft, choice: SplitChoice): Promise<ReplyDraft> {
+/** Replaces the question with its answer, and returns the next reply. */
+export async function applySplitChoice(
+  context: ReplyContext,
+  { messageId, attachmentIndex }: AttachmentLocation,
+  draft: SplitDraft,
+  choice: SplitChoice
+): Promise<ReplyDraft> {
+  await replaceAttachment(context.executor, messageId, attachmentIndex, { kind: 'splitAnswer', choice });
   if (choice.kind === 'cancel') return createNeutralReply(context.t('groupChat.cancelled'));
 
   const categoryId = resolveCategoryId(context.categories, draft.categoryId);
-  return processSplitDraft(context, await applyChoice(context, { ...draft, categoryId }, choice));
+  return processSplitDraft(context, await updateDraft(context, { ...draft, categoryId }, choice));
 }
 
 /** Records the answer and appends the next reply. Does nothing when the question is already answered. */
@@ -53,6 +60,6 @@ export async function answerSplitQuestion(
   if (message === null || question?.kind !== 'splitQuestion') return;
 
   const context = await createReplyContext(session, executor, message.language);
-  await replaceAttachment(executor, messageId, attachmentIndex, { kind: 'splitAnswer', choice });
-  await appendReply(session, executor, await createAnswerReply(context, question.draft, choice), message.language);
+  const reply = await applySplitChoice(context, { messageId, attachmentIndex }, question.draft, choice);
+  await appendReply(session, executor, reply, message.language);
 }

@@ -129,7 +129,7 @@ describe('in a group of Sarah and Omar', () => {
   it("logs the share on the entry's local date", async () => {
     const reply = await sendSplit({});
 
-    expect(reply.text).toMatch(/^I split \$60 in Trip.*\$20/);
+    expect(reply.text).toMatch(/\$20.* That’s your share of \$60 in Trip\./);
     expect(await readTransactions(session)).toMatchObject([{ amount: createAmount(20), localDate: '2027-04-01' }]);
   });
 

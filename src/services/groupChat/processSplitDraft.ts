@@ -6,7 +6,7 @@ import type { SplitDraft } from '../../../domain/groupChat';
 import { roundAmount } from '../../../domain/money';
 import { resolveSplit, type ResolvedSplit } from '../../../domain/splitResolution';
 import { isolateName } from '../../locales/formatMembers';
-import { joinReplySentences } from '../chat/budgetSentences';
+import { describeEntryEffect, isSpeakable, joinReplySentences } from '../chat/budgetSentences';
 import { classifyEntry, renderComment } from '../chat/entryComment';
 import { createNeutralReply } from '../chat/replies';
 import type { ReplyContext } from '../chat/replyContext';
@@ -46,11 +46,12 @@ async function confirmSplit(context: ReplyContext, expense: SplitExpense, groupN
 
   const loggedShare = await classifyEntry(context, transaction);
   const comment = await renderComment(context, loggedShare);
-  const share = formatMoney(transaction.amount);
-  const confirmation = comment.includes(share)
-    ? t('groupChat.logged', values)
-    : t('groupChat.loggedWithShare', { ...values, share });
-  return { text: joinReplySentences([confirmation, comment]), mood: loggedShare.mood, attachments };
+  const commentedText = `${comment} ${t('groupChat.shareExplanation', values)}`;
+  const confirmation = isSpeakable(commentedText)
+    ? commentedText
+    : t('groupChat.loggedWithShare', { ...values, share: formatMoney(transaction.amount) });
+  const text = joinReplySentences([confirmation, await describeEntryEffect(context, transaction)]);
+  return { text, mood: loggedShare.mood, attachments };
 }
 
 /** Logs the split, asks the next question about it, or refuses it. Only logging changes any data. */

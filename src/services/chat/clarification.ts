@@ -1,0 +1,27 @@
+import type { UnclearReason } from '../../../domain/api/parseMessage';
+import { normalizeDigits } from '../../../domain/text';
+import { getCurrencyName } from '../../locales/currencyLabels';
+import { formatNote, type MessageContext } from './replyContext';
+
+/** One separator before three digits that end in 0, as in 3,500. Its decimal form is shorter, so it is unambiguous. */
+const AMBIGUOUS_NUMBER = /([1-9]\d*)[.,،](\d{2}0)(?!\d)/;
+
+export function formatClarification(
+  { session, queued, language, t }: MessageContext,
+  reason: UnclearReason,
+  note: string
+): string {
+  const item = formatNote(note, language);
+  if (reason === 'missingAmount' && item !== null) return t('chat.unclear.missingAmountWithItem', { item });
+
+  const [, integerPart, lastDigits] = AMBIGUOUS_NUMBER.exec(normalizeDigits(queued.message.text)) ?? [];
+  if (reason === 'ambiguousSeparator' && lastDigits !== undefined) {
+    return t('chat.unclear.ambiguousSeparatorWithValues', {
+      grouped: `${integerPart}${lastDigits}`,
+      decimal: Number(`${integerPart}.${lastDigits}`),
+    });
+  }
+
+  const { currency } = session.settingsStore.getState();
+  return t(`chat.unclear.${reason}`, { currency, currencyName: getCurrencyName(currency, language) });
+}
