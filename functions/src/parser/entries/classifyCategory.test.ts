@@ -13,6 +13,7 @@ describe('seeded categories', () => {
     ['فاتورة الكهرباء 120', 'bills'],
     ['دفعت 90 للصيدلية', 'health'],
     ['قهوووة 15', 'dining'],
+    ['مطغم 72', 'dining'],
     ['بِنْزِين بـ٥٠', 'transport'],
   ])('files "%s" under %s', (text, category) => {
     expect(parseText(text).category).toBe(category);

@@ -59,7 +59,8 @@ function readNameList(tokens: Tokens, startIndex: number, { payerName, needsKnow
     const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
     const isStarted = names.length > 0;
     const isAfterConnector = isStarted && isListConnector(previous);
-    if (isAfterConnector && isPredicate(next)) break;
+    const startsClause = isPredicate(next) && (isAfterConnector || readKnownName(token) !== null);
+    if (isStarted && startsClause) break;
 
     const name = readKnownName(token) ?? (hasRole(token, 'payerPronoun') ? payerName : null);
     const isNewName = canBeNewName(tokens, index) && (isStarted || !needsKnownName);

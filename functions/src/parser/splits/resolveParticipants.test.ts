@@ -25,6 +25,7 @@ describe('participants', () => {
     ['Will paid 60 for gas, split between him and me', 'Will', ['Will', 'Me'], []],
     ['Sam and I split a 40 pizza, he paid', 'Sam', ['Sam', 'Me'], []],
     ['I paid 90 for me, Sam and Will', 'Me', ['Me', 'Sam', 'Will'], []],
+    ['split a 40 uber between everybody except Sam I paid', 'Me', [], ['Sam']],
     ['Sam paid 50 for a taxi for everyone but me', 'Sam', [], ['Me']],
     ["I paid 60 for drinks, Sam wasn't there, split it", 'Me', [], ['Sam']],
     ['Tom paid 90 for dinner, split between me, Tom and Sara Lee', 'Tom', ['Me', 'Tom', 'Sara Lee'], []],

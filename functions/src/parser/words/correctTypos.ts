@@ -23,6 +23,9 @@ const FOLDED_LETTERS: Readonly<Record<string, string>> = {
   چ: 'ك',
 };
 
+/** Arabic letters that differ only in their dots. */
+const SAME_SHAPE_LETTERS = ['بتني', 'جحخ', 'رز', 'سش', 'عغ'];
+
 function foldSpelling(key: string): string {
   const bareKey = key.startsWith(ARABIC_ARTICLE) ? key.slice(ARABIC_ARTICLE.length) : key;
   return Array.from(bareKey, (letter) => FOLDED_LETTERS[letter] ?? letter).join('');
@@ -51,10 +54,14 @@ const KEYWORDS = buildTypoIndex(
     (dayOffset ?? weekday) !== undefined || roles.some((role) => ['future', 'incomeVerb', 'incomeNoun'].includes(role))
 );
 
+function findFirstDifference(word: string, term: string): number {
+  return Array.from(word).findIndex((letter, index) => letter !== term[index]);
+}
+
 /** True when `word` is `term` with two letters swapped, an inner letter dropped, or a letter doubled. */
 function isKeyboardSlip(word: string, term: string): boolean {
   if (word.length < MIN_TYPO_LENGTH) return false;
-  const index = Array.from(word).findIndex((letter, position) => letter !== term[position]);
+  const index = findFirstDifference(word, term);
   if (index === -1) return false;
   const [before, letter, after] = [word.slice(0, index), word.charAt(index), word.slice(index + 1)];
   const isSwapped = before + after.charAt(0) + letter + after.slice(1) === term;
@@ -62,9 +69,18 @@ function isKeyboardSlip(word: string, term: string): boolean {
   return isSwapped || isDropped || (before.endsWith(letter) && before + after === term);
 }
 
+/** True when one letter has the wrong dots: "مطغم" for "مطعم". */
+function hasWrongDots(word: string, term: string): boolean {
+  if (word.length !== term.length || word.length < MIN_TYPO_LENGTH - 1 || distance(word, term) !== 1) return false;
+  const index = findFirstDifference(word, term);
+  return SAME_SHAPE_LETTERS.some(
+    (letters) => letters.includes(word.charAt(index)) && letters.includes(term.charAt(index))
+  );
+}
+
 /** A substitution turns one real word into another more often than other edits do, so it needs a longer word. */
 function isCloseSpelling(word: string, term: string): boolean {
-  if (word === term || isKeyboardSlip(word, term)) return true;
+  if (word === term || isKeyboardSlip(word, term) || hasWrongDots(word, term)) return true;
   if (word.length >= MIN_DOUBLE_TYPO_LENGTH && word.at(-1) === term.at(-1)) return distance(word, term) <= 2;
   const minLength = word.length === term.length ? MIN_TYPO_LENGTH + 1 : MIN_TYPO_LENGTH;
   return Math.max(word.length, term.length) >= minLength && distance(word, term) === 1;

@@ -18,7 +18,7 @@ export const ENGLISH_LIVING: TermTable = [
       touch n go, bart, mta, caltrain, irctc, megabus, national express, turo, cng, coolant, antifreeze, spark plugs,
       exhaust, clutch, transmission, tune up, car inspection, detailing, license plate, driver's license, oyster card,
       metro card, bus pass, season ticket, delta, southwest, jetblue, qantas, indigo, wizz air, driving lesson,
-      benzine, banzeen, mwaslat`,
+      benzine, banzeen, mwaslat, mowasalat, benzin, banzin, servees`,
   },
   {
     category: 'transport',
