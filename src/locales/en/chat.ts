@@ -89,7 +89,7 @@ export default {
     ambiguousSeparatorWithValues: 'Is that {{grouped}} or {{decimal}}? Send me the right one.',
     amountNotPositive: 'I need an amount above zero. How much was it?',
     amountTooLarge: 'That’s more than I can swallow: my limit is 9,999,999,999. What’s the amount?',
-    foreignCurrency: 'I keep your books in {{currency}} and don’t convert. How much was it in {{currency}}?',
+    foreignCurrency: 'I keep your books in the {{currencyName}} and don’t convert. How much was it in that currency?',
     unclearDate: 'I couldn’t tell which day that was. When did it happen?',
     unclearDirection: 'Did you pay that, or receive it?',
     unclearParticipants: 'Who paid, and who shares it? Try “I paid 60 for dinner, split with Sam and Lina”.',

@@ -23,5 +23,5 @@ export function formatClarification(
   }
 
   const { currency } = session.settingsStore.getState();
-  return t(`chat.unclear.${reason}`, { currency, currencyName: getCurrencyName(currency, language) });
+  return t(`chat.unclear.${reason}`, { currencyName: getCurrencyName(currency, language) });
 }
