@@ -36,8 +36,15 @@ export async function listQueueStatusesBetween(
   const rows = await executor
     .select({ status: queuedMessages.status })
     .from(queuedMessages)
-    .innerJoin(chatMessages, eq(chatMessages.id, queuedMessages.messageId))
-    .where(and(gt(chatMessages.sequence, afterSequence), lt(chatMessages.sequence, beforeSequence)));
+    // SQLite keeps the table order of a cross join. It would otherwise scan the range, which can be the whole chat.
+    .crossJoin(chatMessages)
+    .where(
+      and(
+        eq(chatMessages.id, queuedMessages.messageId),
+        gt(chatMessages.sequence, afterSequence),
+        lt(chatMessages.sequence, beforeSequence)
+      )
+    );
   return rows.map(({ status }) => status);
 }
 
