@@ -1,7 +1,9 @@
 import { createAmount } from '../../../domain/money';
 import { addTransaction, createDailyCapSettings } from '../../../tests/support/builders';
+import { runService } from '../../../tests/support/groupBuilders';
 import { respondWithAction } from '../../../tests/support/parseResults';
 import { createTestChat } from '../../../tests/support/testChat';
+import { removeCategory } from '../categories/editCategories';
 
 /** Returns the answer on day 1 of a 30-day month with a daily cap of 50. */
 async function askAfterSpending(spentAmount, action) {
@@ -45,6 +47,18 @@ it('totals one category over one month', async () => {
   const reply = await chat.send('how much on dining', respondWithAction(action));
 
   expect(reply.text).toBe('You spent $12.50 on Dining this month.');
+});
+
+it('totals "other", which holds its entries, when the category was removed', async () => {
+  const chat = await createTestChat();
+  await addTransaction(chat.session, { categoryId: 'dining', amount: createAmount(12.5) });
+  await addTransaction(chat.session, { categoryId: 'fun' });
+  await runService(chat.session, removeCategory, 'dining');
+
+  const action = { kind: 'totalQuery', type: 'expense', category: 'dining', period: 'month' };
+  const reply = await chat.send('how much on dining', respondWithAction(action));
+
+  expect(reply.text).toBe('You spent $12.50 on Other this month.');
 });
 
 it('sends no ledger data with a question', async () => {

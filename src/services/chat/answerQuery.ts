@@ -2,6 +2,7 @@ import { listTransactions } from '../../../db/queries/transactions';
 import type { ChatAction } from '../../../domain/api/parseMessage';
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import { toLocalDate } from '../../../domain/calendar';
+import { OTHER_CATEGORY_ID } from '../../../domain/category';
 import type { ReplyDraft } from '../../../domain/chat';
 import { createAmount, sumAmounts, type Amount } from '../../../domain/money';
 import { getPeriodRange } from '../../../domain/queryPeriod';
@@ -66,7 +67,12 @@ export async function answerTotalQuery(
   const { session, executor, queued, language, t } = context;
   const { firstWeekday } = session.dependencies.device.getLocale();
   const range = getPeriodRange(period, toLocalDate(new Date(queued.nowIso)), firstWeekday);
-  const category = findCategoryByKey(context.categories, categoryKey);
+  const { categories } = context;
+  // The entries of a removed category are in "other".
+  const category =
+    categoryKey === null
+      ? undefined
+      : (findCategoryByKey(categories, categoryKey) ?? categories.find(({ id }) => id === OTHER_CATEGORY_ID));
 
   const amounts = (await listTransactions(executor, range))
     .filter((entry) => entry.type === type && (category === undefined || entry.categoryId === category.id))
