@@ -29,11 +29,14 @@ const retryAttachmentSchema = z.object({ kind: z.literal('retry'), tz: z.string(
 export const chatAttachmentSchema = z.union([entryAttachmentSchema, retryAttachmentSchema, groupAttachmentSchema]);
 export type ChatAttachment = z.infer<typeof chatAttachmentSchema>;
 
-/** The unclear message that a reply asks about, and that a short answer can complete. */
+/**
+ * The unlogged message that a reply is about. A short answer can complete it, except with reason `notLogged`: that
+ * message was understood, and its amount was deliberately not logged.
+ */
 export const openQuestionSchema = z.object({
   text: z.string(),
   nowIso: z.iso.datetime(),
-  reason: z.enum(UNCLEAR_REASONS),
+  reason: z.enum([...UNCLEAR_REASONS, 'notLogged']),
 });
 export type OpenQuestion = z.infer<typeof openQuestionSchema>;
 

@@ -1,6 +1,6 @@
 import type { ParseResponse, UnclearReason } from './api/parseMessage';
 import { OTHER_CATEGORY_ID } from './category';
-import type { AttachmentLocation, ChatAttachment, ChatMessage, OpenQuestion } from './chat';
+import type { AttachmentLocation, ChatAttachment, ChatMessage, OpenQuestion, ReplyDraft } from './chat';
 import { normalizeText } from './text';
 
 export interface SequencedReply {
@@ -30,19 +30,37 @@ export function rankReplies(replies: readonly SequencedReply[], messageSequence:
   return [...lateReplies, ...visibleReplies];
 }
 
+/** A link to a group accompanies an answer. Every other attachment stands for the message that its reply answers. */
+function isAboutOwnMessage(attachment: ChatAttachment): boolean {
+  return attachment.kind !== 'groupLink';
+}
+
 /**
- * Returns the last attachment of the conversation, which "undo" or "make that 25" refers to. Returns null when a
- * question about an unlogged entry came after it, because the user then means that entry.
+ * Returns the last attachment of the conversation, which "undo" or "make that 25" refers to. Returns null when an
+ * unlogged message came after it, because the user then means that message.
  */
 export function findCorrectionTarget(rankedReplies: readonly SequencedReply[]): CorrectionTarget | null {
   for (const { reply, turnSequence } of rankedReplies) {
     if (reply.openQuestion !== null && reply.openQuestion.reason !== 'notUnderstood') return null;
     const attachmentIndex = reply.attachments.length - 1;
     const attachment = reply.attachments[attachmentIndex];
-    if (attachment !== undefined && attachment.kind !== 'groupLink')
+    if (attachment !== undefined && isAboutOwnMessage(attachment)) {
       return { messageId: reply.id, attachmentIndex, attachment, turnSequence };
+    }
   }
   return null;
+}
+
+/** Whether the message is about a payment that its reply has no card for, such as a plan or a refused split. */
+export function isUnloggedPayment(response: ParseResponse, reply: ReplyDraft): boolean {
+  if (reply.attachments.some(isAboutOwnMessage)) return false;
+  if (response.intent === 'unclear') return response.unclearReason === 'plan';
+  return response.intent !== 'chat' || ['repayment', 'affordabilityQuery'].includes(response.action.kind);
+}
+
+export function findAnswerableQuestion(reply: ChatMessage | undefined): OpenQuestion | null {
+  const question = reply?.openQuestion ?? null;
+  return question?.reason === 'notLogged' ? null : question;
 }
 
 export function isCorrection(response: ParseResponse): boolean {
@@ -57,7 +75,7 @@ export function isShortAnswer(response: ParseResponse): boolean {
 
 /** An unclear answer names no item of its own, so the question stays about the message that did. */
 export function createOpenQuestion(
-  unclear: OpenQuestion & { note: string },
+  unclear: OpenQuestion & { reason: UnclearReason; note: string },
   previousQuestion: OpenQuestion | null
 ): OpenQuestion | undefined {
   const { text, nowIso, reason, note } = unclear;

@@ -96,6 +96,8 @@ export const chatActionSchema = z.discriminatedUnion('kind', [
     fromName: z.string(),
     toName: z.string(),
     amount: majorUnitsSchema.nullable(),
+    /** Dates the entry that is logged when no transfer is open. Defaults to the day of the message. */
+    date: z.iso.date().nullish(),
   }),
   z.object({ kind: z.literal('smallTalk'), topic: z.enum(['greeting', 'thanks', 'help']) }),
 ]);

@@ -130,7 +130,7 @@ describe('actions', () => {
   it('spells the members of a repayment as the request does', () => {
     const { action } = convertAction({ kind: 'repayment', fromName: 'sam', toName: 'me' }, 'sam settled');
 
-    expect(action).toEqual({ kind: 'repayment', fromName: 'Sam', toName: 'Me', amount: null });
+    expect(action).toEqual({ kind: 'repayment', fromName: 'Sam', toName: 'Me', amount: null, date: null });
   });
 
   it.each([

@@ -31,7 +31,7 @@ action: a request that logs nothing. Set kind and its fields; the other fields a
 - totalQuery: how much; type (expense or income), category or null, period (today, yesterday, week, lastWeek, month, lastMonth).
 - affordabilityQuery: can the user afford amount.
 - debtQuery: who owes whom.
-- repayment: one member paid another back; fromName, toName, amount or null.
+- repayment: one member paid another back; fromName, toName, amount or null, date.
 - smallTalk: topic is greeting, thanks or help.
 
 unclearReason: for a plan, a negation, a range, a missing amount, a currency other than "currency", or any doubt. Asking is better than logging a wrong figure. One of: ${UNCLEAR_REASONS.join(', ')}.`;

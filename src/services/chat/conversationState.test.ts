@@ -7,7 +7,7 @@ import {
   respondWithEntries,
   respondWithFailure,
 } from '../../../tests/support/parseResults';
-import { createTestChat } from '../../../tests/support/testChat';
+import { createTestChat, waitForMicrotasks } from '../../../tests/support/testChat';
 
 const respondWithAmountQuestion = respondUnclear('missingAmount', 'charger');
 const respondWithOutage = respondWithFailure('modelUnavailable');
@@ -19,6 +19,8 @@ function getPreviousMessage(chat) {
 async function listAmountsByNote(chat) {
   return Object.fromEntries((await chat.listTransactions()).map(({ note, amount }) => [note, amount]));
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('a clarifying reply', () => {
   it('has its own text for each reason and logs nothing', async () => {
@@ -190,4 +192,26 @@ it.each(['invalidInput', 'timeout'])('keeps the earlier entry when undo follows 
 
   expect(reply.text).toContain('nothing changed');
   expect(await chat.listTransactions()).toMatchObject([{ note: 'tea' }]);
+});
+
+it('applies a correction on the retry timer when the message that it waits for is queued after it', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  const chat = await createTestChat();
+  const timeoutReply = await chat.send('gadget', respondWithFailure('timeout'));
+  await chat.queueOffline('make that 25');
+  chat.parseMessage.mockImplementation((request) =>
+    (request.text === 'gadget' ? respondWithEntries({}) : respondWithCorrection({ amount: 25 }))(request)
+  );
+  chat.dependencies.isOnline.setValue(false);
+  const stopQueue = chat.queue.start();
+  await chat.queue.retry(timeoutReply.id);
+  await waitForMicrotasks();
+  chat.dependencies.isOnline.setValue(true);
+  await waitForMicrotasks();
+
+  jest.advanceTimersByTime(5000);
+  await waitForMicrotasks();
+  stopQueue();
+
+  expect(await listAmountsByNote(chat)).toEqual({ gadget: createAmount(25) });
 });

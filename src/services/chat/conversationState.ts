@@ -2,13 +2,20 @@ import type { Executor } from '../../../db/database';
 import { listEarlierReplies } from '../../../db/queries/chatMessages';
 import { listQueueStatusesBetween } from '../../../db/queries/queuedMessages';
 import type { ChatMessage, OpenQuestion } from '../../../domain/chat';
-import { findCorrectionTarget, rankReplies, type CorrectionTarget } from '../../../domain/conversation';
+import {
+  findAnswerableQuestion,
+  findCorrectionTarget,
+  rankReplies,
+  type CorrectionTarget,
+} from '../../../domain/conversation';
 
 /** How far back "undo" and "make that 25" look for an entry. */
 const MAX_REPLY_LOOKBACK = 20;
 
 /** What a message can refer to. A reference is null when an unanswered message lies between it and the message. */
 export interface ConversationState {
+  /** The last reply that was on screen when the message was typed. */
+  previousReply: ChatMessage | null;
   openQuestion: OpenQuestion | null;
   correctionTarget: CorrectionTarget | null;
   isAnswerBlocked: boolean;
@@ -21,9 +28,11 @@ export async function loadConversationState(executor: Executor, { sequence }: Ch
   const target = findCorrectionTarget(replies);
   const statusesSinceReply = await listQueueStatusesBetween(executor, lastReply?.turnSequence ?? 0, sequence);
   const statusesSinceTarget = await listQueueStatusesBetween(executor, target?.turnSequence ?? 0, sequence);
+  const adjacentReply = statusesSinceReply.length === 0 ? lastReply?.reply : undefined;
 
   return {
-    openQuestion: statusesSinceReply.length === 0 ? (lastReply?.reply.openQuestion ?? null) : null,
+    previousReply: adjacentReply !== undefined && adjacentReply.sequence < sequence ? adjacentReply : null,
+    openQuestion: findAnswerableQuestion(adjacentReply),
     correctionTarget: statusesSinceTarget.length === 0 ? target : null,
     isAnswerBlocked: statusesSinceReply.includes('pending'),
     isCorrectionBlocked: statusesSinceTarget.includes('pending'),

@@ -1,4 +1,5 @@
 import { createAmount } from '../../../domain/money';
+import { addGroup } from '../../../tests/support/groupBuilders';
 import {
   respondUnclear,
   respondWithAction,
@@ -6,7 +7,6 @@ import {
   respondWithEntries,
 } from '../../../tests/support/parseResults';
 import { createTestChat } from '../../../tests/support/testChat';
-import { createGroup } from '../groups/groups';
 import { restoreEntry } from './undoEntry';
 
 const respondWithUndo = respondWithAction({ kind: 'undo' });
@@ -19,9 +19,7 @@ async function createChatWithEntries(...texts) {
 
 async function createChatWithSplit() {
   const chat = await createTestChat();
-  await chat.session.database.write((executor) =>
-    createGroup(chat.session, executor, { name: 'Flat', memberNames: ['Sam'] })
-  );
+  await addGroup(chat.session, ['Sam']);
   await chat.send('pizza 40 split', respondWithEntries({ intent: 'split', amount: 40, payer: 'Me' }));
   return chat;
 }
@@ -65,6 +63,20 @@ describe('a correction', () => {
     await chat.send('make that 25', respondWithCorrection({ amount: 25 }));
 
     expect(await chat.listTransactions()).toMatchObject([{ amount: createAmount(25) }]);
+  });
+
+  it.each([
+    ['a plan', respondUnclear('plan', 'laptop')],
+    ['an affordability question', respondWithAction({ kind: 'affordabilityQuery', amount: 80 })],
+    ['a mismatched repayment', respondWithAction({ kind: 'repayment', fromName: 'Sam', toName: 'Me', amount: 5 })],
+    ['a refused split', respondWithEntries({ intent: 'split', payer: 'Me', excludeNames: ['Sam'] })],
+  ])('keeps the earlier entry when it follows %s', async (_description, respond) => {
+    const chat = await createChatWithSplit();
+    await chat.send('other text', respond);
+
+    await chat.send('make that 50', respondWithCorrection({ amount: 50 }));
+
+    expect(await chat.listTransactions()).toMatchObject([{ amount: createAmount(20) }]);
   });
 
   it('changes nothing in an empty chat', async () => {

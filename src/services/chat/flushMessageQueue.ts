@@ -13,8 +13,8 @@ export interface FlushCallbacks {
   onSend(message: ChatMessage): void;
   /** Follows the commit of the reply. */
   onReply(message: ChatMessage, reply: ReplyDraft): void;
-  /** The message needs a model that is down. */
-  onModelUnavailable(messageId: string): void;
+  /** The message needs a model that is down, or refers to a message that is still pending. */
+  onDefer(messageId: string): void;
 }
 
 /** `interrupted` means that the next message would fail in the same way, so the flush stopped. */
@@ -26,27 +26,30 @@ async function sendMessage(session: Session, queued: QueuedMessage, callbacks: F
   const { database, dependencies, user, signal } = session;
   const { message } = queued;
 
-  function reportReply(applied: ApplyResult): FlushResult {
+  function reportOutcome(applied: ApplyResult): FlushResult {
     if (applied.kind === 'replied') callbacks.onReply(message, applied.reply);
+    if (applied.kind === 'blocked') callbacks.onDefer(message.id);
     return COMPLETED;
   }
 
   callbacks.onSend(message);
   const request = await database.read((executor) => buildParseRequest(session, executor, queued));
   const result = await dependencies.functionsClient.parseMessage(request, { uid: user.uid, signal });
-  if (result.isOk) return reportReply(await applyParseResult(session, queued, result.response));
+  if (result.isOk) return reportOutcome(await applyParseResult(session, queued, result.response));
 
   switch (result.failure) {
     case 'invalidResponse':
-      return reportReply(await applyParseResult(session, queued, createUnclearResponse('notUnderstood', 'fallback')));
+      return reportOutcome(await applyParseResult(session, queued, createUnclearResponse('notUnderstood', 'fallback')));
     case 'timeout':
-      return callbacks.isLive(message.id) ? reportReply(await applyTimeout(session, queued)) : { kind: 'interrupted' };
+      return callbacks.isLive(message.id)
+        ? reportOutcome(await applyTimeout(session, queued))
+        : { kind: 'interrupted' };
     case 'invalidInput':
     case 'tooLarge':
       await database.write((executor) => updateQueueStatus(executor, message.id, 'failed'));
       return COMPLETED;
     case 'modelUnavailable':
-      callbacks.onModelUnavailable(message.id);
+      callbacks.onDefer(message.id);
       return COMPLETED;
     case 'aborted':
     case 'rateLimited':

@@ -135,3 +135,14 @@ it('logs a repayment from someone without an open transfer as income', async () 
     { type: 'income', amount: createAmount(15), localDate: '2027-04-01' },
   ]);
 });
+
+it('logs a repayment without an open transfer on the date that the message states', async () => {
+  const chat = await createTestChat();
+  const action = { kind: 'repayment', fromName: 'Sam', toName: 'Me', amount: 15, date: '2027-03-31' };
+
+  await chat.send('Sam paid me back 15 yesterday', respondWithAction(action));
+
+  expect(await chat.listTransactions()).toMatchObject([
+    { localDate: '2027-03-31', occurredAt: '2027-03-31T09:00:00.000Z' },
+  ]);
+});

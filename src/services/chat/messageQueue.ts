@@ -52,7 +52,7 @@ export function createMessageQueue(session: Session): MessageQueue {
     failure: null,
   }));
   const replyListeners = new Set<(event: ReplyEvent) => void>();
-  /** Messages that got a 503. A flush for a new message skips them, so that it does not wait for the model again. */
+  /** Messages that got a 503 or wait for an earlier one. A flush for a new message skips them, so it is not delayed. */
   const deferredIds = new Set<string>();
   let runningFlush: Promise<void> | null = null;
   let isFlushRequested = false;
@@ -80,7 +80,7 @@ export function createMessageQueue(session: Session): MessageQueue {
       isDeferred: (messageId) => deferredIds.has(messageId),
       onSend: ({ language }) => setState({ processingLanguage: language }),
       onReply: publishReply,
-      onModelUnavailable: (messageId) => deferredIds.add(messageId),
+      onDefer: (messageId) => deferredIds.add(messageId),
     }).catch(() => ({ kind: 'databaseError' }) as const);
 
     if (!isOnline.getValue() || (result.kind === 'completed' && deferredIds.size === 0)) {

@@ -7,31 +7,30 @@ import {
   type ParseResponse,
   type UnclearReason,
 } from '../../../domain/api/parseMessage';
+import { toInstant, toLocalTime } from '../../../domain/calendar';
 import { OTHER_CATEGORY_ID } from '../../../domain/category';
 import type { ReplyDraft } from '../../../domain/chat';
-import { createOpenQuestion } from '../../../domain/conversation';
+import { createOpenQuestion, isUnloggedPayment } from '../../../domain/conversation';
 import { createAmount, roundAmount } from '../../../domain/money';
 import { answerDebtQuery } from '../groupChat/answerDebtQuery';
+import { applyButtonAnswer } from '../groupChat/applyButtonAnswer';
 import { applyRepayment } from '../groupChat/applyRepayment';
 import { answerBudgetQuery, answerTotalQuery } from './answerQuery';
+import { formatClarification } from './clarification';
 import type { ConversationState } from './conversationState';
 import { applyCorrection, applyUndo } from './correctEntry';
 import { logEntries } from './logEntries';
 import { createNeutralReply } from './replies';
-import { formatNote, type MessageContext } from './replyContext';
+import type { MessageContext } from './replyContext';
 
 function askForClarification(
-  { session, queued, language, t }: MessageContext,
+  context: MessageContext,
   state: ConversationState,
   reason: UnclearReason,
   note = ''
 ): ReplyDraft {
-  const { currency } = session.settingsStore.getState();
-  const item = formatNote(note, language);
-  const text =
-    reason === 'missingAmount' && item !== null
-      ? t('chat.unclear.missingAmountWithItem', { item })
-      : t(`chat.unclear.${reason}`, { currency });
+  const { queued } = context;
+  const text = formatClarification(context, reason, note);
   const unclear = { text: queued.message.text, nowIso: queued.nowIso, reason, note };
   return { ...createNeutralReply(text), openQuestion: createOpenQuestion(unclear, state.openQuestion) };
 }
@@ -48,12 +47,13 @@ async function respondToRepayment(
   if (action.amount === null) return askForClarification(context, state, 'missingAmount');
 
   const isIncome = action.toName === SELF_NAME;
+  const sentAt = new Date(queued.nowIso);
   return logEntries(context, [
     {
       intent: isIncome ? 'income' : 'expense',
       amount: action.amount,
       category: OTHER_CATEGORY_ID,
-      occurredAt: dayjs(queued.nowIso).format(),
+      occurredAt: dayjs(action.date ? toInstant(action.date, toLocalTime(sentAt)) : sentAt).format(),
       note: isIncome ? action.fromName : action.toName,
       excluded: false,
     },
@@ -97,16 +97,32 @@ function hasZeroAmount(response: ParseResponse, currency: string): boolean {
   );
 }
 
-/** Makes the changes that the response asks for, and returns the reply. */
-export async function respondToMessage(
+async function applyResponse(
   context: MessageContext,
   state: ConversationState,
   response: ParseResponse
 ): Promise<ReplyDraft> {
+  const buttonReply = state.previousReply && (await applyButtonAnswer(context, state.previousReply));
+  if (buttonReply !== null) return buttonReply;
+
   if (response.intent === 'unclear') return askForClarification(context, state, response.unclearReason, response.note);
   if (hasZeroAmount(response, context.session.settingsStore.getState().currency)) {
     return askForClarification(context, state, 'amountNotPositive', response.note);
   }
   if (response.intent === 'chat') return respondToAction(context, state, response.action);
   return logEntries(context, listEntries(response));
+}
+
+/** Makes the changes that the response asks for, and returns the reply. */
+export async function respondToMessage(
+  context: MessageContext,
+  state: ConversationState,
+  response: ParseResponse
+): Promise<ReplyDraft> {
+  const reply = await applyResponse(context, state, response);
+  if (reply.openQuestion !== undefined || !isUnloggedPayment(response, reply)) return reply;
+
+  // A following "make that 50" then means this message, and leaves the entry before it unchanged.
+  const { message, nowIso } = context.queued;
+  return { ...reply, openQuestion: { text: message.text, nowIso, reason: 'notLogged' } };
 }
