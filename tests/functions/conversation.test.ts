@@ -1,17 +1,11 @@
-import { createStubModelClient } from '../../dev/functions/stubModelClient';
 import { createAmount } from '../../domain/money';
-import { resolveMessage } from '../../functions/src/resolveMessage';
+import { respondWithRules } from '../support/respondWithRules';
 import { createTestChat } from '../support/testChat';
 
 /** Sends each text through the real queue and the real rule parser, and returns the resulting entries. */
 async function logMessages(texts, currency = 'USD') {
   const chat = await createTestChat({ settings: { currency } });
-  const modelClient = createStubModelClient();
-  chat.parseMessage.mockImplementation(async (request) => ({
-    isOk: true,
-    response: await resolveMessage(request, { modelClient }),
-  }));
-  for (const text of texts) await chat.send(text);
+  for (const text of texts) await chat.send(text, respondWithRules);
   return chat.listTransactions();
 }
 

@@ -1,8 +1,8 @@
-import { createStubModelClient } from '../../../dev/functions/stubModelClient';
 import { parseBackup } from '../../../domain/backup/parseBackup';
-import { resolveMessage } from '../../../functions/src/resolveMessage';
 import { addSettledPizza } from '../../../tests/support/everyTable';
-import { createTestChat } from '../../../tests/support/testChat';
+import { createDelayedResponse, respondWithEntries } from '../../../tests/support/parseResults';
+import { respondWithRules } from '../../../tests/support/respondWithRules';
+import { createTestChat, waitForMicrotasks } from '../../../tests/support/testChat';
 import { createTestSession } from '../../../tests/support/testSession';
 import { createBackup } from './createBackup';
 import { restoreBackup } from './restoreBackup';
@@ -16,18 +16,15 @@ const MESSAGES = [
   'undo',
   'I paid A back 15',
   'who owes me?',
+  'can I afford 80?',
   'Sam paid 20 for snacks, split between everyone',
   'bought a charger',
 ];
 
-async function respondWithParser(request) {
-  return { isOk: true, response: await resolveMessage(request, { modelClient: createStubModelClient() }) };
-}
-
 it('restores everything that a conversation with the real parser writes', async () => {
   const chat = await createTestChat();
   await addSettledPizza(chat.session);
-  for (const text of MESSAGES) await chat.send(text, respondWithParser);
+  for (const text of MESSAGES) await chat.send(text, respondWithRules);
   const { session: target } = await createTestSession();
   const backup = parseBackup(await createBackup(chat.session));
 
@@ -36,4 +33,31 @@ it('restores everything that a conversation with the real parser writes', async 
   const attachmentKinds = backup.tables.chatMessages.flatMap(({ attachments }) => attachments.map(({ kind }) => kind));
   expect(attachmentKinds).toEqual(expect.arrayContaining(['entry', 'splitExpense', 'splitQuestion', 'transferOffer']));
   expect(JSON.parse(await createBackup(target))).toEqual(JSON.parse(await createBackup(chat.session)));
+});
+
+describe('a response that arrives after a restore', () => {
+  it('logs nothing when the backup lacks its message', async () => {
+    const chat = await createTestChat();
+    const backup = parseBackup(await createBackup(chat.session));
+    const response = createDelayedResponse(respondWithEntries({}));
+    await chat.send('tea', response.respond);
+
+    await restoreBackup(chat.session, backup);
+    response.release();
+    await waitForMicrotasks();
+
+    expect(await chat.listTransactions()).toEqual([]);
+  });
+
+  it('logs one entry when the backup holds its message as pending', async () => {
+    const chat = await createTestChat();
+    const response = createDelayedResponse(respondWithEntries({}));
+    await chat.send('tea', response.respond);
+
+    await restoreBackup(chat.session, parseBackup(await createBackup(chat.session)));
+    response.release();
+    await chat.queue.flush();
+
+    expect(await chat.listTransactions()).toMatchObject([{ note: 'tea' }]);
+  });
 });
