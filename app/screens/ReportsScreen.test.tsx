@@ -34,6 +34,18 @@ it("opens a category's entries from the legend", async () => {
   expect(screen.queryByRole('button', { name: /^Rent,/ })).toBeNull();
 });
 
+it('states the start date in a month that started on the 18th', async () => {
+  await renderSignedInApp({
+    now: '2027-03-31T12:00:00+03:00',
+    settings: { startDate: '2027-03-18' },
+    seed: (session) => addTransaction(session),
+  });
+
+  await openTab('Reports');
+
+  expect(await screen.findByText(/^You started on 18 March/)).toBeOnTheScreen();
+});
+
 it('gives each chart a summary for screen readers', async () => {
   await openReportsOnMarch31();
 

@@ -5,6 +5,7 @@ import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2
 import { G, Rect } from 'react-native-svg';
 
 import { getDayOfMonth, type LocalDate } from '../../../domain/calendar';
+import { calculateDailyChartScale } from '../../../domain/dailyChartScale';
 import type { Amount } from '../../../domain/money';
 import type { DailyExpense } from '../../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -12,6 +13,7 @@ import type { BudgetedMonthReport } from '../../services/reports/monthReport';
 import { DirectionRoot } from '../../theme/DirectionRoot';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ChartCard } from './ChartCard';
 import { formatEmptyLabel, useChartTheme } from './chartTheme';
@@ -23,6 +25,8 @@ const AXIS_HEADROOM_RATIO = 1.02;
 const MIN_BAR_HEIGHT = 3;
 const LABEL_INTERVAL_DAYS = 7;
 const DASH_HEIGHT = 1.2;
+/** The gap that marks a truncated bar. */
+const BAR_BREAK = { top: 14, height: 3 };
 
 /** `headroom` fills the column above the bar. It is invisible, and makes the whole column a touch target. */
 type Column = { date: LocalDate; amount: Amount; headroom: Amount };
@@ -41,8 +45,12 @@ export function DailyChart({ report }: { report: BudgetedMonthReport }): ReactNo
   const { dailyExpenses, dailyBudget, averageDailyExpense } = report;
   const selectedDay = selectedIndex === undefined ? undefined : dailyExpenses[selectedIndex];
   const highestDay = findHighestDay(dailyExpenses);
-  const axisMaximum = Math.max(highestDay.amount, dailyBudget ?? 0) * AXIS_HEADROOM_RATIO;
-  const columns = dailyExpenses.map((day): Column => ({ ...day, headroom: axisMaximum - day.amount }));
+  const { maximum, outliers } = calculateDailyChartScale(dailyExpenses, dailyBudget);
+  const axisMaximum = maximum * AXIS_HEADROOM_RATIO;
+  const columns = dailyExpenses.map((day): Column => {
+    const amount = Math.min(day.amount, maximum);
+    return { date: day.date, amount, headroom: axisMaximum - amount };
+  });
 
   /** The headroom segment is drawn last and gives the column's scale, so it draws the bar and the budget dash. */
   function renderColumn({ bar }: BarChartRenderBarProps<Column>): ReactNode {
@@ -75,6 +83,9 @@ export function DailyChart({ report }: { report: BudgetedMonthReport }): ReactNo
           fill={raw.amount > 0 ? colors.primary : colors.border}
           opacity={selectedDay && !isSelected ? 0.45 : 1}
         />
+        {outliers.some(({ date }) => date === raw.date) && (
+          <Rect x={x} y={y + BAR_BREAK.top} width={width} height={BAR_BREAK.height} fill={colors.card} />
+        )}
       </G>
     );
   }
@@ -126,6 +137,9 @@ export function DailyChart({ report }: { report: BudgetedMonthReport }): ReactNo
             </View>
           </DirectionRoot>
           {dailyBudget !== null && <BudgetLineLegend dailyBudget={dailyBudget} />}
+          {outliers.map((day) => (
+            <OutlierLegend key={day.date} day={day} />
+          ))}
         </>
       )}
     </ChartCard>
@@ -143,6 +157,22 @@ function BudgetLineLegend({ dailyBudget }: { dailyBudget: Amount }): ReactNode {
       <View style={dashStyle} />
       <Text variant="tab" color="textSecondary" style={styles.legendText}>
         {t('reports.daily.budget', { amount: formatAmount(dailyBudget, { trimZeros: true }) })}
+      </Text>
+    </View>
+  );
+}
+
+function OutlierLegend({ day }: { day: DailyExpense }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormatters();
+  return (
+    <View style={styles.legend}>
+      <Icon name="arrow-up" size={14} color="primary" />
+      <Text variant="tab" color="textSecondary" style={styles.legendText}>
+        {t('reports.daily.outlier', {
+          date: formatDate(day.date),
+          amount: formatAmount(day.amount, { trimZeros: true }),
+        })}
       </Text>
     </View>
   );

@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getDayOfMonth, getMonth } from '../../../domain/calendar';
 import type { Amount } from '../../../domain/money';
 import { roundHeadlineAmount, type MonthReport } from '../../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
 import type { AmountStyle } from '../../locales/formatAmount';
 import { FigureCards } from '../common/FigureCards';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 
 const FIGURE_STYLE = { symbol: 'short', trimZeros: true } as const;
 
 export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
+  const { formatAmount, formatDate } = useFormatters();
+  const startDate = useSettings((settings) => settings.startDate);
+  const isPartialMonth = getMonth(startDate) === report.month && getDayOfMonth(startDate) > 1;
   const { expense, income, net, savedIncome, excludedExpense } = report;
 
   function formatFigure(amount: Amount, sign?: AmountStyle['sign']): { value: string; exactValue: string } {
@@ -32,6 +37,11 @@ export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
           { label: t('reports.net'), ...formatFigure(net, 'always'), color: 'text' },
         ]}
       />
+      {isPartialMonth && (
+        <Text variant="caption" color="textSecondary">
+          {t('reports.firstMonth', { date: formatDate(startDate, 'long') })}
+        </Text>
+      )}
       {(savedIncome > 0 || excludedExpense > 0) && (
         <ListGroup>
           {savedIncome > 0 && (

@@ -49,6 +49,12 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
     })
   );
 
+  // The lines begin at the first month with entries: zeros before it would claim that nothing was spent.
+  const firstIndex = trend.findIndex(({ income, expense }) => income > 0 || expense > 0);
+  const points = trend.map(({ month, income, expense }, index) =>
+    index < firstIndex ? { month, income: null, expense: null } : { month, income, expense }
+  );
+
   function renderChart(width: number): ReactNode {
     const labelWidth = width / trend.length;
     return (
@@ -56,7 +62,7 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
         <DirectionRoot isRtl={false}>
           <View style={{ marginStart: labelWidth / 2 - PLOT_INSET.left }}>
             <LineChart
-              data={trend.map(({ month, income, expense }) => ({ month, income, expense }))}
+              data={points}
               xKey="month"
               series={[
                 { yKey: 'income', color: colors.positive, strokeWidth: LINE_WIDTH },
@@ -68,7 +74,7 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
               curve="monotone"
               yDomain={{ includeZero: true, nice: false }}
               legend={false}
-              showDots={false}
+              showDots={firstIndex === trend.length - 1}
               activeDot={{ fill: colors.card, stroke: 'series', strokeWidth: LINE_WIDTH, radius: 4.5 }}
               showHorizontalGridLines={false}
               formatYLabel={formatEmptyLabel}

@@ -4,6 +4,7 @@ export default {
   net: 'الصافي',
   saved: 'ادّخرته تلقائيًا',
   excluded: 'صرفته خارج الميزانية',
+  firstMonth: 'بدأت في {{date}}. الأيام السابقة لا يظهر منها إلا ما سجّلته.',
   empty: {
     title: 'لا أرقام في {{month}}',
     message: 'سجّل مصروفًا أو دخلًا وسأريك أين ذهبت فلوسك.',
@@ -26,6 +27,7 @@ export default {
     title: 'يومًا بيوم',
     average: 'المتوسط {{amount}}',
     budget: 'الميزانية: {{amount}} يوميًا',
+    outlier: 'أعلى من الرسم: {{date}}، {{amount}}',
     summary: 'المصاريف اليومية. المتوسط {{average}}، وأعلى يوم {{date}} بمبلغ {{highest}}.',
   },
   trend: {

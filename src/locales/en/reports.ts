@@ -4,6 +4,7 @@ export default {
   net: 'Net',
   saved: 'Saved automatically',
   excluded: 'Spent outside your budget',
+  firstMonth: 'You started on {{date}}. Earlier days show only what you logged for them.',
   empty: {
     title: 'Nothing to chart in {{month}}',
     message: 'Log an expense or some income and I’ll show you where it went.',
@@ -22,6 +23,7 @@ export default {
     title: 'Day by day',
     average: 'avg {{amount}}',
     budget: 'Budget: {{amount}} a day',
+    outlier: 'Off the chart: {{date}}, {{amount}}',
     summary: 'Daily spending. The average is {{average}}, and the highest day is {{date}} with {{highest}}.',
   },
   trend: {
