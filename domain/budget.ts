@@ -27,11 +27,14 @@ export interface BudgetInput {
 
 export type BudgetLevel = 'green' | 'amber' | 'stopSpending' | 'overBudget';
 
+export type BudgetSource = 'dailyCap' | 'expectedIncome' | 'loggedIncome';
+
 /** Every amount is rounded to the currency's exponent. */
 export interface ActiveBudgetStatus {
   kind: 'active';
   level: BudgetLevel;
   monthBudget: Amount;
+  source: BudgetSource;
   /** Spending before `startDate` that has no entries. It is part of `spentBeforeToday` and `monthSpending`. */
   openingSpend: Amount;
   spentBeforeToday: Amount;
@@ -89,13 +92,24 @@ function calculateMonthBudget(input: BudgetInput, logged: Pick<BudgetTotals, 'in
   return roundAmount(Math.max(expectedSpendable, logged.income - logged.savedIncome), currency);
 }
 
+/** Returns the month's budget before any income is logged. */
+function calculatePlannedBudget(input: BudgetInput): Amount {
+  return calculateMonthBudget(input, { income: 0, savedIncome: 0 });
+}
+
+function getBudgetSource(input: BudgetInput, monthBudget: Amount): BudgetSource {
+  if (input.budget.mode === 'customCap') return 'dailyCap';
+  const isLogged = input.budget.monthlyIncome === null || monthBudget > calculatePlannedBudget(input);
+  return isLogged ? 'loggedIncome' : 'expectedIncome';
+}
+
 /** Without a typed value, the days before the start are assumed to have followed the plan. */
 function calculateOpeningSpend(input: BudgetInput): Amount {
   const { budget, totals, today, startDate, currency } = input;
   const month = getMonth(today);
   if (getMonth(startDate) !== month) return 0;
 
-  const plannedBudget = calculateMonthBudget(input, { income: 0, savedIncome: 0 });
+  const plannedBudget = calculatePlannedBudget(input);
   const assumedSpend = divideAmount(plannedBudget * (getDayOfMonth(startDate) - 1), getDaysInMonth(month), currency);
   return roundAmount(Math.max(0, (budget.openingSpendAmount ?? assumedSpend) - totals.expensesBeforeStart), currency);
 }
@@ -127,6 +141,7 @@ export function calculateBudgetStatus(input: BudgetInput): BudgetStatus {
     kind: 'active',
     level: classifyBudgetLevel(allowance, remainingToday, remainingMonth),
     monthBudget,
+    source: getBudgetSource(input, monthBudget),
     openingSpend,
     spentBeforeToday,
     spentToday,

@@ -6,7 +6,8 @@ import type { LocalDate, Month } from '../../domain/calendar';
 
 export type TabParamList = {
   Home: undefined;
-  Activity: undefined;
+  /** `month` is selected, and any search is cleared. */
+  Activity: { month: Month } | undefined;
   /** `draft` prefills the composer. */
   Chat: { draft?: string } | undefined;
   Reports: undefined;

@@ -15,8 +15,9 @@ import { useAddEntryInMonth } from '../../src/hooks/transaction/useAddEntryInMon
 import { useFormatters } from '../../src/hooks/useFormatters';
 import { useSelectedMonth } from '../../src/hooks/useSelectedMonth';
 import { SPACING } from '../../src/theme/tokens';
+import type { TabScreenProps } from '../navigation/routes';
 
-export function ActivityScreen(): ReactNode {
+export function ActivityScreen({ route }: TabScreenProps<'Activity'>): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const { month, selectMonth } = useSelectedMonth();
@@ -25,6 +26,13 @@ export function ActivityScreen(): ReactNode {
   const [view, setView] = useState<'list' | 'calendar'>('list');
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
+  const [appliedParams, setAppliedParams] = useState<typeof route.params>();
+
+  if (route.params !== undefined && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    selectMonth(route.params.month);
+    setSearchText('');
+  }
 
   function selectView(selectedView: typeof view): void {
     setView(selectedView);

@@ -42,6 +42,23 @@ describe('HomeScreen', () => {
     expect(await screen.findByText(/Tomorrow’s allowance is \$44\.83/)).toBeOnTheScreen();
   });
 
+  it('ends the explanation in the amount over budget when the month is exceeded', async () => {
+    await renderHome(1600);
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Over budget by/ }));
+
+    expect(await screen.findByText('Over budget')).toBeOnTheScreen();
+    expect(screen.queryByText('Over for today')).toBeNull();
+  });
+
+  it('opens March from "See all" on 1 April when the latest entry is in March', async () => {
+    await renderSignedInApp({ seed: (session) => addTransaction(session, { localDate: '2027-03-25' }) });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+
+    expect(await screen.findByRole('button', { name: 'March 2027' })).toBeOnTheScreen();
+  });
+
   it('shows the money in and out of today', async () => {
     await renderHome(20);
 

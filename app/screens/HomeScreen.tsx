@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getMonth } from '../../domain/calendar';
 import { BudgetCard } from '../../src/components/home/BudgetCard';
 import { CHAT_BUTTON_CLEARANCE, ChatButton } from '../../src/components/home/ChatButton';
 import { LatestEntries } from '../../src/components/home/LatestEntries';
@@ -29,6 +30,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
 
   function openChat(): void {
     navigation.navigate('Chat');
+  }
+
+  /** Early in a month, the latest entries belong to the previous one. */
+  function openLatestMonth(): void {
+    const latestDate = summaryQuery.data?.latestEntries[0]?.transaction.localDate ?? today;
+    navigation.navigate('Activity', { month: getMonth(latestDate < today ? latestDate : today) });
   }
 
   function refetchQueries(): void {
@@ -88,7 +95,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
             <LatestEntries
               entries={summaryQuery.data.latestEntries}
               onOpenEntry={({ id }) => navigation.navigate('EditTransaction', { transactionId: id })}
-              onSeeAll={() => navigation.navigate('Activity')}
+              onSeeAll={openLatestMonth}
             />
           </>
         )}

@@ -197,3 +197,16 @@ describe('opening spend for a start on day 18', () => {
     expect(status.openingSpend).toBe(0);
   });
 });
+
+describe('budget source', () => {
+  it.each([
+    ['dailyCap', CAP_50, 5000],
+    ['expectedIncome', { mode: 'auto', monthlyIncome: createAmount(4200) }, 4200],
+    ['loggedIncome', { mode: 'auto', monthlyIncome: createAmount(4200) }, 4350],
+    ['loggedIncome', { mode: 'savingsGoal', savingsGoalMonthly: createAmount(700) }, 100],
+  ])('is %s for %j with a logged income of %d', async (expected, budget, income) => {
+    const status = await loadStatus({ budget, entries: [createIncome(income, '2027-04-01')] });
+
+    expect(status.source).toBe(expected);
+  });
+});

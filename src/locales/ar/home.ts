@@ -40,6 +40,12 @@ export default {
   explanation: {
     title: 'هكذا حسبتها',
     monthBudget: 'ميزانية الشهر',
+    sources: {
+      dailyCap: '{{amount}} في اليوم',
+      expectedIncome: 'من دخلك المتوقع',
+      loggedIncome: 'من الدخل الذي سجّلته',
+    },
+    afterSavings: '{{source}}، بعد الادخار',
     openingSpend: 'ما صرفته قبل أن نبدأ',
     openingSpendAssumed: 'بافتراض التزامك بالخطة',
     spentBeforeToday: 'ما صرفته قبل اليوم',
@@ -48,6 +54,7 @@ export default {
     spentToday: 'ما صرفته اليوم',
     remainingToday: 'المتبقي اليوم',
     overToday: 'الزيادة اليوم',
+    overMonth: 'الزيادة على الميزانية',
     tomorrow: 'إن توقفت هنا فالمتاح غدًا {{amount}}.',
     tomorrowAfterOverspend: 'وزّعت الزيادة على باقي الشهر. المتاح غدًا {{amount}}.',
     overBudget: 'نفدت ميزانية هذا الشهر. نبدأ من جديد أول الشهر القادم.',

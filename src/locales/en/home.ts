@@ -36,6 +36,12 @@ export default {
   explanation: {
     title: 'How I worked it out',
     monthBudget: 'Budget this month',
+    sources: {
+      dailyCap: '{{amount}} a day',
+      expectedIncome: 'From your expected income',
+      loggedIncome: 'From the income you logged',
+    },
+    afterSavings: '{{source}}, after savings',
     openingSpend: 'Spent before you started',
     openingSpendAssumed: 'Assumed on plan',
     spentBeforeToday: 'Spent before today',
@@ -44,6 +50,7 @@ export default {
     spentToday: 'Spent today',
     remainingToday: 'Left today',
     overToday: 'Over for today',
+    overMonth: 'Over budget',
     tomorrow: 'Stop here and tomorrow’s allowance is {{amount}}.',
     tomorrowAfterOverspend: 'I’ve spread it over the rest of the month. Tomorrow’s allowance is {{amount}}.',
     overBudget: 'This month’s budget is used up. You get a fresh one on the 1st.',

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ActiveBudgetStatus } from '../../../domain/budget';
+import type { Amount } from '../../../domain/money';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Text, type TextProps } from '../ui/Text';
+import { LEVEL_COLORS } from './allowanceView';
+
+interface FigureRowProps extends Pick<TextProps, 'color'> {
+  title: string;
+  subtitle?: string;
+  value: string;
+}
+
+function FigureRow({ value, color, ...rowProps }: FigureRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Text variant="label" color={color}>
+          {value}
+        </Text>
+      }
+    />
+  );
+}
+
+/** The arithmetic that ends in the card's figure: what is left today, or the amount over the month's budget. */
+export function AllowanceCalculation({ status }: { status: ActiveBudgetStatus }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const budget = useSettings((settings) => settings.budget);
+  const isOverBudget = status.level === 'overBudget';
+  const hasSavings = budget.mode === 'savingsGoal' || (budget.mode === 'auto' && budget.spendablePct < 100);
+  const source = t(`home.explanation.sources.${status.source}`, {
+    amount: formatAmount(budget.dailyCap ?? 0, { trimZeros: true }),
+  });
+
+  function formatFigure(amount: Amount): string {
+    return formatAmount(amount, { symbol: 'short' });
+  }
+
+  const spentTodayRow = <FigureRow title={t('home.explanation.spentToday')} value={formatFigure(-status.spentToday)} />;
+
+  return (
+    <>
+      <ListGroup>
+        <FigureRow
+          title={t('home.explanation.monthBudget')}
+          subtitle={hasSavings ? t('home.explanation.afterSavings', { source }) : source}
+          value={formatFigure(status.monthBudget)}
+        />
+        {status.openingSpend > 0 && (
+          <FigureRow
+            title={t('home.explanation.openingSpend')}
+            subtitle={budget.openingSpendAmount === null ? t('home.explanation.openingSpendAssumed') : undefined}
+            value={formatFigure(-status.openingSpend)}
+          />
+        )}
+        <FigureRow
+          title={t('home.explanation.spentBeforeToday')}
+          value={formatFigure(status.openingSpend - status.spentBeforeToday)}
+        />
+        {isOverBudget && spentTodayRow}
+        {isOverBudget && (
+          <FigureRow
+            title={t('home.explanation.overMonth')}
+            value={formatFigure(-status.remainingMonth)}
+            color={LEVEL_COLORS.overBudget}
+          />
+        )}
+        <FigureRow
+          title={t('home.explanation.remainingDays')}
+          value={isOverBudget ? String(status.remainingDayCount) : `÷ ${status.remainingDayCount}`}
+        />
+      </ListGroup>
+      {!isOverBudget && (
+        <ListGroup>
+          <FigureRow title={t('home.explanation.allowance')} value={formatFigure(status.allowance)} />
+          {spentTodayRow}
+          <FigureRow
+            title={t(status.remainingToday < 0 ? 'home.explanation.overToday' : 'home.explanation.remainingToday')}
+            value={formatFigure(Math.abs(status.remainingToday))}
+            color={LEVEL_COLORS[status.level]}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
