@@ -40,6 +40,14 @@ describe('OnboardingScreen', () => {
     expect(await card.findByText('$50.00')).toBeOnTheScreen();
   });
 
+  it('shows the assumed 850 as the placeholder of the opening spend on the 18th', async () => {
+    await startOnboarding('2027-04-18T12:00:00');
+
+    await enterDailyCap('50');
+
+    expect(await screen.findByPlaceholderText('850')).toBeOnTheScreen();
+  });
+
   it('spreads the 1,300 left after an opening spend of 200 over the last 13 days', async () => {
     await startOnboarding('2027-04-18T12:00:00');
     await enterDailyCap('50');

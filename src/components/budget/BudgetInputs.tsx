@@ -23,7 +23,7 @@ function translateError(t: TFunction, error: FieldError | undefined): string | u
 }
 
 /** The main amount of a step, in large type. */
-export function BudgetAmountCard({ form, name }: BudgetAmountProps): ReactNode {
+export function BudgetAmountCard({ form, name, placeholder }: BudgetAmountProps & { placeholder?: string }): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -37,6 +37,7 @@ export function BudgetAmountCard({ form, name }: BudgetAmountProps): ReactNode {
             ref={field.ref}
             label={t(`budget.fields.${name}`)}
             value={field.value}
+            placeholder={placeholder}
             onChangeText={field.onChange}
             error={translateError(t, fieldState.error)}
           />

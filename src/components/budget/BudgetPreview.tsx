@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDraftBudget, type BudgetFormApi } from '../../hooks/budget/useBudgetForm';
+import { useBudgetDraft, type BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useBudgetStatus } from '../../hooks/useBudgetStatus';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MascotBubble } from '../ui/MascotBubble';
@@ -9,9 +9,10 @@ import { MascotBubble } from '../ui/MascotBubble';
 export function BudgetPreview({ form }: { form: BudgetFormApi }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
-  const draftBudget = useDraftBudget(form);
+  const { draftBudget, hasInvalidText } = useBudgetDraft(form);
   const status = useBudgetStatus(draftBudget).data;
 
+  if (hasInvalidText) return <MascotBubble>{t('budget.preview.invalid')}</MascotBubble>;
   if (draftBudget === undefined || status === undefined || status.kind === 'noBudget') {
     return <MascotBubble>{t('budget.preview.incomplete')}</MascotBubble>;
   }

@@ -9,7 +9,6 @@ import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
 import { useFittedFontSize } from '../ui/useFittedFontSize';
 
-const PLACEHOLDER = '0';
 const CODE_SCALE = 0.56;
 
 interface AmountFieldProps {
@@ -17,13 +16,13 @@ interface AmountFieldProps {
   /** The text as typed. */
   value: string;
   onChangeText: (text: string) => void;
+  placeholder?: string;
   onBlur?: () => void;
   error?: string;
   color?: ColorName;
   /** The label is still read by screen readers. */
   isLabelHidden?: boolean;
   autoFocus?: boolean;
-  editable?: boolean;
   ref?: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
@@ -31,6 +30,7 @@ interface AmountFieldProps {
 export function AmountField({
   label,
   value,
+  placeholder = '0',
   error,
   color = 'text',
   isLabelHidden,
@@ -41,7 +41,7 @@ export function AmountField({
   const { currencySymbol } = useFormatters();
   const inputRef = useRef<NativeTextInput>(null);
   const { fontSize, onLayout } = useFittedFontSize(
-    value.length + currencySymbol.length + 1,
+    (value || placeholder).length + currencySymbol.length + 1,
     TEXT_VARIANTS.hero.fontSize
   );
   const isCode = currencySymbol.length > 1;
@@ -75,14 +75,14 @@ export function AmountField({
             allowFontScaling={false}
             style={[styles.sizer, { fontSize, lineHeight: fontSize * 1.4 }]}
           >
-            {value || PLACEHOLDER}
+            {value || placeholder}
           </Text>
           <TextInput
             {...inputProps}
             ref={inputRef}
             accessibilityLabel={label}
             value={value}
-            placeholder={PLACEHOLDER}
+            placeholder={placeholder}
             inputMode="decimal"
             allowFontScaling={false}
             style={[styles.input, { fontSize, color: colors[color] }]}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
+import { useBudgetDraft, type BudgetFormApi } from '../../hooks/budget/useBudgetForm';
+import { useBudgetStatus } from '../../hooks/useBudgetStatus';
+import { useFormatters } from '../../hooks/useFormatters';
 import { BudgetAmountCard } from '../budget/BudgetInputs';
 import { BudgetModeFields } from '../budget/BudgetModeFields';
 import { BudgetPreview } from '../budget/BudgetPreview';
@@ -25,11 +27,16 @@ export function BudgetStep({ form, ...stepProps }: BudgetStepProps): ReactNode {
 
 export function OpeningSpendStep({ form, ...stepProps }: BudgetStepProps): ReactNode {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const status = useBudgetStatus(useBudgetDraft(form).draftBudget).data;
+  // An empty field stands for the assumed amount, not for 0.
+  const assumedAmount = status?.kind === 'active' ? status.openingSpend : 0;
+  const placeholder = formatAmount(assumedAmount, { symbol: 'never', trimZeros: true });
 
   return (
     <OnboardingStep {...stepProps} title={t('onboarding.openingSpend.title')}>
       <Text color="textSecondary">{t('onboarding.openingSpend.message')}</Text>
-      <BudgetAmountCard form={form} name="openingSpendAmount" />
+      <BudgetAmountCard form={form} name="openingSpendAmount" placeholder={placeholder} />
       <BudgetPreview form={form} />
     </OnboardingStep>
   );

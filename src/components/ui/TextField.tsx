@@ -25,13 +25,21 @@ export function TextField({ label, error, hint, suffix, isPassword, ...inputProp
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isDisabled = inputProps.editable === false;
 
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="caption" color="textSecondary">
         {label}
       </Text>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          isDisabled && styles.disabled,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         <TextInput
           {...(isPassword && PASSWORD_INPUT_PROPS)}
           {...inputProps}
@@ -82,6 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  disabled: { backgroundColor: colors.field },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.negative },
   input: { flex: 1, minHeight: 50, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

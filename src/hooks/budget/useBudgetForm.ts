@@ -17,9 +17,16 @@ export function useBudgetForm(): BudgetFormApi {
   });
 }
 
-/** Returns the settings that the form would save now, or undefined while a field is invalid. */
-export function useDraftBudget({ control }: BudgetFormApi): BudgetSettings | undefined {
+interface BudgetDraft {
+  /** The settings that the form would save now, or undefined while a field is invalid or missing. */
+  draftBudget: BudgetSettings | undefined;
+  /** False when the only fault is an empty required field. */
+  hasInvalidText: boolean;
+}
+
+export function useBudgetDraft({ control }: BudgetFormApi): BudgetDraft {
   const savedBudget = useSettings((settings) => settings.budget);
   const currency = useSettings((settings) => settings.currency);
-  return createBudgetFormSchema(savedBudget, currency).safeParse(useWatch({ control })).data;
+  const { data, error } = createBudgetFormSchema(savedBudget, currency).safeParse(useWatch({ control }));
+  return { draftBudget: data, hasInvalidText: error?.issues.some(({ message }) => message !== 'empty') ?? false };
 }

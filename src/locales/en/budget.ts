@@ -23,6 +23,7 @@ export default {
   },
   preview: {
     incomplete: 'Give me an amount and I’ll work out your daily allowance.',
+    invalid: 'Something here doesn’t add up yet. Fix it and I’ll work out your allowance.',
     noIncome: 'Income not steady? Leave it empty and I’ll budget from whatever you log.',
     active: 'That’s {{monthBudget}} this month and {{allowance}} today. Leftovers roll over.',
     overBudget: 'That’s {{monthBudget}} this month, and you’ve already spent more.',
