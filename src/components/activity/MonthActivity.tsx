@@ -33,13 +33,12 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
   const days = useMemo(() => groupByDay(matches), [matches]);
   const isSearching = query.trim() !== '';
   const calendar = isCalendarSelected ? <CalendarGrid month={entries.month} days={days} /> : undefined;
-  const header = isSearching ? <EntryTotals transactions={matches} /> : calendar;
   const month = formatMonth(entries.month, 'name');
 
   if (matches.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
-        {header}
+        {!isSearching && calendar}
         {isSearching ? (
           <EmptyState
             title={t('activity.noMatches.title', { month })}
@@ -66,7 +65,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
         key={[entries.month, isCalendarSelected, isSearching].join()}
         days={days}
         categoriesById={entries.categoriesById}
-        header={header}
+        header={isSearching ? <EntryTotals transactions={matches} /> : calendar}
       />
       {!isSearching && !isCalendarSelected && <AddEntryButton onPress={onAddEntry} />}
     </>

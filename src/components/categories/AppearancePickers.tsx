@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ACCENT_COLORS, getAccentColors } from '../../theme/colors';
+import { getAccentColors } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
@@ -28,7 +28,20 @@ interface OptionGridProps extends PickerProps {
 }
 
 /** Includes the colour of every seeded category, and fills two rows. */
-const CATEGORY_COLORS = [...ACCENT_COLORS, '#0891B2', '#D4183D', '#92400E', '#62667F'];
+const CATEGORY_COLORS = [
+  { name: 'indigo', color: '#4560E6' },
+  { name: 'orange', color: '#EA580C' },
+  { name: 'teal', color: '#0D9488' },
+  { name: 'pink', color: '#DB2777' },
+  { name: 'purple', color: '#7C3AED' },
+  { name: 'blue', color: '#0284C7' },
+  { name: 'gold', color: '#CA8A04' },
+  { name: 'green', color: '#16A34A' },
+  { name: 'cyan', color: '#0891B2' },
+  { name: 'red', color: '#D4183D' },
+  { name: 'brown', color: '#92400E' },
+  { name: 'grey', color: '#62667F' },
+] as const;
 
 function OptionGrid({ title, options, value, onChange }: OptionGridProps): ReactNode {
   const styles = useStyles();
@@ -60,9 +73,9 @@ export function ColorPicker(props: PickerProps): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const styles = useStyles();
-  const options = CATEGORY_COLORS.map((color, index) => ({
+  const options = CATEGORY_COLORS.map(({ name, color }) => ({
     value: color,
-    label: t('settings.categories.colorOption', { number: index + 1 }),
+    label: t(`settings.categories.colors.${name}`),
     content: <View style={[styles.swatch, { backgroundColor: getAccentColors(color, isDark).icon }]} />,
   }));
   return <OptionGrid {...props} title={t('settings.categories.color')} options={options} />;
@@ -86,5 +99,5 @@ const useStyles = createStyles(({ colors }) => ({
   cell: { width: '16.6%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 2, borderRadius: 17, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
-  swatch: { width: 38, height: 26, borderRadius: RADII.full },
+  swatch: { width: 32, height: 32, borderRadius: RADII.tile },
 }));

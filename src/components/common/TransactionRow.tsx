@@ -38,7 +38,7 @@ export const TransactionRow = memo(function TransactionRow({
   const title = capitalizeFirstLetter(note) || categoryName;
   const isTimeShown = timestamp === 'time' || localDate === today;
   const timestampText = isTimeShown ? formatInstantTime(occurredAt) : formatRelativeDay(localDate);
-  const subtitle = note ? `${categoryName} · ${timestampText}` : timestampText;
+  const subtitle = title === categoryName ? timestampText : `${categoryName} · ${timestampText}`;
   const markedSource = source === 'voice' || source === 'split' ? source : null;
   const amount = toSignedAmount(transaction);
 

@@ -56,7 +56,7 @@ export function EmptyState({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
-  fullContainer: { flexGrow: 1, paddingVertical: SPACING.xl },
+  fullContainer: { flexGrow: 1, paddingVertical: SPACING.xl, paddingHorizontal: SPACING.gutter },
   disc: {
     alignSelf: 'center',
     marginBottom: SPACING.xs,

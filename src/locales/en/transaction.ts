@@ -20,7 +20,7 @@ export default {
   delete: {
     button: 'Delete entry',
     title: 'Delete this entry?',
-    message: '{{amount}} will come off your budget and reports. This can’t be undone.',
+    message: '{{amount}} will no longer count in your budget or reports. This can’t be undone.',
     done: 'Entry deleted',
   },
   split: {
