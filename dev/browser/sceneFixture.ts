@@ -11,8 +11,8 @@ export interface SceneFixture {
   login: { email: string; password: string } | null;
   storageEntries: [string, string][];
   databaseBase64: string;
-  /** `openError` fails to open the database; `readError` and `readStall` affect every SELECT. */
-  databaseFault?: 'openError' | 'readError' | 'readStall';
+  /** `openError` and `openStall` affect opening the database; `readError` and `readStall` affect every SELECT. */
+  databaseFault?: 'openError' | 'openStall' | 'readError' | 'readStall';
 }
 
 declare global {
@@ -23,6 +23,7 @@ declare global {
 
 async function openFixtureDatabase({ databaseBase64, databaseFault }: SceneFixture): Promise<SqliteConnection> {
   if (databaseFault === 'openError') throw new Error('databaseFault=openError');
+  if (databaseFault === 'openStall') return new Promise(() => undefined);
   const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
   const connection = createConnection(await deserializeDatabaseAsync(bytes));
 

@@ -31,6 +31,15 @@ const authScene: Scene = {
   },
 };
 
+const launchScene: Scene = {
+  name: 'launch',
+  databaseFault: 'openStall',
+  async run({ page, capture }) {
+    await page.getByRole('progressbar').waitFor();
+    await capture('launch');
+  },
+};
+
 const recoveryScene: Scene = {
   name: 'recovery',
   databaseFault: 'openError',
@@ -40,4 +49,4 @@ const recoveryScene: Scene = {
   },
 };
 
-export const coreScenes: Scene[] = [authScene, recoveryScene, ...onboardingScenes, ...homeScenes];
+export const coreScenes: Scene[] = [launchScene, authScene, recoveryScene, ...onboardingScenes, ...homeScenes];
