@@ -69,6 +69,8 @@ export default {
     overspentToday: '{{amount}} over for today.',
     overBudget: 'Over budget by {{amount}}.',
     savedPortion: '{{amount}} goes to savings.',
+    categoryChanged: 'It’s under {{category}} now.',
+    dateChanged: 'New date: {{date}}.',
     excluded: 'Kept out of your budget.',
     timeout: 'That took too long, so I logged nothing. Retry, or say it another way.',
     undone: 'Undone: {{item}}, {{amount}}.',

@@ -6,8 +6,11 @@ import { toInstant, toLocalTime } from '../../../domain/calendar';
 import type { ReplyDraft } from '../../../domain/chat';
 import type { CorrectionTarget } from '../../../domain/conversation';
 import { createAmount } from '../../../domain/money';
+import { getCategoryName } from '../../locales/categoryName';
+import { formatRelativeDay } from '../../locales/formatDate';
 import { undoSplit } from '../groupChat/undoSplit';
 import { updateSplitExpense } from '../groups/splitExpenses';
+import { getToday } from '../session';
 import { updateTransaction, type TransactionFields } from '../transactions';
 import { describeEntryEffect, joinReplySentences } from './budgetSentences';
 import { findCategoryByKey } from './entryCategory';
@@ -36,7 +39,7 @@ async function correctTransaction(
   id: string,
   correction: Correction
 ): Promise<ReplyDraft | null> {
-  const { session, executor, language } = context;
+  const { session, executor, language, t } = context;
   const current = await findTransaction(executor, id);
   if (current === null) return null;
 
@@ -50,8 +53,11 @@ async function correctTransaction(
   });
   if (transaction === null) return null;
 
+  const date = correction.date && formatRelativeDay(correction.date, language, getToday(session));
   const text = joinReplySentences([
     await renderReplyTemplate(session, language, 'neutral', createReplyValues(context, transaction)),
+    category ? t('chat.reply.categoryChanged', { category: getCategoryName(category, language) }) : null,
+    date ? t('chat.reply.dateChanged', { date }) : null,
     await describeEntryEffect(context, transaction),
   ]);
   return { text, mood: 'neutral', attachments: [{ kind: 'entry', transactionId: id }] };

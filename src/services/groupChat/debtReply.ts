@@ -5,23 +5,27 @@ import { formatAmount } from '../../locales/formatAmount';
 import { getTransferWording, isolateName } from '../../locales/formatMembers';
 import { getTranslator } from '../../locales/i18n';
 
-/** States each open transfer on its own line, after `introduction`, and links to their groups. */
+/** States each open transfer on its own line under its group's name, after `introduction`, and links to the groups. */
 export function createDebtReply(
   transfers: readonly SettlementDetail[],
   { introduction, language, currency }: { introduction: string; language: Language; currency: string }
 ): ReplyDraft {
-  const lines = transfers.map((transfer) => {
+  const t = getTranslator(language);
+
+  function formatLine(transfer: SettlementDetail): string {
     const { direction, names } = getTransferWording(transfer, language);
-    return getTranslator(language)(`groupChat.debts.${direction}`, {
-      ...names,
-      amount: formatAmount(transfer.amount, { language, currency, trimZeros: true }),
-      group: isolateName(transfer.groupName, language),
-    });
+    const amount = formatAmount(transfer.amount, { language, currency, trimZeros: true });
+    return t(`groupChat.debts.${direction}`, { ...names, amount });
+  }
+
+  const groupNameById = new Map(transfers.map(({ groupId, groupName }) => [groupId, groupName]));
+  const sections = Array.from(groupNameById, ([id, name]) => {
+    const heading = t('groupChat.debts.groupHeading', { group: isolateName(name, language) });
+    return [heading, ...transfers.filter(({ groupId }) => groupId === id).map(formatLine)].join('\n');
   });
-  const groupIds = new Set(transfers.map(({ groupId }) => groupId));
   return {
-    text: [introduction, ...lines].join('\n'),
+    text: [introduction, ...sections].join('\n\n'),
     mood: 'neutral',
-    attachments: Array.from(groupIds, (groupId) => ({ kind: 'groupLink', groupId })),
+    attachments: Array.from(groupNameById.keys(), (groupId) => ({ kind: 'groupLink', groupId })),
   };
 }
