@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { parseAmountText, parseDecimalText, type AmountTextError } from './amountText';
 import { getDayOfMonth, getMonth, type LocalDate } from './calendar';
-import { formatDecimal, type Amount } from './money';
+import { formatShortDecimal, type Amount } from './money';
 import { BUDGET_MODES, type BudgetMode, type BudgetSettings } from './settings';
 import { normalizeText } from './text';
 
@@ -27,7 +27,7 @@ export function isOpeningSpendApplicable(startDate: LocalDate, today: LocalDate)
 }
 
 function formatFieldText(amount: Amount | null, currency: string): string {
-  return amount === null ? '' : formatDecimal(amount, currency).replace(/\.0+$/, '');
+  return amount === null ? '' : formatShortDecimal(amount, currency);
 }
 
 export function toBudgetFormValues(budget: BudgetSettings, currency: string): BudgetFormValues {

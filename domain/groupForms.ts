@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { cleanName, findGroupNameError, findMemberNameError, type NameError } from './groupNames';
+import { findGroupNameError, findMemberNameError, type NameError } from './groupNames';
+import { collapseWhitespace } from './text';
 
 export interface GroupFormOutput {
   name: string;
@@ -39,7 +40,7 @@ export function appendMemberNames(
   const allNames = [...memberNames];
   for (const name of memberText
     .split(/[,،\n]/)
-    .map(cleanName)
+    .map(collapseWhitespace)
     .filter(Boolean)) {
     const error = findMemberNameError(name, allNames);
     if (error !== null) return { isValid: false, error };
@@ -54,7 +55,7 @@ export function createGroupFormSchema(groupNames: readonly string[]): z.ZodType<
     .object({ name: createNameSchema('group', groupNames), memberNames: z.array(z.string()), memberText: z.string() })
     .transform(({ name, memberNames, memberText }, context) => {
       const result = appendMemberNames(memberNames, memberText);
-      if (result.isValid) return { name: cleanName(name), memberNames: result.memberNames };
+      if (result.isValid) return { name: collapseWhitespace(name), memberNames: result.memberNames };
       context.addIssue({ code: 'custom', path: ['memberText'], message: result.error });
       return z.NEVER;
     });

@@ -1,5 +1,5 @@
 import { SELF_NAME } from './api/parseMessage';
-import { normalizeText, removeInvisibleCharacters } from './text';
+import { collapseWhitespace, normalizeText, removeInvisibleCharacters } from './text';
 
 export const MAX_GROUP_NAME_LENGTH = 40;
 export const MAX_MEMBER_NAME_LENGTH = 30;
@@ -8,11 +8,6 @@ export const MAX_MEMBER_NAME_LENGTH = 30;
 const RESERVED_MEMBER_NAMES = [SELF_NAME, 'I', 'You', 'Everyone', 'Everybody', 'أنا', 'أنت', 'الكل', 'الجميع'];
 
 export type NameError = 'empty' | 'tooLong' | 'duplicate' | 'reserved';
-
-/** Returns the name as it is stored: trimmed, with single spaces. */
-export function cleanName(name: string): string {
-  return name.replace(/\s+/g, ' ').trim();
-}
 
 export function isSameName(first: string, second: string): boolean {
   return normalizeText(first) === normalizeText(second);
@@ -38,7 +33,7 @@ export function listUniqueNames(names: readonly string[]): string[] {
 
 function findNameError(name: string, existingNames: readonly string[], maxLength: number): NameError | null {
   if (removeInvisibleCharacters(name).trim() === '') return 'empty';
-  if (cleanName(name).length > maxLength) return 'tooLong';
+  if (collapseWhitespace(name).length > maxLength) return 'tooLong';
   return includesName(existingNames, name) ? 'duplicate' : null;
 }
 

@@ -47,3 +47,8 @@ export function sumAmounts(amounts: readonly Amount[]): Amount {
 export function formatDecimal(amount: Amount, currency: string): string {
   return toMajorUnits(roundAmount(amount, currency)).toFixed(getCurrencyExponent(currency));
 }
+
+/** Like `formatDecimal`, without decimals that are all zero: "45" and "45.50". */
+export function formatShortDecimal(amount: Amount, currency: string): string {
+  return formatDecimal(amount, currency).replace(/\.0+$/, '');
+}

@@ -34,14 +34,18 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
 }
 
+/** Trims the text and replaces each run of whitespace with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Returns a comparison key that ignores case, diacritics, Arabic spelling variants, digit script and spacing. */
 export function normalizeText(text: string): string {
-  return normalizeDigits(removeInvisibleCharacters(text).normalize('NFKD'))
+  const key = normalizeDigits(removeInvisibleCharacters(text).normalize('NFKD'))
     .replace(DIACRITICS, '')
     .toLowerCase()
-    .replace(VARIANT_CHARACTERS, (character) => CANONICAL_CHARACTERS[character] ?? character)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(VARIANT_CHARACTERS, (character) => CANONICAL_CHARACTERS[character] ?? character);
+  return collapseWhitespace(key);
 }
 
 /** Returns the language with more words in the text; Arabic wins a tie, and text without words gives `fallback`. */

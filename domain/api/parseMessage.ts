@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import type { LocalDate } from '../calendar';
 import { currencyCodeSchema } from '../currency';
 import { MAX_MAJOR_UNITS } from '../money';
 import { MAX_NOTE_LENGTH, TRANSACTION_TYPES } from '../transaction';
 
 export const MAX_MESSAGE_LENGTH = 1000;
-export const MAX_CONTEXT_NAME_LENGTH = 60;
+const MAX_CONTEXT_NAME_LENGTH = 60;
 export const MAX_CONTEXT_NAME_COUNT = 500;
 
 /** The name of the signed-in user in `memberNames`, `payer`, `sharedBy` and `excludeNames`. */
@@ -162,4 +163,9 @@ export function listEntries(response: ParseResponse): ParsedEntry[] {
   if (response.intent === 'chat' || response.intent === 'unclear') return [];
   const { additionalEntries, parser: _parser, ...firstEntry } = response;
   return [firstEntry, ...additionalEntries];
+}
+
+/** Returns the entry's day in the time zone in which its message was typed. */
+export function getEntryDate({ occurredAt }: Pick<ParsedEntry, 'occurredAt'>): LocalDate {
+  return occurredAt.slice(0, 'YYYY-MM-DD'.length);
 }

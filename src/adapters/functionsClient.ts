@@ -56,24 +56,24 @@ function sendWithTimeout<Body>(
 
   return new Promise((resolve) => {
     const controller = new AbortController();
-    const timer = setTimeout(() => cancel('timeout'), REQUEST_TIMEOUT_MS);
-    const handleAbort = (): void => cancel('aborted');
+    const timer = setTimeout(() => cancelRequest('timeout'), REQUEST_TIMEOUT_MS);
+    const handleAbort = (): void => cancelRequest('aborted');
 
-    function settle(result: FunctionResult<Body>): void {
+    function settleRequest(result: FunctionResult<Body>): void {
       clearTimeout(timer);
       callerSignal.removeEventListener('abort', handleAbort);
       resolve(result);
     }
 
-    function cancel(failure: FunctionFailure): void {
-      settle({ isOk: false, failure });
+    function cancelRequest(failure: FunctionFailure): void {
+      settleRequest({ isOk: false, failure });
       controller.abort();
     }
 
     callerSignal.addEventListener('abort', handleAbort);
-    send(controller.signal).then(settle, (error: unknown) => {
+    send(controller.signal).then(settleRequest, (error: unknown) => {
       const isRejectedUser = error instanceof AuthError && error.code === 'signedOut';
-      settle({ isOk: false, failure: isRejectedUser ? 'unauthenticated' : 'unreachable' });
+      settleRequest({ isOk: false, failure: isRejectedUser ? 'unauthenticated' : 'unreachable' });
     });
   });
 }

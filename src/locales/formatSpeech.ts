@@ -1,4 +1,4 @@
-import { removeInvisibleCharacters, type Language } from '../../domain/text';
+import { collapseWhitespace, removeInvisibleCharacters, type Language } from '../../domain/text';
 import { getCurrencyName, getCurrencySymbol } from './currencyLabels';
 
 export const MAX_SPEECH_LENGTH = 140;
@@ -41,6 +41,6 @@ function truncateSpeech(text: string): string {
 
 /** Converts a reply to at most MAX_SPEECH_LENGTH characters for a speech engine. Empty when nothing can be spoken. */
 export function formatSpeech(replyText: string, language: Language, currency: string): string {
-  const plainText = removeInvisibleCharacters(replyText).replace(EMOJI, ' ').replace(/\s+/g, ' ').trim();
+  const plainText = collapseWhitespace(removeInvisibleCharacters(replyText).replace(EMOJI, ' '));
   return truncateSpeech(replaceAmounts(plainText, language, currency));
 }

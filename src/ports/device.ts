@@ -1,4 +1,4 @@
-import type { Settings } from '../../domain/settings';
+import type { ThemePreference } from '../../domain/settings';
 import type { Language } from '../../domain/text';
 
 export interface Clock {
@@ -26,7 +26,7 @@ export interface Device {
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Sets the theme of the views that the system draws for the app, such as dialogs and the share sheet. */
-  setNativeTheme(theme: Settings['theme']): void;
+  setNativeTheme(theme: ThemePreference): void;
   /** Never throws: a device without haptics does nothing. */
   playHaptic(pattern: 'tap' | 'success' | 'warning'): void;
 }

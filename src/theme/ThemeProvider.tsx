@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+
+import type { ThemePreference } from '../../domain/settings';
 import { getTheme, ThemeContext } from './theme';
 
 interface ThemeProviderProps {
-  preference: 'system' | 'light' | 'dark';
+  preference: ThemePreference;
   isRtl: boolean;
   children: ReactNode;
 }

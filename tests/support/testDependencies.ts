@@ -10,7 +10,7 @@ import { createMemoryStorage } from './memoryStorage';
 import { createSqlJsDatabaseFiles } from './sqlJsDatabaseFiles';
 
 /** Day 1 of a 30-day month, a Thursday. */
-export const DEFAULT_NOW = '2027-04-01T12:00:00+03:00';
+const DEFAULT_NOW = '2027-04-01T12:00:00+03:00';
 
 function createFakeClock(initialNow) {
   let now = initialNow;

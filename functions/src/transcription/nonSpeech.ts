@@ -1,4 +1,4 @@
-import { normalizeText } from '../../../domain/text';
+import { collapseWhitespace, normalizeText } from '../../../domain/text';
 
 /** Sentences that speech models generate for silence or noise. */
 const HALLUCINATED_SENTENCES = [
@@ -35,5 +35,5 @@ const NON_SPEECH_KEYS = new Set(['', ...HALLUCINATED_SENTENCES.map(createSentenc
 export function removeNonSpeech(transcript: string): string {
   const text = transcript.replace(SOUND_LABELS, ' ');
   const hasSpeech = text.split(SENTENCE_BOUNDARY).some((sentence) => !NON_SPEECH_KEYS.has(createSentenceKey(sentence)));
-  return hasSpeech ? text.replace(/\s+/g, ' ').trim() : '';
+  return hasSpeech ? collapseWhitespace(text) : '';
 }

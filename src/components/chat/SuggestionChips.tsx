@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { formatDecimal } from '../../../domain/money';
+import { formatShortDecimal } from '../../../domain/money';
 import { useFrequentEntries } from '../../hooks/chat/useFrequentEntries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeFirstLetter } from '../../locales/capitalize';
@@ -19,7 +19,7 @@ export function SuggestionChips({ onFill, onAsk }: SuggestionChipsProps): ReactN
   const { t } = useTranslation();
   const { currency } = useFormatters();
   const entryTexts = useFrequentEntries().map(
-    ({ note, amount }) => `${capitalizeFirstLetter(note)} ${formatDecimal(amount, currency).replace(/\.0+$/, '')}`
+    ({ note, amount }) => `${capitalizeFirstLetter(note)} ${formatShortDecimal(amount, currency)}`
   );
   const remainingQuestion = t('chat.chips.remainingToday');
   const totalQuestion = t('chat.chips.monthTotal');

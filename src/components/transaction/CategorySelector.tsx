@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Category } from '../../../domain/category';
-import { LANGUAGES } from '../../../domain/text';
 import type { TransactionType } from '../../../domain/transaction';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getCategoryName } from '../../locales/categoryName';
+import { getCategoryName, listCategoryNames } from '../../locales/categoryName';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/tokens';
 import { CategoryTile } from '../common/CategoryTile';
@@ -71,7 +70,7 @@ function CategoryGrid({
         options={options.map((category) => ({
           value: category.id,
           label: getCategoryName(category, language),
-          keywords: LANGUAGES.map((nameLanguage) => getCategoryName(category, nameLanguage)).join(' '),
+          keywords: listCategoryNames(category).join(' '),
           leading: <CategoryTile category={category} size={34} />,
         }))}
         value={value}

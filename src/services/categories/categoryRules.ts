@@ -1,6 +1,6 @@
 import { MAX_CATEGORY_NAME_LENGTH, type Category } from '../../../domain/category';
-import { LANGUAGES, normalizeText, removeInvisibleCharacters } from '../../../domain/text';
-import { getCategoryName } from '../../locales/categoryName';
+import { collapseWhitespace, normalizeText, removeInvisibleCharacters } from '../../../domain/text';
+import { listCategoryNames } from '../../locales/categoryName';
 
 /** Every custom name is sent with each chat message, which bounds how many there can be. */
 export const MAX_CATEGORY_COUNT = 100;
@@ -8,12 +8,7 @@ export const MAX_CATEGORY_COUNT = 100;
 export type CategoryNameError = 'empty' | 'tooLong' | 'duplicate';
 
 export function cleanCategoryName(text: string): string {
-  return removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim();
-}
-
-/** A seeded category has a name in each language, and both stay reserved whichever language the app shows. */
-export function listCategoryNames(category: Category): string[] {
-  return LANGUAGES.map((language) => getCategoryName(category, language));
+  return collapseWhitespace(removeInvisibleCharacters(text));
 }
 
 /** Names that differ only in case, diacritics or Arabic spelling are duplicates, because chat cannot tell them apart. */

@@ -1,8 +1,9 @@
 import type { Executor } from '../../../db/database';
 import { deleteCategory, insertCategory, listCategories, replaceCategory } from '../../../db/queries/categories';
 import { isSeededCategoryId, OTHER_CATEGORY_ID, type Category } from '../../../domain/category';
+import { listCategoryNames } from '../../locales/categoryName';
 import type { Session } from '../session';
-import { cleanCategoryName, findCategoryNameError, listCategoryNames, MAX_CATEGORY_COUNT } from './categoryRules';
+import { cleanCategoryName, findCategoryNameError, MAX_CATEGORY_COUNT } from './categoryRules';
 
 export interface CategoryFields extends Pick<Category, 'kind' | 'icon' | 'color'> {
   name: string;

@@ -1,4 +1,4 @@
-import type { ParsedEntry } from '../../../domain/api/parseMessage';
+import { getEntryDate, type ParsedEntry } from '../../../domain/api/parseMessage';
 import type { ChatAttachment, ReplyDraft } from '../../../domain/chat';
 import { createAmount } from '../../../domain/money';
 import { selectDominantMood } from '../../../domain/mood';
@@ -20,8 +20,7 @@ async function logEntry(context: MessageContext, type: TransactionType, entry: P
     amount: createAmount(entry.amount),
     categoryId: await selectCategoryId(context, entry, type),
     occurredAt: entry.occurredAt,
-    // `occurredAt` carries the UTC offset of the time zone in which the message was typed.
-    localDate: entry.occurredAt.slice(0, 'YYYY-MM-DD'.length),
+    localDate: getEntryDate(entry),
     note: entry.note,
     excluded: entry.excluded,
     source: message.audioDurationSec === null ? 'text' : 'voice',

@@ -1,6 +1,6 @@
 import type { Executor } from '../../../db/database';
 import { listGroups } from '../../../db/queries/groups';
-import { SELF_NAME, type ParsedEntry } from '../../../domain/api/parseMessage';
+import { getEntryDate, SELF_NAME, type ParsedEntry } from '../../../domain/api/parseMessage';
 import type { ReplyDraft } from '../../../domain/chat';
 import type { SplitDraft } from '../../../domain/groupChat';
 import { findByName } from '../../../domain/groupNames';
@@ -32,7 +32,7 @@ export async function applySplitEntry(
     description: entry.note,
     categoryId,
     occurredAt: entry.occurredAt,
-    localDate: entry.occurredAt.slice(0, 'YYYY-MM-DD'.length),
+    localDate: getEntryDate(entry),
     excluded: entry.excluded,
     payerName: entry.payer ?? SELF_NAME,
     sharedByNames: entry.sharedBy,

@@ -3,7 +3,8 @@ import { deleteGroupRows, insertGroup, insertMember, listGroups, updateGroup } f
 import { detachShareTransactions } from '../../../db/queries/splitExpenses';
 import { SELF_NAME } from '../../../domain/api/parseMessage';
 import type { GroupWithMembers, Member } from '../../../domain/group';
-import { cleanName, findGroupNameError } from '../../../domain/groupNames';
+import { findGroupNameError } from '../../../domain/groupNames';
+import { collapseWhitespace } from '../../../domain/text';
 import type { Session } from '../session';
 import { addMember } from './members';
 
@@ -20,7 +21,12 @@ export async function createGroup(
   { name, memberNames }: { name: string; memberNames: readonly string[] }
 ): Promise<GroupWithMembers> {
   const { createId, clock } = session.dependencies;
-  const group = { id: createId(), name: cleanName(name), createdAt: clock.getNow().toISOString(), planVersion: 0 };
+  const group = {
+    id: createId(),
+    name: collapseWhitespace(name),
+    createdAt: clock.getNow().toISOString(),
+    planVersion: 0,
+  };
   await assertValidGroupName(executor, group.id, name);
   await insertGroup(executor, group);
 
@@ -39,7 +45,7 @@ export async function renameGroup(
   { id, name }: { id: string; name: string }
 ): Promise<void> {
   await assertValidGroupName(executor, id, name);
-  await updateGroup(executor, id, { name: cleanName(name) });
+  await updateGroup(executor, id, { name: collapseWhitespace(name) });
 }
 
 /** The user's shares were real spending, so they stay as ordinary transactions. */

@@ -3,7 +3,8 @@ import { deleteMember, findMember, insertMember, listMembers, updateMember } fro
 import { listSettlements } from '../../../db/queries/settlements';
 import { listSplits } from '../../../db/queries/splitExpenses';
 import { listActiveMembers, type Member } from '../../../domain/group';
-import { cleanName, findByName, findMemberNameError } from '../../../domain/groupNames';
+import { findByName, findMemberNameError } from '../../../domain/groupNames';
+import { collapseWhitespace } from '../../../domain/text';
 import { calculateNetReceipt, roundTransfers } from '../../../domain/settlement';
 import type { Session } from '../session';
 
@@ -37,7 +38,7 @@ export async function addMember(
   const member = {
     id: session.dependencies.createId(),
     groupId,
-    name: cleanName(name),
+    name: collapseWhitespace(name),
     isMe: false,
     isArchived: false,
     sortOrder: Math.max(...members.map(({ sortOrder }) => sortOrder)) + 1,
@@ -62,7 +63,7 @@ export async function renameMember(
 
   const otherMembers = (await listMembers(executor, member.groupId)).filter((other) => other.id !== id);
   assertValidMemberName(name, otherMembers);
-  await updateMember(executor, id, { name: cleanName(name) });
+  await updateMember(executor, id, { name: collapseWhitespace(name) });
 }
 
 /** Refuses while the member has a balance, and archives a member who appears in an expense or a transfer. */

@@ -33,15 +33,15 @@ export function createSpeechPlayer(speaker: Speaker, dispatch: (event: VoiceEven
     controller = new AbortController();
     const { signal } = controller;
 
-    function finish(): void {
+    function finishSpeech(): void {
       if (signal.aborted) return;
       stop();
       dispatch({ type: 'speechEnded' });
     }
 
     // The timeout covers engines that never report the end. After a failure, the reply is text only.
-    timer = setTimeout(finish, BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS);
-    speak(text, language, signal).then(finish, finish);
+    timer = setTimeout(finishSpeech, BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS);
+    speak(text, language, signal).then(finishSpeech, finishSpeech);
   }
 
   return { play, stop };

@@ -93,7 +93,7 @@ export function createVoiceController(
     if (speech !== '') dispatch({ type: 'replyReceived', text: speech, language });
   }
 
-  function interrupt(): void {
+  function interruptVoice(): void {
     dispatch({ type: 'end', reason: 'interrupt' });
     dispatch({ type: 'dismissHint' });
   }
@@ -105,12 +105,12 @@ export function createVoiceController(
         if (!spokenReplies) dispatch({ type: 'mute' });
       }),
       isForeground.subscribe((isInForeground) => {
-        if (!isInForeground) interrupt();
+        if (!isInForeground) interruptVoice();
       }),
     ];
     return () => {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-      interrupt();
+      interruptVoice();
     };
   }
 
