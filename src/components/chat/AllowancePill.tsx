@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { BudgetLevel } from '../../../domain/budget';
 import { createAmount } from '../../../domain/money';
+import { removeInvisibleCharacters } from '../../../domain/text';
 import { useBudgetStatus } from '../../hooks/useBudgetStatus';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Tone } from '../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Pressable } from '../ui/Pressable';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 const TONE_BY_LEVEL: Record<BudgetLevel, Tone> = {
   green: 'positive',
@@ -20,11 +22,15 @@ const TONE_BY_LEVEL: Record<BudgetLevel, Tone> = {
 };
 /** Larger amounts do not fit the header of a 320 pt screen in full. */
 const MIN_COMPACT_AMOUNT = createAmount(10_000);
+/** On a narrow screen, a medium badge truncates a longer label at font scale 1, which hides digits. */
+const MAX_MEDIUM_LABEL_LENGTH = 13;
 
 export function AllowancePill(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
+  const { isNarrow } = useWindowSizeClass();
+  const { fontScale } = useWindowDimensions();
   const { data: status, isError } = useBudgetStatus();
   if (isError || status?.kind !== 'active') return null;
 
@@ -36,6 +42,7 @@ export function AllowancePill(): ReactNode {
   });
   const todayLabel = t(status.remainingToday < 0 ? 'chat.allowance.overspent' : 'chat.allowance.remaining', { amount });
   const label = status.level === 'overBudget' ? t('chat.allowance.overBudget') : todayLabel;
+  const isSmall = isNarrow && removeInvisibleCharacters(label).length * fontScale > MAX_MEDIUM_LABEL_LENGTH;
 
   return (
     <Pressable
@@ -44,7 +51,7 @@ export function AllowancePill(): ReactNode {
       onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
       style={styles.target}
     >
-      <Badge label={label} tone={TONE_BY_LEVEL[status.level]} />
+      <Badge label={label} tone={TONE_BY_LEVEL[status.level]} size={isSmall ? 'small' : 'medium'} />
     </Pressable>
   );
 }

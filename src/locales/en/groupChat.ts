@@ -26,7 +26,7 @@ export default {
     offer: 'That matches an open transfer. Shall I mark it paid?',
     accepted: 'Marked as paid. I love a clean slate.',
     declined: 'Okay, that transfer stays as it is.',
-    otherAmount: 'I only mark whole transfers paid, and that matches none, so I changed nothing.',
+    otherAmount: 'No open transfer matches that exactly, so I changed nothing.',
     noTransfer: 'Nothing is open between {{names}}, so I changed nothing.',
     outdated: 'This transfer has changed. Open the group to see what’s due now.',
   },

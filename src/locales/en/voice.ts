@@ -32,7 +32,7 @@ export default {
   unsent: {
     interrupted: 'We got interrupted after {{duration}}. Shall I send what I heard?',
     noConnection: 'I couldn’t get through. I still have your {{duration}} note, so no need to repeat it.',
-    serviceUnavailable: 'I can’t listen to notes right now. I still have your {{duration}} one, so retry in a moment.',
+    serviceUnavailable: 'I can’t listen right now. I kept your recording ({{duration}}), so retry in a moment.',
     quotaExceeded:
       'That’s all the voice notes I can take today. Type it instead, or retry this {{duration}} note later.',
     saveFailed: 'I heard your {{duration}} note but couldn’t save it. Check your phone’s storage, then retry.',
