@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { EMULATOR_PROJECT_ID, getAuthEmulatorUrl } from '../../dev/emulators';
 import { AuthError } from '../../src/ports/auth';
 import { createEmulatorClients, createUniqueLogin } from '../../tests/support/emulatorClients';
+import { pressButton } from '../../tests/support/pressButton';
 import { renderSignedOutApp } from '../../tests/support/renderApp';
 
 async function createAccount() {
@@ -95,7 +96,7 @@ describe('AuthScreen', () => {
   it('switches to Arabic before sign-in', async () => {
     renderSignedOutApp();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'العربية' }));
+    await pressButton('العربية');
 
     expect(await screen.findByRole('button', { name: 'تسجيل الدخول' })).toBeOnTheScreen();
   });

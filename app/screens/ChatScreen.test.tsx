@@ -4,6 +4,7 @@ import * as replyMessageModule from '../../src/components/chat/ReplyMessage';
 import * as userMessageModule from '../../src/components/chat/UserMessage';
 import { addTransaction } from '../../tests/support/builders';
 import { createDelayedResponse, respondWithEntries, respondWithFailure } from '../../tests/support/parseResults';
+import { pressButton } from '../../tests/support/pressButton';
 import { openTab, renderSignedInApp, sendChatMessage } from '../../tests/support/renderApp';
 
 async function renderChat(options = {}) {
@@ -73,7 +74,7 @@ it('undoes an entry from its card and restores it', async () => {
   await renderChat();
   await sendChatMessage('tea');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Undo tea' }));
+  await pressButton('Undo tea');
   expect(await screen.findByText('Undone · $10.00')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
 
@@ -85,7 +86,7 @@ it.each(['timeout', 'invalidInput'])('logs the message when Retry is pressed aft
   parseMessage.mockImplementationOnce(respondWithFailure(failure));
   await sendChatMessage('tea');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByTestId('entry-card')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
@@ -96,7 +97,7 @@ it('fills the composer from a frequent entry without sending it', async () => {
     Promise.all([4000, 4500].map((amount) => addTransaction(session, { note: 'coffee', amount })));
   const { composer, parseMessage } = await renderChat({ seed });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Coffee 4.50' }));
+  await pressButton('Coffee 4.50');
 
   expect(composer).toHaveDisplayValue('Coffee 4.50');
   expect(parseMessage).not.toHaveBeenCalled();

@@ -1,18 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listLatestTransactions } from '../../db/queries/transactions';
 import { createAmount } from '../../domain/money';
 import { addTransaction } from '../../tests/support/builders';
 import { addGroup, addSplitExpense } from '../../tests/support/groupBuilders';
+import { pressButton } from '../../tests/support/pressButton';
 import { openTab, renderSignedInApp } from '../../tests/support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function listEntries(app) {
-  return app.read((executor) => listLatestTransactions(executor, 10));
-}
 
 async function openNewEntry(amountText, settings) {
   const app = await renderSignedInApp({ settings });
@@ -37,7 +29,7 @@ it('adds EUR "7,40" once when Save is pressed twice', async () => {
   fireEvent.press(saveButton);
 
   await screen.findByRole('button', { name: /^Other, −€7.40/ });
-  expect(await listEntries(app)).toMatchObject([{ amount: createAmount(7.4), source: 'manual' }]);
+  expect(await app.listTransactions()).toMatchObject([{ amount: createAmount(7.4), source: 'manual' }]);
 });
 
 it('names the cause of an invalid amount and keeps the text', async () => {
@@ -58,7 +50,7 @@ it('saves on the second attempt after a failed write', async () => {
   await pressButton('Save');
 
   await screen.findByText('Entry added');
-  expect(await listEntries(app)).toMatchObject([{ amount: createAmount(45) }]);
+  expect(await app.listTransactions()).toMatchObject([{ amount: createAmount(45) }]);
 });
 
 it('asks before discarding a change', async () => {
@@ -88,7 +80,7 @@ it('deletes the entry after confirmation', async () => {
   await pressButton('Delete');
 
   await screen.findByText('Entry deleted');
-  expect(await listEntries(app)).toEqual([]);
+  expect(await app.listTransactions()).toEqual([]);
 });
 
 describe('a share of a split expense', () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createAmount } from '../../domain/money';
 import { addTransaction, createDailyCapSettings } from '../../tests/support/builders';
+import { pressButton } from '../../tests/support/pressButton';
 import { renderSignedInApp } from '../../tests/support/renderApp';
 
 /** Renders Home on 1 April with a daily cap of 50 and one expense. */
@@ -29,7 +30,7 @@ describe('HomeScreen', () => {
   it('opens the income form from the card in auto mode with no income', async () => {
     await renderHome(20, { budget: { mode: 'auto' } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Add income' }));
+    await pressButton('Add income');
 
     expect(await screen.findByRole('tab', { name: 'Income', selected: true })).toBeOnTheScreen();
   });
@@ -37,7 +38,7 @@ describe('HomeScreen', () => {
   it('explains that an overspend of 150 leaves 44.83 for tomorrow', async () => {
     await renderHome(200);
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Stop spending/ }));
+    await pressButton(/^Stop spending/);
 
     expect(await screen.findByText(/Tomorrow’s allowance is \$44\.83/)).toBeOnTheScreen();
   });
@@ -45,7 +46,7 @@ describe('HomeScreen', () => {
   it('ends the explanation in the amount over budget when the month is exceeded', async () => {
     await renderHome(1600);
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Over budget by/ }));
+    await pressButton(/^Over budget by/);
 
     expect(await screen.findByText('Over budget')).toBeOnTheScreen();
     expect(screen.queryByText('Over for today')).toBeNull();
@@ -54,7 +55,7 @@ describe('HomeScreen', () => {
   it('opens March from "See all" on 1 April when the latest entry is in March', async () => {
     await renderSignedInApp({ seed: (session) => addTransaction(session, { localDate: '2027-03-25' }) });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+    await pressButton('See all');
 
     expect(await screen.findByRole('button', { name: 'March 2027' })).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createEmulatorClients, signUpUser } from '../../tests/support/emulatorClients';
+import { pressButton } from '../../tests/support/pressButton';
 import { renderSignedOutApp } from '../../tests/support/renderApp';
 
 async function startOnboarding(now) {
@@ -9,10 +10,6 @@ async function startOnboarding(now) {
   const app = renderSignedOutApp({ now, dependencies: clients });
   await screen.findByText('Hi, I’m Qirsh');
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function enterDailyCap(text) {

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { listLatestTransactions } from '../../db/queries/transactions';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { enqueueMessage } from '../../src/services/chat/enqueueMessage';
 import { createObservableFlag } from '../../src/store/observableFlag';
@@ -13,10 +12,6 @@ import { createTestSession } from '../../tests/support/testSession';
 async function openSettingsRow(name) {
   await pressButton('Settings');
   await pressButton(name);
-}
-
-function listEntries(app) {
-  return app.read((executor) => listLatestTransactions(executor, 10));
 }
 
 describe('settings', () => {
@@ -126,7 +121,7 @@ describe('categories', () => {
     await screen.findByText(/1 entry moves to “Other”/);
     await pressButton('Remove category');
 
-    await waitFor(async () => expect(await listEntries(app)).toMatchObject([{ categoryId: 'other' }]));
+    await waitFor(async () => expect(await app.listTransactions()).toMatchObject([{ categoryId: 'other' }]));
   });
 });
 
@@ -144,19 +139,19 @@ describe('restore', () => {
   it('replaces the entries only after the confirmation', async () => {
     const app = await pickBackupFile();
     await screen.findByText(/including 1 entry/);
-    expect(await listEntries(app)).toMatchObject([{ note: 'on this phone' }]);
+    expect(await app.listTransactions()).toMatchObject([{ note: 'on this phone' }]);
 
     await pressButton('Replace and restore');
 
     await screen.findByText('Backup restored');
-    expect(await listEntries(app)).toMatchObject([{ note: 'from the backup' }]);
+    expect(await app.listTransactions()).toMatchObject([{ note: 'from the backup' }]);
   });
 
   it('names the cause for a truncated file, and keeps the entries', async () => {
     const app = await pickBackupFile((text) => text.slice(0, -40));
 
     await screen.findByText(/cut short or damaged.*Nothing was changed/);
-    expect(await listEntries(app)).toMatchObject([{ note: 'on this phone' }]);
+    expect(await app.listTransactions()).toMatchObject([{ note: 'on this phone' }]);
   });
 });
 

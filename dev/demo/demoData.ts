@@ -2,7 +2,7 @@ import { addMonths, getDayOfMonth, getMonth, listMonthDates, toInstant, type Loc
 import { createAmount, roundAmount } from '../../domain/money';
 import type { Language } from '../../domain/text';
 import { getToday, type Session } from '../../src/services/session';
-import { createTransaction, type TransactionDraft } from '../../src/services/transactions';
+import { createTransaction, type TransactionDraft } from '../../src/services/transaction/writeTransaction';
 import { createSeededRandom } from '../seededRandom';
 import { DEMO_ENTRIES, type DemoEntry } from './demoEntries';
 

@@ -3,7 +3,7 @@ import { readEveryTable } from '../../tests/support/everyTable';
 import { createTestSession, openTestSession, restartSession } from '../../tests/support/testSession';
 import { AuthError } from '../ports/auth';
 import { deleteAccount, finishInterruptedDeletion } from './deleteAccount';
-import { shareCsv } from './exportCsv';
+import { shareCsv } from './backup/exportCsv';
 import { syncReminder } from './notifications/reminder';
 
 const PASSWORD = 'test-password';

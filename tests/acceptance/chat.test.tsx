@@ -1,6 +1,5 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
-import { listLatestTransactions } from '../../db/queries/transactions';
 import { createAmount } from '../../domain/money';
 import { createDailyCapSettings } from '../support/builders';
 import { openTab, renderSignedInApp, sendChatMessage } from '../support/renderApp';
@@ -23,10 +22,6 @@ async function resumeOnSecondDay({ dependencies }) {
   await act(async () => dependencies.isForeground.setValue(true));
 }
 
-function listTransactions(app) {
-  return app.read((executor) => listLatestTransactions(executor, 10));
-}
-
 it('check 1: logs 20 on groceries with a happy mascot and shows 30 left today', async () => {
   const app = await renderSignedInApp({ settings: createDailyCapSettings(50) });
 
@@ -34,7 +29,7 @@ it('check 1: logs 20 on groceries with a happy mascot and shows 30 left today', 
 
   expect(within(card).getByText('−$20.00')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Qirsh, happy/)).toBeOnTheScreen();
-  expect(await listTransactions(app)).toMatchObject([
+  expect(await app.listTransactions()).toMatchObject([
     { type: 'expense', categoryId: 'groceries', amount: createAmount(20) },
   ]);
   await openTab('Home');
@@ -70,7 +65,7 @@ it('check 4: celebrates a salary of 3000, of which 1800 is spendable and 1200 is
 
   expect(screen.getByTestId('coin-burst', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Qirsh, celebrating.*\$1,200 goes to savings/)).toBeOnTheScreen();
-  expect(await listTransactions(app)).toMatchObject([
+  expect(await app.listTransactions()).toMatchObject([
     { type: 'income', amount: createAmount(3000), savedPortion: createAmount(1200) },
   ]);
   await openTab('Home');
@@ -84,7 +79,7 @@ it('check 12: marks an offline message pending and logs it after reconnecting', 
 
   await sendChatMessage('coffee 4');
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  expect(await listTransactions(app)).toEqual([]);
+  expect(await app.listTransactions()).toEqual([]);
 
   await act(async () => app.dependencies.isOnline.setValue(true));
   expect(within(await screen.findByTestId('entry-card')).getByText('−$4.00')).toBeOnTheScreen();

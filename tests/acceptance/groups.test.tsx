@@ -2,7 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listGroups } from '../../db/queries/groups';
 import { listSettlements } from '../../db/queries/settlements';
-import { listLatestTransactions } from '../../db/queries/transactions';
 import { createAmount } from '../../domain/money';
 import { addGroup, addSplitExpense } from '../support/groupBuilders';
 import { pressButton } from '../support/pressButton';
@@ -21,10 +20,6 @@ async function openTrip() {
   await pressButton(/^Trip, 4 people/);
 }
 
-function readTransactions(app) {
-  return app.read((executor) => listLatestTransactions(executor, 10));
-}
-
 it('check 7: splits 45 into shares of 15 with transfers Me→A and B→A', async () => {
   const app = await renderSignedInApp({ seed: seedGroup });
   await openTab('Chat');
@@ -35,7 +30,7 @@ it('check 7: splits 45 into shares of 15 with transfers Me→A and B→A', async
   expect(screen.getByLabelText('A, $15.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('B, $15.00')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^C, /)).toBeNull();
-  expect(await readTransactions(app)).toMatchObject([{ amount: createAmount(15), source: 'split' }]);
+  expect(await app.listTransactions()).toMatchObject([{ amount: createAmount(15), source: 'split' }]);
 
   await pressButton('Open Trip');
 
@@ -74,7 +69,7 @@ it('previews each share and saves a manual expense once, offline', async () => {
   fireEvent.press(saveButton);
 
   expect(await screen.findByText('A pays you')).toBeOnTheScreen();
-  expect(await readTransactions(app)).toMatchObject([{ amount: createAmount(16.68) }]);
+  expect(await app.listTransactions()).toMatchObject([{ amount: createAmount(16.68) }]);
 });
 
 it('creates the first group from a chat question that was asked before a restart', async () => {

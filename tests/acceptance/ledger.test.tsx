@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { insertCategory } from '../../db/queries/categories';
 import { createAmount } from '../../domain/money';
 import { addTransaction, createDailyCapSettings } from '../support/builders';
+import { pressButton } from '../support/pressButton';
 import { openTab, renderSignedInApp } from '../support/renderApp';
 
 /** An entry's label is "<note>, <signed amount>, …". */
@@ -24,7 +25,7 @@ it('check 9: excluding an expense raises the allowance and keeps it in the repor
   expect(await findAllowanceText('$44.83')).toBeOnTheScreen();
 
   await openTab('Activity');
-  fireEvent.press(await screen.findByRole('button', { name: /^Hotel,/ }));
+  await pressButton(/^Hotel,/);
   fireEvent.press(await screen.findByRole('switch', { name: 'Leave out of my budget' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
@@ -81,7 +82,7 @@ it('check 11: pressing day 5 shows its entries and its totals', async () => {
   await openTab('Activity');
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Calendar' }));
-  fireEvent.press(await screen.findByRole('button', { name: /^Monday, 5 April/ }));
+  await pressButton(/^Monday, 5 April/);
 
   expect(await screen.findByLabelText('Money in, +$300.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Money out, −$20.50')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { transactions } from '../../db/schema/transactions';
 import { SAMPLE_TRANSCRIPTS } from '../../dev/functions/sampleTranscripts';
 import { getTranslator } from '../../src/locales/i18n';
 import { pressMicrophone, releaseMicrophone, slideMicrophone } from '../support/microphoneGesture';
+import { pressButton } from '../support/pressButton';
 import { openTab, renderSignedInApp, sendChatMessage } from '../support/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -114,7 +115,7 @@ it('logs the same clip on Retry after a failed upload', async () => {
   chat.transcribe.mockResolvedValueOnce({ isOk: false, failure: 'unreachable' });
   await chat.record();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
   await chat.findEntryCard();
 
   expect(chat.recorder.startCount).toBe(1);
@@ -171,7 +172,7 @@ it('links to the system settings when the permission is denied', async () => {
   chat.recorder.permission = 'denied';
   await chat.record();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(chat.device.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,7 @@ import { toLocalDate } from '../../domain/calendar';
 import { createAmount } from '../../domain/money';
 import type { Transaction } from '../../domain/transaction';
 import type { Session } from '../../src/services/session';
-import { createTransaction, type TransactionDraft } from '../../src/services/transactions';
+import { createTransaction, type TransactionDraft } from '../../src/services/transaction/writeTransaction';
 
 /** Adds a manual expense dated now. `fields` overrides any field, with `amount` in thousandths. */
 export function addTransaction(session: Session, fields: Partial<TransactionDraft> = {}): Promise<Transaction> {

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../app/App';
+import { listLatestTransactions } from '../../db/queries/transactions';
 import { openSession } from '../../src/services/session';
 import { createEmulatorClients, createUniqueLogin, signUpUser } from './emulatorClients';
 import { createTestDependencies } from './testDependencies';
@@ -33,6 +34,9 @@ export async function renderSignedInApp({ now, settings, seed, dependencies: ove
   render(<App dependencies={dependencies} />);
   await screen.findAllByRole('tab');
 
+  const readDatabase = (operation) =>
+    act(async () => (await openSession(dependencies, user, 'en')).database.read(operation));
+
   return {
     dependencies,
     user,
@@ -41,8 +45,9 @@ export async function renderSignedInApp({ now, settings, seed, dependencies: ove
       remountApp(dependencies);
       await screen.findAllByRole('tab');
     },
-    /** Runs a query on the user's database. */
-    read: (operation) => act(async () => (await openSession(dependencies, user, 'en')).database.read(operation)),
+    read: readDatabase,
+    /** Returns the 10 latest entries, newest first. */
+    listTransactions: () => readDatabase((executor) => listLatestTransactions(executor, 10)),
   };
 }
 

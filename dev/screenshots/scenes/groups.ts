@@ -1,6 +1,7 @@
 import type { Language } from '../../../domain/text';
 import type { Session } from '../../../src/services/session';
 import { addGroup, addSplitExpense, payTransfer } from '../../../tests/support/groupBuilders';
+import { pressButton } from '../pressButton';
 import type { Scene, SceneContext } from '../scene';
 
 const SAMPLES = {
@@ -49,10 +50,6 @@ async function seedTrip(session: Session, language: Language): Promise<void> {
     await addSplitExpense(session, group, { ...expense, description: descriptions[index] });
   }
   await payTransfer(session, group, omar, lina);
-}
-
-async function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
 }
 
 async function openGroupTab({ page, t }: SceneContext, tab: 'balances' | 'expenses' | 'members'): Promise<void> {

@@ -4,15 +4,12 @@ import { createAmount } from '../../../domain/money';
 import { addCategory } from '../../../src/services/categories/editCategories';
 import { NOTIFICATION_DENIAL_KEY } from '../../browser/browserNotifier';
 import { seedDemoData } from '../../demo/demoData';
+import { pressButton } from '../pressButton';
 import type { Scene, SceneContext } from '../scene';
 
 const LONG_CATEGORY_NAMES = { en: 'Wednesday swimming memberships', ar: 'اشتراكات نادي السباحة للأطفال' };
 
 /** A row's accessible name is its title followed by its value. Screens below the top one stay in the page, hidden. */
-function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
-}
-
 async function openSettingsRow(context: SceneContext, title: string): Promise<void> {
   await pressButton(context, context.t('home.settings'));
   await pressButton(context, title);

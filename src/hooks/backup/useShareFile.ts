@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { shareBackup } from '../../services/backup/createBackup';
-import { shareCsv } from '../../services/exportCsv';
+import { shareCsv } from '../../services/backup/exportCsv';
 import { useSession } from '../useSession';
 
 const SHARE_SERVICES = { backup: shareBackup, csv: shareCsv };

@@ -1,7 +1,7 @@
 import { deleteTransaction } from '../../../db/queries/transactions';
 import { respondWithCorrection, respondWithEntries } from '../../../tests/support/parseResults';
 import { createTestChat } from '../../../tests/support/testChat';
-import { updateTransaction } from '../transactions';
+import { updateTransaction } from '../transaction/writeTransaction';
 import { loadChatPage } from './chatPage';
 
 it('returns the newest rows, oldest first, and reports that older ones exist', async () => {

@@ -11,7 +11,7 @@ import { formatRelativeDay } from '../../locales/formatDate';
 import { undoSplit } from '../groupChat/undoSplit';
 import { updateSplitExpense } from '../groups/splitExpenses';
 import { getToday } from '../session';
-import { updateTransaction, type TransactionFields } from '../transactions';
+import { updateTransaction, type TransactionFields } from '../transaction/writeTransaction';
 import { describeEntryEffect, joinReplySentences } from './budgetSentences';
 import { findCategoryByKey } from './entryCategory';
 import { createNeutralReply } from './replies';

@@ -5,7 +5,7 @@ import { respondWithAction, respondWithEntries } from '../../../tests/support/pa
 import { createTestChat } from '../../../tests/support/testChat';
 import { enReplyTemplates } from '../../locales/replies/en';
 import { createGroup } from '../groups/groups';
-import { updateTransaction } from '../transactions';
+import { updateTransaction } from '../transaction/writeTransaction';
 
 const PETS_CATEGORY = { id: 'pets-id', name: 'Pets', kind: 'expense', icon: 'paw', color: '#000000', sortOrder: 20 };
 

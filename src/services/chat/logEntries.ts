@@ -4,7 +4,7 @@ import { createAmount } from '../../../domain/money';
 import { selectDominantMood } from '../../../domain/mood';
 import type { TransactionType } from '../../../domain/transaction';
 import { applySplitEntry } from '../groupChat/applySplitEntry';
-import { createTransaction } from '../transactions';
+import { createTransaction } from '../transaction/writeTransaction';
 import { describeEntryEffect, joinReplySentences } from './budgetSentences';
 import { selectCategoryId } from './entryCategory';
 import { classifyEntry, renderComment, type LoggedEntry } from './entryComment';

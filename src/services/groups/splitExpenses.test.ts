@@ -9,7 +9,7 @@ import {
   runService,
 } from '../../../tests/support/groupBuilders';
 import { createTestSession } from '../../../tests/support/testSession';
-import { updateTransaction } from '../transactions';
+import { updateTransaction } from '../transaction/writeTransaction';
 import { deleteSplitExpense, updateSplitExpense } from './splitExpenses';
 
 let session, group, pizza;

@@ -17,7 +17,7 @@ import {
 } from '../../../domain/group';
 import { calculateMemberShare, isSameSplit, resolveSplitAmount } from '../../../domain/split';
 import type { Session } from '../session';
-import { createTransaction, updateTransaction } from '../transactions';
+import { createTransaction, updateTransaction } from '../transaction/writeTransaction';
 import { recomputeTransfers } from './transfers';
 
 /** Fields that exist only on the user's share transaction. */

@@ -2,7 +2,7 @@ import { deleteTransaction } from '../../../db/queries/transactions';
 import { createAmount } from '../../../domain/money';
 import { addTransaction, createDailyCapSettings } from '../../../tests/support/builders';
 import { createTestSession, restartSession } from '../../../tests/support/testSession';
-import { updateTransaction } from '../transactions';
+import { updateTransaction } from '../transaction/writeTransaction';
 import { startNotificationSync } from './notificationSync';
 
 /** The fakes resolve in microtasks, so every queued task has finished by the next macrotask. */

@@ -6,7 +6,7 @@ import type { SplitExpense } from '../../../domain/group';
 import type { Transaction } from '../../../domain/transaction';
 import type { TransactionFormOutput, TransactionFormValues } from '../../../domain/transactionForm';
 import type { Session } from '../session';
-import { createTransaction, updateTransaction, type TransactionFields } from '../transactions';
+import { createTransaction, updateTransaction, type TransactionFields } from './writeTransaction';
 
 export interface EditedTransaction {
   transaction: Transaction;

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
-import { createAmount } from '../../domain/money';
-import { addTransaction } from '../../tests/support/builders';
-import { createTestSession } from '../../tests/support/testSession';
-import { addCategory } from './categories/editCategories';
+import { createAmount } from '../../../domain/money';
+import { addTransaction } from '../../../tests/support/builders';
+import { createTestSession } from '../../../tests/support/testSession';
+import { addCategory } from '../categories/editCategories';
 import { createCsv, shareCsv } from './exportCsv';
 
 async function exportRecords(session) {

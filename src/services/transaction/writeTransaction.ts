@@ -1,9 +1,9 @@
-import type { Executor } from '../../db/database';
-import { saveCategoryOverride } from '../../db/queries/categoryOverrides';
-import { findTransaction, insertTransaction, replaceTransaction } from '../../db/queries/transactions';
-import { calculateSavedPortion, getEffectiveSpendablePct } from '../../domain/budget';
-import type { Transaction } from '../../domain/transaction';
-import type { Session } from './session';
+import type { Executor } from '../../../db/database';
+import { saveCategoryOverride } from '../../../db/queries/categoryOverrides';
+import { findTransaction, insertTransaction, replaceTransaction } from '../../../db/queries/transactions';
+import { calculateSavedPortion, getEffectiveSpendablePct } from '../../../domain/budget';
+import type { Transaction } from '../../../domain/transaction';
+import type { Session } from '../session';
 
 /** The fields that a user can edit. */
 export type TransactionFields = Pick<

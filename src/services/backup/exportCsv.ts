@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
-import { listCategories } from '../../db/queries/categories';
-import { listCsvRows } from '../../db/queries/csvRows';
-import { toLocalTime } from '../../domain/calendar';
-import { formatDecimal } from '../../domain/money';
-import { getCategoryName } from '../locales/categoryName';
-import { getTranslator } from '../locales/i18n';
-import { getToday, type Session } from './session';
+import { listCategories } from '../../../db/queries/categories';
+import { listCsvRows } from '../../../db/queries/csvRows';
+import { toLocalTime } from '../../../domain/calendar';
+import { formatDecimal } from '../../../domain/money';
+import { getCategoryName } from '../../locales/categoryName';
+import { getTranslator } from '../../locales/i18n';
+import { getToday, type Session } from '../session';
 
 /** Without it, Excel reads the file in a legacy code page and garbles Arabic. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,8 +1,8 @@
-import { findCategoryOverride } from '../../db/queries/categoryOverrides';
-import { createAmount } from '../../domain/money';
-import { addTransaction } from '../../tests/support/builders';
-import { createTestSession } from '../../tests/support/testSession';
-import { updateTransaction } from './transactions';
+import { findCategoryOverride } from '../../../db/queries/categoryOverrides';
+import { createAmount } from '../../../domain/money';
+import { addTransaction } from '../../../tests/support/builders';
+import { createTestSession } from '../../../tests/support/testSession';
+import { updateTransaction } from './writeTransaction';
 
 const SALARY = { type: 'income', amount: createAmount(3000), categoryId: 'salary' };
 const SPENDABLE_60 = { settings: { budget: { mode: 'auto', spendablePct: 60 } } };
