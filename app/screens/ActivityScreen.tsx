@@ -10,6 +10,7 @@ import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { SearchField } from '../../src/components/ui/SearchField';
 import { SegmentedControl } from '../../src/components/ui/SegmentedControl';
+import { useWindowSizeClass } from '../../src/components/ui/useWindowSizeClass';
 import { useMonthEntries } from '../../src/hooks/activity/useEntries';
 import { useAddEntryInMonth } from '../../src/hooks/transaction/useAddEntryInMonth';
 import { useFormatters } from '../../src/hooks/useFormatters';
@@ -20,6 +21,7 @@ import type { TabScreenProps } from '../navigation/routes';
 export function ActivityScreen({ route }: TabScreenProps<'Activity'>): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
+  const { isNarrow } = useWindowSizeClass();
   const { month, selectMonth } = useSelectedMonth();
   const entriesQuery = useMonthEntries(month);
   const addEntry = useAddEntryInMonth(month);
@@ -50,7 +52,7 @@ export function ActivityScreen({ route }: TabScreenProps<'Activity'>): ReactNode
         <SearchField
           value={searchText}
           onChangeText={setSearchText}
-          placeholder={t('activity.search', { month: formatMonth(month, 'name') })}
+          placeholder={t('activity.search', { month: formatMonth(month, isNarrow ? 'shortName' : 'name') })}
           style={styles.search}
         />
         <SegmentedControl

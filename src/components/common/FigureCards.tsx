@@ -35,7 +35,7 @@ export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
           accessibilityLabel={`${label}, ${exactValue}`}
           style={[styles.card, isStacked ? styles.stackedCard : styles.columnCard]}
         >
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
           {isStacked ? (

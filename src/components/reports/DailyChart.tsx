@@ -5,7 +5,7 @@ import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2
 import { G, Rect } from 'react-native-svg';
 
 import { getDayOfMonth, type LocalDate } from '../../../domain/calendar';
-import { calculateDailyChartScale } from '../../../domain/dailyChartScale';
+import { calculateExpenseScale } from '../../../domain/expenseScale';
 import type { Amount } from '../../../domain/money';
 import type { DailyExpense } from '../../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -45,7 +45,7 @@ export function DailyChart({ report }: { report: BudgetedMonthReport }): ReactNo
   const { dailyExpenses, dailyBudget, averageDailyExpense } = report;
   const selectedDay = selectedIndex === undefined ? undefined : dailyExpenses[selectedIndex];
   const highestDay = findHighestDay(dailyExpenses);
-  const { maximum, outliers } = calculateDailyChartScale(dailyExpenses, dailyBudget);
+  const { maximum, outliers } = calculateExpenseScale(dailyExpenses, dailyBudget);
   const axisMaximum = maximum * AXIS_HEADROOM_RATIO;
   const columns = dailyExpenses.map((day): Column => {
     const amount = Math.min(day.amount, maximum);

@@ -49,10 +49,12 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
     })
   );
 
-  // The lines begin at the first month with entries: zeros before it would claim that nothing was spent.
-  const firstIndex = trend.findIndex(({ income, expense }) => income > 0 || expense > 0);
+  // The lines span the months with entries: zeros outside them would claim that nothing was spent.
+  const hasEntriesByIndex = trend.map(({ income, expense }) => income > 0 || expense > 0);
+  const firstIndex = hasEntriesByIndex.indexOf(true);
+  const lastIndex = hasEntriesByIndex.lastIndexOf(true);
   const points = trend.map(({ month, income, expense }, index) =>
-    index < firstIndex ? { month, income: null, expense: null } : { month, income, expense }
+    index < firstIndex || index > lastIndex ? { month, income: null, expense: null } : { month, income, expense }
   );
 
   function renderChart(width: number): ReactNode {
@@ -74,7 +76,7 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
               curve="monotone"
               yDomain={{ includeZero: true, nice: false }}
               legend={false}
-              showDots={firstIndex === trend.length - 1}
+              showDots={firstIndex === lastIndex}
               activeDot={{ fill: colors.card, stroke: 'series', strokeWidth: LINE_WIDTH, radius: 4.5 }}
               showHorizontalGridLines={false}
               formatYLabel={formatEmptyLabel}
@@ -85,6 +87,13 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
               accessibilityLabel={t('reports.trend.summary', { months: monthSummaries.join(' ') })}
             />
           </View>
+          {firstIndex === trend.length - 1 && (
+            <View style={[styles.notice, { width: width - labelWidth }]}>
+              <Text variant="caption" color="textSecondary" align="center">
+                {t('reports.trend.noEarlierMonths')}
+              </Text>
+            </View>
+          )}
           {/* SVG text on Android does not join Arabic letters, so the month labels are native text. */}
           <View aria-hidden style={styles.labels}>
             {trend.map(({ month }, index) => (
@@ -138,6 +147,13 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', gap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  notice: {
+    position: 'absolute',
+    height: CHART_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    pointerEvents: 'none',
+  },
   labels: { flexDirection: 'row' },
   totals: {
     flexDirection: 'row',

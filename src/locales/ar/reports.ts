@@ -34,6 +34,7 @@ export default {
     title: 'ستة أشهر',
     income: 'الدخل',
     expense: 'المصاريف',
+    noEarlierMonths: 'لا عمليات في الأشهر السابقة. من هنا يبدأ الرسم.',
     monthSummary: '{{month}}: الدخل {{income}}، والمصاريف {{expense}}.',
     summary: 'الدخل والمصاريف خلال ستة أشهر. {{months}}',
   },

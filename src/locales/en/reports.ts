@@ -30,6 +30,7 @@ export default {
     title: 'Six months',
     income: 'In',
     expense: 'Out',
+    noEarlierMonths: 'Nothing logged in earlier months. Your trend starts here.',
     monthSummary: '{{month}}: {{income}} in, {{expense}} out.',
     summary: 'Income and expenses over six months. {{months}}',
   },

@@ -7,14 +7,14 @@ const MAX_OUTLIER_COUNT = 3;
 /** Keeps a truncated bar taller than every other bar. */
 const TRUNCATED_BAR_RATIO = 1.4;
 
-export interface DailyChartScale {
-  /** The amount of the tallest bar as drawn. */
+export interface ExpenseScale {
+  /** The amount of the tallest bar or the darkest calendar cell. */
   maximum: number;
-  /** Days such as rent day, whose bars are truncated at `maximum` so that the other days stay readable. */
+  /** Days such as rent day, which are truncated at `maximum` so that the other days stay readable. */
   outliers: DailyExpense[];
 }
 
-export function calculateDailyChartScale(dailyExpenses: DailyExpense[], dailyBudget: Amount | null): DailyChartScale {
+export function calculateExpenseScale(dailyExpenses: DailyExpense[], dailyBudget: Amount | null): ExpenseScale {
   const budgetAmount = dailyBudget ?? 0;
   const amounts = dailyExpenses
     .map(({ amount }) => amount)
