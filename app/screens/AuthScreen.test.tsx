@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { EMULATOR_PROJECT_ID, getAuthEmulatorUrl } from '../../dev/emulators';
 import { AuthError } from '../../src/ports/auth';
@@ -91,6 +92,15 @@ describe('AuthScreen', () => {
     await requestPasswordReset(createUniqueLogin().email);
 
     expect(await screen.findByText(/a reset link is on its way/)).toBeOnTheScreen();
+  });
+
+  it('leaves the reset form on hardwareBackPress on Android only', async () => {
+    renderSignedOutApp();
+    await pressButton('Forgot password?');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Reset your password') === null).toBe(Platform.OS === 'android');
   });
 
   it('switches to Arabic before sign-in', async () => {

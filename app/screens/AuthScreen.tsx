@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Language } from '../../domain/text';
@@ -28,6 +28,16 @@ export function AuthScreen({ language, onChangeLanguage }: AuthScreenProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { control, mode, changeMode, focusPassword, submitForm, isSubmitting, outcome } = useAuthForm(language);
+
+  // The reset form is not a route, so Android's back button would otherwise close the app.
+  useEffect(() => {
+    if (mode !== 'reset' || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      changeMode('signIn');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [mode, changeMode]);
 
   return (
     <KeyboardAwareScrollView

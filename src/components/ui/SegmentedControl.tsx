@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { TabList } from './TabList';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value extends string> {
@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'text' : 'textSecondary';
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
           </Pressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -6,6 +6,7 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
+import { TabList } from './TabList';
 import { Text } from './Text';
 
 const TAB_ICONS = {
@@ -22,8 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
-    <View
-      role="tablist"
+    <TabList
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
@@ -63,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           </Pressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
