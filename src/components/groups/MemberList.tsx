@@ -18,7 +18,6 @@ import { NameForm } from './NameForm';
 
 function ArchivedMemberRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormatters();
   const restore = useDatabaseMutation(restoreMember);
 
   return (

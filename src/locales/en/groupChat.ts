@@ -25,6 +25,7 @@ export default {
   repayment: {
     offer: 'That matches an open transfer. Shall I mark it paid?',
     accepted: 'Marked as paid. I love a clean slate.',
+    undone: 'Undone. That payment is no longer on the books.',
     declined: 'Okay, that transfer stays as it is.',
     otherAmount: 'No open transfer matches that exactly, so I changed nothing.',
     noTransfer: 'Nothing is open between {{names}}, so I changed nothing.',

@@ -1,4 +1,5 @@
 import { replaceAttachment } from '../../../db/queries/chatMessages';
+import { findSettlement } from '../../../db/queries/settlements';
 import { findSplitExpense } from '../../../db/queries/splitExpenses';
 import { findTransaction } from '../../../db/queries/transactions';
 import type { ChatAction } from '../../../domain/api/parseMessage';
@@ -10,6 +11,7 @@ import { getCategoryName } from '../../locales/categoryName';
 import { formatRelativeDay } from '../../locales/formatDate';
 import { undoSplit } from '../groupChat/undoSplit';
 import { updateSplitExpense } from '../groups/splitExpenses';
+import { undoTransferPayment } from '../groups/transfers';
 import { getToday } from '../session';
 import { updateTransaction, type TransactionFields } from '../transaction/writeTransaction';
 import { describeEntryEffect, joinReplySentences } from './budgetSentences';
@@ -93,7 +95,14 @@ export async function applyCorrection(
   return null;
 }
 
-/** Returns null when `target` is not an entry that still exists. An unanswered split question is cancelled. */
+async function reopenTransfer({ session, executor, t }: ReplyContext, id: string): Promise<ReplyDraft | null> {
+  if ((await findSettlement(executor, id))?.status !== 'paid') return null;
+
+  await undoTransferPayment(session, executor, id);
+  return createNeutralReply(t('groupChat.repayment.undone'));
+}
+
+/** Returns null when `target` is not an entry that still exists or a paid transfer. An open split question is cancelled. */
 export async function applyUndo(context: ReplyContext, target: CorrectionTarget): Promise<ReplyDraft | null> {
   const { session, executor, t } = context;
   const { attachment, messageId, attachmentIndex } = target;
@@ -105,6 +114,7 @@ export async function applyUndo(context: ReplyContext, target: CorrectionTarget)
     const deletedExpense = await undoSplit(session, executor, { ...target, splitExpenseId: attachment.splitExpenseId });
     return deletedExpense === null ? null : createNeutralReply(t('chat.reply.splitUndone'));
   }
+  if (attachment.kind === 'transferOffer') return reopenTransfer(context, attachment.settlementId);
   if (attachment.kind !== 'entry') return null;
 
   const undoneTransaction = await undoEntry(session, executor, { ...target, transactionId: attachment.transactionId });

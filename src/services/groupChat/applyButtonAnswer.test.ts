@@ -71,6 +71,15 @@ describe('a transfer offer', () => {
     expect(await readTransferStatus()).toBe(expectedStatus);
   });
 
+  it('reopens the transfer on "undo"', async () => {
+    await chat.send('Sarah paid me back 15', REPAYMENT);
+    await chat.send('yes', UNCLEAR);
+
+    await chat.send('undo', respondWithAction({ kind: 'undo' }));
+
+    expect(await readTransferStatus()).toBe('open');
+  });
+
   it('ignores "ok" after a later reply', async () => {
     await chat.send('Sarah paid me back 15', REPAYMENT);
     await chat.send('coffee');
