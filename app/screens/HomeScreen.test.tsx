@@ -60,6 +60,14 @@ describe('HomeScreen', () => {
     expect(await screen.findByRole('button', { name: 'March 2027' })).toBeOnTheScreen();
   });
 
+  it('opens the backup screen from the empty state', async () => {
+    await renderSignedInApp();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'New phone? Restore a backup' }));
+
+    expect(await screen.findByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
+  });
+
   it('shows the money in and out of today', async () => {
     await renderHome(20);
 

@@ -96,6 +96,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
               entries={summaryQuery.data.latestEntries}
               onOpenEntry={({ id }) => navigation.navigate('EditTransaction', { transactionId: id })}
               onSeeAll={openLatestMonth}
+              onRestore={() => navigation.navigate('Backup')}
             />
           </>
         )}

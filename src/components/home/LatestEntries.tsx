@@ -11,9 +11,10 @@ interface LatestEntriesProps {
   entries: HomeSummary['latestEntries'];
   onOpenEntry: (transaction: Transaction) => void;
   onSeeAll: () => void;
+  onRestore: () => void;
 }
 
-export function LatestEntries({ entries, onOpenEntry, onSeeAll }: LatestEntriesProps): ReactNode {
+export function LatestEntries({ entries, onOpenEntry, onSeeAll, onRestore }: LatestEntriesProps): ReactNode {
   const { t } = useTranslation();
   const isEmpty = entries.length === 0;
 
@@ -24,7 +25,14 @@ export function LatestEntries({ entries, onOpenEntry, onSeeAll }: LatestEntriesP
         action={isEmpty ? undefined : { label: t('common.seeAll'), onPress: onSeeAll }}
       />
       <ListGroup>
-        {isEmpty && <EmptyState isCompact title={t('home.empty.title')} message={t('home.empty.message')} />}
+        {isEmpty && (
+          <EmptyState
+            isCompact
+            title={t('home.empty.title')}
+            message={t('home.empty.message')}
+            action={{ label: t('home.empty.restore'), onPress: onRestore }}
+          />
+        )}
         {entries.map((entry) => (
           <TransactionRow key={entry.transaction.id} {...entry} onPress={onOpenEntry} />
         ))}

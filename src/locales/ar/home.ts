@@ -12,7 +12,7 @@ export default {
   periods: { today: 'اليوم', yesterday: 'أمس', week: 'هذا الأسبوع' },
   periodSummary: '{{period}}: الدخل {{income}}، والمصاريف {{expense}}',
   latest: 'آخر العمليات',
-  empty: { title: 'لم تسجّل شيئًا بعد', message: 'قل لي مثلًا «قهوة 15».' },
+  empty: { title: 'لم تسجّل شيئًا بعد', message: 'قل لي مثلًا «قهوة 15».', restore: 'هاتف جديد؟ استعد نسختك' },
   noBudget: {
     title: 'كم تستطيع أن تصرف اليوم؟',
     message: 'حدد ميزانيتك وأنا أحسبها لك كل يوم.',

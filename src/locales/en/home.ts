@@ -8,7 +8,11 @@ export default {
   periods: { today: 'Today', yesterday: 'Yesterday', week: 'This week' },
   periodSummary: '{{period}}: {{income}} in, {{expense}} out',
   latest: 'Latest',
-  empty: { title: 'Nothing logged yet', message: 'Tell me something like “coffee 4.50”.' },
+  empty: {
+    title: 'Nothing logged yet',
+    message: 'Tell me something like “coffee 4.50”.',
+    restore: 'New phone? Restore a backup',
+  },
   noBudget: {
     title: 'What can you spend today?',
     message: 'Give me a budget and I’ll work it out every day.',
