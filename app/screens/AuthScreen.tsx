@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import type { Language } from '../../domain/text';
 import { AuthHero } from '../../src/components/auth/AuthHero';
 import { AuthOutcomeBanner } from '../../src/components/auth/AuthOutcomeBanner';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getMonth } from '../../domain/calendar';
 import { BudgetCard } from '../../src/components/home/BudgetCard';
 import { CHAT_BUTTON_CLEARANCE, ChatButton } from '../../src/components/home/ChatButton';

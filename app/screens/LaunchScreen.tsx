@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+
 import { Mascot } from '../../src/components/ui/Mascot';
 import { createStyles } from '../../src/theme/createStyles';
 import { useTheme } from '../../src/theme/theme';

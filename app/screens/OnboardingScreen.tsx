@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+
 import { isOpeningSpendApplicable } from '../../domain/budgetForm';
 import { BudgetStep, OpeningSpendStep } from '../../src/components/onboarding/BudgetSteps';
 import { CurrencyStep, LanguageStep, SpokenRepliesStep } from '../../src/components/onboarding/PreferenceSteps';

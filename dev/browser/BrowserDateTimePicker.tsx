@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { toInstant, toLocalDate, toLocalTime } from '../../domain/calendar';
 import { DateTimeSheet } from '../../src/components/common/DateTimeSheet';
 import type { DateTimePickerProps } from '../../src/ports/dateTimePicker';

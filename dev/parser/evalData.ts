@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { z } from 'zod';
 
 import type { ParseRequest } from '../../domain/api/parseMessage';

@@ -1,5 +1,4 @@
 import { createInterface } from 'node:readline';
-
 import { z } from 'zod';
 
 import { parseRequestSchema } from '../../domain/api/parseMessage';

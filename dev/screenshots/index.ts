@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-
 import { chromium, type Browser, type Page } from '@playwright/test';
 
 import { LANGUAGES, type Language } from '../../domain/text';

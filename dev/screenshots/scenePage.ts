@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Browser, Page } from '@playwright/test';
 import { z } from 'zod';
 

@@ -1,6 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { context, type BuildContext, type Plugin } from 'esbuild';
 
 import { ROOT_DIRECTORY } from './script';

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+
 import { DateTimeSheet } from '../components/common/DateTimeSheet';
 import type { DateTimePickerProps } from '../ports/dateTimePicker';
 import { useTheme } from '../theme/theme';

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+
 import { LANGUAGES, type Language } from '../../domain/text';
 import { arStrings } from './arStrings';
 import { enStrings } from './enStrings';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+
 import { getTheme, ThemeContext, useTheme } from './theme';
 
 interface DirectionRootProps extends ViewProps {

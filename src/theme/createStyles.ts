@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import { useTheme, type Theme } from './theme';
 
 /** Returns a hook that gives the style sheet for the current theme. Each theme's sheet is built once. */

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 export interface Theme {

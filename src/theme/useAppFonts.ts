@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+
 import { FONT_FAMILIES } from './tokens';
 
 /** Returns true once loading has ended. After a load error, text renders in the system font. */

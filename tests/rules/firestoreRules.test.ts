@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { assertFails, initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   collection,

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import type { Language } from '../../../domain/text';
 import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { AuthOutcome } from '../../hooks/auth/useAuthForm';
 import { isolateLtr } from '../../locales/bidi';
 import { Banner } from '../ui/Banner';

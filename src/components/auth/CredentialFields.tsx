@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { MIN_PASSWORD_LENGTH, type AuthFormError, type AuthMode, type Credentials } from '../../../domain/authForm';
 import { TextField } from '../ui/TextField';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

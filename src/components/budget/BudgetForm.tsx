@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { isOpeningSpendApplicable } from '../../../domain/budgetForm';
 import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { Controller, useWatch, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import type { BudgetAmountField, BudgetFormError } from '../../../domain/budgetForm';
 import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { BUDGET_MODES } from '../../../domain/settings';
 import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { SPACING } from '../../theme/tokens';

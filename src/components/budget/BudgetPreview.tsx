@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useBudgetDraft, type BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useBudgetStatus } from '../../hooks/useBudgetStatus';
 import { useFormatters } from '../../hooks/useFormatters';

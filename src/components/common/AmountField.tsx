@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';

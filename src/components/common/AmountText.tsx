@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import type { Amount } from '../../../domain/money';
 import type { TransactionType } from '../../../domain/transaction';
 import { useFormatters } from '../../hooks/useFormatters';

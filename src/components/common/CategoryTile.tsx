@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import type { Category } from '../../../domain/category';
 import { isIconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';

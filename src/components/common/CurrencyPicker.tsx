@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { LANGUAGES, type Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCurrencyName, getCurrencySymbol } from '../../locales/currencyLabels';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { toInstant, toLocalDate, toLocalTime, type LocalDate } from '../../../domain/calendar';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { DateTimePickerProps } from '../../ports/dateTimePicker';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
 import type { Amount } from '../../../domain/money';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatAmountParts } from '../../locales/formatAmount';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { addMonths, type Month } from '../../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { Category } from '../../../domain/category';
 import type { Transaction } from '../../../domain/transaction';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface UnsavedChangesGuard {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../ui/Button';

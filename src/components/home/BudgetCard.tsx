@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { BudgetStatus } from '../../../domain/budget';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';

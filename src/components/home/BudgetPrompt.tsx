@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../theme/tokens';
 import { Mascot } from '../ui/Mascot';
 import { Text } from '../ui/Text';

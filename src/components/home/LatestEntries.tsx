@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Transaction } from '../../../domain/transaction';
 import type { HomeSummary } from '../../services/home/homeSummary';
 import { TransactionRow } from '../common/TransactionRow';

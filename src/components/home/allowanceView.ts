@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import type { Amount } from '../../../domain/money';
 import type { Formatters } from '../../locales/formatters';

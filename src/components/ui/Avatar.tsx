@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { ACCENT_COLORS, getAccentColors } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';

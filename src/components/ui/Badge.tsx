@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { TONE_COLORS, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';

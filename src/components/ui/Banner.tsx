@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
 import { TONE_COLORS, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';

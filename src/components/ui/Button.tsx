@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';

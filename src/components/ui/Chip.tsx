@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme/createStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';

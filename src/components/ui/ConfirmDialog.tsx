@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';

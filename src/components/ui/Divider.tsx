@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { useTheme } from '../../theme/theme';
 
 export function Divider({ inset = 0 }: { inset?: number }): ReactNode {

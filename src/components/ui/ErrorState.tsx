@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ onRetry, isCompact }: { onRetry: () => void; isCompact?: boolean }): ReactNode {

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+
 import { Text, type TextProps } from './Text';
 
 export function FieldError({ message, align }: { message: string; align?: TextProps['align'] }): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { removeInvisibleCharacters } from '../../../domain/text';
 import { TEXT_VARIANTS } from '../../theme/tokens';
 import { Text, type TextProps } from './Text';

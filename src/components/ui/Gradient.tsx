@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
+
 import { useTheme } from '../../theme/theme';
 
 export function Gradient(viewProps: ViewProps): ReactNode {

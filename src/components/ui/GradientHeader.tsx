@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 import { Gradient } from './Gradient';

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import type { ColorName } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
 import { useButtonColors, type ButtonVariant } from './Button';

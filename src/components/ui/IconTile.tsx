@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { getAccentColors, LIGHT_COLORS } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../theme/tokens';
 import { Card } from './Card';
 import { Divider } from './Divider';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import DropDownPicker from 'react-native-dropdown-picker';
+
 import { normalizeText } from '../../../domain/text';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';

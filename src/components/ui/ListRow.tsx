@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
 import { MascotArt, type MascotMood } from './MascotArt';
 
 const REACTION_DURATION_MS = 700;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 import { Card } from './Card';

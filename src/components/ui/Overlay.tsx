@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { DirectionRoot } from '../../theme/DirectionRoot';
 import { useTheme } from '../../theme/theme';
 import { DURATIONS_MS, SPACING } from '../../theme/tokens';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { DURATIONS_MS, RADII } from '../../theme/tokens';

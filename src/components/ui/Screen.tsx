@@ -3,6 +3,7 @@ import { useContext, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 

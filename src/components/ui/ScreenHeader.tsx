@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { Text } from './Text';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { createStyles } from '../../theme/createStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
 import { IconButton } from './IconButton';

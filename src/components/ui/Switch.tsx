@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { DURATIONS_MS, MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';

@@ -2,6 +2,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Icon } from './Icon';

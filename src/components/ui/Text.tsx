@@ -6,6 +6,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
 import { FieldError } from './FieldError';

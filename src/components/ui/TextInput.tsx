@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/tokens';

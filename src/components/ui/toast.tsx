@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
+
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';

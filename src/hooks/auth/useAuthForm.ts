@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+
 import { AUTH_FORM_SCHEMAS, type AuthMode, type Credentials } from '../../../domain/authForm';
 import type { Language } from '../../../domain/text';
 import { AuthError, type AuthErrorCode } from '../../ports/auth';

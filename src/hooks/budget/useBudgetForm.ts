@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+
 import { createBudgetFormSchema, toBudgetFormValues, type BudgetFormValues } from '../../../domain/budgetForm';
 import type { BudgetSettings } from '../../../domain/settings';
 import { useSettings } from '../useSettings';

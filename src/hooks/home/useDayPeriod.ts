@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+
 import { useDependencies } from '../useDependencies';
 
 type DayPeriod = 'morning' | 'afternoon' | 'evening';

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+
 import { loadHomeSummary, type HomeSummary } from '../../services/home/homeSummary';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useDependencies } from '../useDependencies';

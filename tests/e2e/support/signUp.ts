@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
 
 /** Creates an account, completes onboarding in English with a daily cap of 50, and resolves on Home. */
