@@ -115,7 +115,7 @@ describe('restoreBackup', () => {
     expect(parseBackup(await createBackup(target)).tables.transactions).toEqual(backup.tables.transactions);
   });
 
-  it('places a new chat message after the restored ones', async () => {
+  it('orders a new chat message after the restored ones', async () => {
     const { backup } = await createSource();
     const target = await createTarget();
     await restoreBackup(target, backup);
@@ -134,6 +134,18 @@ describe('restoreBackup', () => {
     await expect(restoreBackup(target, backup)).rejects.toThrow('disk is full');
 
     expect(await readState(target)).toEqual(expectedState);
+  });
+
+  it('keeps a setting that is changed after a restore failed on a disk that stayed full', async () => {
+    const { backup } = await createSource();
+    const target = await createTarget();
+    const setItem = jest.spyOn(target.dependencies.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
+    await expect(restoreBackup(target, backup)).rejects.toThrow('disk is full');
+    setItem.mockRestore();
+
+    await target.settingsStore.update({ currency: 'EUR' });
+
+    expect((await restartSession(target)).settingsStore.getState().currency).toBe('EUR');
   });
 
   it('changes nothing when the commit fails after the settings were written', async () => {

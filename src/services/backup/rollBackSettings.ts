@@ -6,6 +6,8 @@ import type { SettingsStore } from '../../store/settingsStore';
 export async function rollBackSettings(database: Database, settingsStore: SettingsStore): Promise<void> {
   const previousSettings = await database.read(findUndoSettings);
   if (previousSettings === null) return;
-  await settingsStore.update(previousSettings);
+  // A needless write can fail on a full disk, and the remaining log would then revert later changes at the next start.
+  const hasChanged = JSON.stringify(previousSettings) !== JSON.stringify(settingsStore.getState());
+  if (hasChanged) await settingsStore.update(previousSettings);
   await database.write(deleteUndoSettings);
 }
