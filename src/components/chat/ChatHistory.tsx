@@ -63,9 +63,10 @@ function HistorySkeleton(): ReactNode {
 export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHistoryProps): ReactNode {
   const { query, loadOlderRows } = useChatPage();
   const answeredMessageId = useReplyFeedback();
+  const { isShort } = useWindowSizeClass();
 
   return (
-    <QueryBoundary query={query} fallback={<HistorySkeleton />}>
+    <QueryBoundary query={query} fallback={<HistorySkeleton />} isCompact={isShort}>
       {({ rows }) =>
         rows.length === 0 ? (
           <Welcome onSelectExample={onSelectExample} />
