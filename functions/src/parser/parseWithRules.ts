@@ -6,11 +6,11 @@ import {
   type ParseRequest,
 } from '../../../domain/api/parseMessage';
 import { analyzeText } from './analyzeText';
-import { classifyChatAction } from './conversation/classifyChatAction';
+import { classifyChatAction, isCorrectionOfNamedEntry } from './conversation/classifyChatAction';
 import { completeMessage } from './conversation/completeMessage';
 import { buildEntries, type EntryDraft } from './entries/buildEntries';
 import { extractNote } from './entries/extractNote';
-import { rejectWithoutAmount, type Rejection } from './entries/rejection';
+import { createRejection, rejectWithoutAmount, type Rejection } from './entries/rejection';
 import type { RuleResult } from './ruleResult';
 import { getLocalNow } from './timeZone';
 import type { Tokens } from './token';
@@ -28,16 +28,25 @@ function interpretMessage(request: ParseRequest, names: Lexicon): Interpretation
   const tokens = analyzeText(text, { names, currency, now });
   const action = classifyChatAction(tokens, now);
   if (action) return { text, tokens, outcome: action };
+  if (isCorrectionOfNamedEntry(tokens)) return { text, tokens, outcome: createRejection('notUnderstood', []) };
   const hasAmount = tokens.some((token) => token.money);
   return { text, tokens, outcome: hasAmount ? buildEntries(tokens, request, now) : rejectWithoutAmount(tokens) };
+}
+
+/** Returns what the reply to the message asked for, or null when it asked for nothing. */
+function findOpenQuestion({ tokens, outcome }: Interpretation): Rejection | null {
+  if ('reason' in outcome) return outcome;
+  const lacksAmount = 'kind' in outcome && outcome.kind === 'repayment' && outcome.amount === null;
+  return lacksAmount ? createRejection('missingAmount', tokens) : null;
 }
 
 /** Returns the previous message as completed by the current one, or null when the current one stands alone. */
 function interpretAnswer(request: ParseRequest, answer: Interpretation, names: Lexicon): Interpretation | null {
   if (!request.previousMessage) return null;
   const previousRequest = { ...request, ...request.previousMessage };
-  const { text, outcome } = interpretMessage(previousRequest, names);
-  const completedText = 'reason' in outcome ? completeMessage(text, outcome, answer) : null;
+  const previous = interpretMessage(previousRequest, names);
+  const openQuestion = findOpenQuestion(previous);
+  const completedText = openQuestion && completeMessage(previous.text, openQuestion, answer);
   if (completedText === null) return null;
 
   const completed = interpretMessage({ ...previousRequest, text: completedText }, names);

@@ -58,9 +58,10 @@ export interface TokenMatch {
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 const MONEY_VERB_ROLES: readonly Role[] = ['payVerb', 'buyVerb', 'getVerb', 'transferVerb', 'incomeVerb', 'sellVerb'];
-const NOUN_ROLES: readonly Role[] = [
+export const NOUN_ROLES: readonly Role[] = [
   'incomeNoun',
   'person',
+  'paidWork',
   'incomeSource',
   'employer',
   'employee',

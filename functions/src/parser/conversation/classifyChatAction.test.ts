@@ -38,6 +38,13 @@ describe('changes to the last entry', () => {
   ])('does not change the last entry for "%s"', (text) => {
     expect(parseAction(text)).toBeUndefined();
   });
+
+  it.each(['actually the uber was 16', 'make the coffee 5', 'خلي القهوة ٢'])(
+    'logs no second entry for "%s"',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ unclearReason: 'notUnderstood' });
+    }
+  );
 });
 
 describe('questions', () => {
@@ -83,7 +90,11 @@ describe('repayments', () => {
     ['كريم رجعلي 50', 'كريم', 'Me', 50],
     ['رجعت لكريم 50', 'Me', 'كريم', 50],
   ])('reads "%s" as from %s to %s', (text, fromName, toName, amount) => {
-    expect(parseAction(text)).toEqual({ kind: 'repayment', fromName, toName, amount });
+    expect(parseAction(text)).toEqual({ kind: 'repayment', fromName, toName, amount, date: '2027-01-13' });
+  });
+
+  it('keeps the stated date', () => {
+    expect(parseAction('Sam paid me back 15 yesterday').date).toBe('2027-01-12');
   });
 
   it('logs money back from someone who is not a member as income', () => {

@@ -73,6 +73,13 @@ function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction | null {
   return hasChange && !isUnclear && !tokens.some(isUnknownWord) ? { kind: 'correction', ...changes } : null;
 }
 
+/** True for "make the coffee 5" and "actually the uber was 16", which change an entry that may not be the last. */
+export function isCorrectionOfNamedEntry(tokens: Tokens): boolean {
+  const opener = tokens.find((token) => !hasRole(token, 'hesitation') && !isSeparator(token));
+  const isRestated = hasRole(tokens[0], 'hesitation') && containsRole(tokens, 'copula');
+  return (hasRole(opener, 'edit', 'correction') || isRestated) && tokens.some(isNoun) && !tokens.some(isMoneyVerb);
+}
+
 function readAffordabilityQuery(tokens: Tokens): ChatAction | null {
   const [amount, ...otherAmounts] = listAmounts(tokens);
   const isQuery = containsRole(tokens, 'affordability') && amount !== undefined && otherAmounts.length === 0;
@@ -95,7 +102,8 @@ function readQuery(tokens: Tokens): ChatAction | null {
   const isTerse = !tokens.some(isUnknownWord);
   if (containsRole(tokens, 'debt') && (isAsked(tokens) || isTerse)) return { kind: 'debtQuery' };
   if (containsRole(tokens, 'remaining', 'affordability') && (isAsked(tokens) || isTerse)) {
-    return { kind: 'remainingQuery', period: period === 'month' ? 'month' : 'today' };
+    const isAboutOtherDay = tokens.some((token) => token.when && token.term?.period !== 'today');
+    return isAboutOtherDay ? null : { kind: 'remainingQuery', period: period === 'month' ? 'month' : 'today' };
   }
 
   const isIncome = containsRole(tokens, 'incomeVerb', 'incomeNoun', 'getVerb');
@@ -103,7 +111,8 @@ function readQuery(tokens: Tokens): ChatAction | null {
   const asksAboutMoney = isIncome || containsRole(tokens, 'payVerb', 'expenseNoun', 'report', 'total');
   const isTotal = asksAboutMoney || (containsRole(tokens, 'amountQuestion') && (category ?? period) !== undefined);
   const isRequest = isAsked(tokens) || (period !== undefined && hasRole(tokens[0], 'total', 'expenseNoun'));
-  if (!isRequest || !isTotal || containsRole(tokens, 'help') || hasUnsupportedFilter(tokens, category)) return null;
+  if (!isRequest || !isTotal || containsRole(tokens, 'help', 'statement') || hasUnsupportedFilter(tokens, category))
+    return null;
   return { kind: 'totalQuery', type: isIncome ? 'income' : 'expense', category, period: period ?? 'month' };
 }
 
@@ -118,7 +127,7 @@ export function classifyChatAction(tokens: Tokens, now: LocalDateTime): ChatActi
   if (tokens.some((token) => token.money?.problem)) return null;
   const action =
     readUndo(tokens) ??
-    readRepayment(tokens) ??
+    readRepayment(tokens, now) ??
     readAffordabilityQuery(tokens) ??
     readCorrection(tokens, now) ??
     readQuery(tokens);

@@ -26,6 +26,10 @@ describe('short answers', () => {
     expect(parseAnswer('45', text)).toMatchObject({ intent: 'income', amount: 45 });
   });
 
+  it('completes the amount of a repayment', () => {
+    expect(parseAnswer('Sam paid me back', '15').action).toMatchObject({ kind: 'repayment', amount: 15 });
+  });
+
   it('completes the date', () => {
     expect(parseAnswer('shoes 60 last week', 'Thursday').occurredAt).toMatch(/^2027-01-07/);
   });

@@ -1,4 +1,6 @@
 import { SELF_NAME, type ChatAction } from '../../../../domain/api/parseMessage';
+import { resolveOccurrence } from '../dates/resolveOccurrence';
+import type { LocalDateTime } from '../timeZone';
 import { containsRole, findIndexes, hasRole, isMoneyVerb, isNoun, listAmounts, type Tokens } from '../token';
 
 type Repayment = Extract<ChatAction, { kind: 'repayment' }>;
@@ -26,7 +28,7 @@ function isPaidToSelf(tokens: Tokens, memberIndex: number): boolean {
 }
 
 /** Reads "Sam paid me back 15" and "I paid Sam back", when Sam is a member. */
-export function readRepayment(tokens: Tokens): Repayment | null {
+export function readRepayment(tokens: Tokens, now: LocalDateTime): Repayment | null {
   if (containsRole(tokens, 'plan', 'negator', 'question', 'questionMark', 'split', 'halves')) return null;
   const memberIndexes = findIndexes(tokens, (token) => token.term?.memberName !== undefined);
   const [firstName, secondName] = memberIndexes.map((index) => tokens[index]?.term?.memberName);
@@ -35,7 +37,8 @@ export function readRepayment(tokens: Tokens): Repayment | null {
   if (firstName === undefined || otherAmounts.length > 0) return null;
   if (!containsRole(tokens, 'repayment') && !isBareTransfer(tokens, memberIndexes.at(-1) ?? 0)) return null;
 
-  if (secondName !== undefined) return { kind: 'repayment', fromName: firstName, toName: secondName, amount };
+  const date = resolveOccurrence(tokens, null, now).date ?? now.date;
+  if (secondName !== undefined) return { kind: 'repayment', fromName: firstName, toName: secondName, amount, date };
   const [fromName, toName] = isPaidToSelf(tokens, firstIndex) ? [firstName, SELF_NAME] : [SELF_NAME, firstName];
-  return { kind: 'repayment', fromName, toName, amount };
+  return { kind: 'repayment', fromName, toName, amount, date };
 }

@@ -1,6 +1,7 @@
 import { OTHER_CATEGORY_ID } from '../../../../domain/category';
 import type { TransactionType } from '../../../../domain/transaction';
 import {
+  containsRole,
   findClauseBounds,
   hasCategory,
   hasRole,
@@ -76,7 +77,8 @@ function classifyIncome(tokens: Tokens): string | undefined {
   if (customCategory) return customCategory.term?.customCategory;
   if (tokens.some((token) => token.term?.category === 'salary')) return 'salary';
   const namedCategory = tokens.find((token) => token.term?.customCategory && !token.term.category);
-  return namedCategory?.term?.customCategory ?? OTHER_CATEGORY_ID;
+  const isEarned = containsRole(tokens, 'paidWork') && !containsRole(tokens, 'reimbursement', 'repayment');
+  return namedCategory?.term?.customCategory ?? (isEarned ? 'salary' : OTHER_CATEGORY_ID);
 }
 
 export function classifyCategory(tokens: Tokens, direction: TransactionType): CategoryChoice {

@@ -13,6 +13,9 @@ describe('direction', () => {
     'bonus paid 500',
     'recevied 300',
     'أمي حولت لي 500',
+    'العميل حول 1500',
+    'الشركة حولت 5000',
+    'حول ابوي 500',
     'اخذت 500 من ابوي',
     'بعت الكنبة ب 700',
   ])('logs "%s" as income', (text) => {
@@ -23,6 +26,8 @@ describe('direction', () => {
     'got a haircut for 20',
     'got 40 in gas',
     'got charged 35',
+    'after work paid 20 for drinks',
+    'بعد الدوام دفعت 20 قهوة',
     'uber from work 12',
     'commission fee 5',
     'sent mom 100',

@@ -8,6 +8,7 @@ describe('notes', () => {
     ['um so I bought milk and eggs for like 9 bucks', 'Milk and eggs'],
     ['iPhone 15 case 20', 'iPhone 15 case'],
     ['CAFÉ 4', 'CAFÉ'],
+    ['groceries 86.20 at Trader Joes', 'Groceries at Trader Joes'],
     ['spent 15', ''],
     ['دفعت 20 للبقالة', 'البقالة'],
     ['اشتريت خبز وحليب ب 30', 'خبز وحليب'],

@@ -48,22 +48,52 @@ function canPrecedeItem(tokens: Tokens, index: number): boolean {
   return isArabic(token) && !token?.number ? hasCategory(token) : canBoundNote(tokens, index);
 }
 
-/** Returns the phrase around the item, in the spelling of `text`, with its first letter capitalised. */
-export function extractNote(tokens: Tokens, text: string): string {
-  const itemIndex = findItemIndex(tokens);
-  let [firstIndex, lastIndex] = [itemIndex, itemIndex];
+function findFirstIndex(tokens: Tokens, itemIndex: number): number {
+  let firstIndex = itemIndex;
   for (let index = itemIndex - 1; index >= itemIndex - MAX_ITEM_DISTANCE && canPrecedeItem(tokens, index); index -= 1) {
     if (canBoundNote(tokens, index)) firstIndex = index;
   }
-  for (let index = itemIndex + 1; index <= itemIndex + MAX_ITEM_DISTANCE && !endsNote(tokens, index); index += 1) {
+  return firstIndex;
+}
+
+function findLastIndex(tokens: Tokens, startIndex: number): number {
+  let lastIndex = startIndex;
+  for (let index = startIndex + 1; index <= startIndex + MAX_ITEM_DISTANCE && !endsNote(tokens, index); index += 1) {
     if (canBoundNote(tokens, index)) lastIndex = index;
   }
+  return lastIndex;
+}
 
+/** Returns the source text of the tokens. Both indexes are inclusive. */
+function sliceText(text: string, tokens: Tokens, firstIndex: number, lastIndex: number): string {
   const [first, last] = [tokens[firstIndex], tokens[lastIndex]];
-  if (!first || !last) return '';
+  if (!first || !last || lastIndex < firstIndex) return '';
   // The text of a word that had an attached prefix can be longer than its source: "للبقالة" gives "البقالة".
   const elided = first.text.slice(0, Math.max(0, first.text.length - (first.end - first.start)));
-  const note = (elided + text.slice(first.start, last.end)).replace(/\s+/g, ' ').slice(0, MAX_NOTE_LENGTH);
+  return elided + text.slice(first.start, last.end);
+}
+
+/** Returns the "at Aldi" of "groceries 20 at Aldi", where the amount interrupts the phrase. */
+function sliceContinuation(text: string, tokens: Tokens, lastIndex: number): string {
+  const amountIndex = lastIndex + (hasRole(tokens[lastIndex + 1], 'pricePrefix', 'beneficiaryMarker') ? 2 : 1);
+  const continues = hasRole(
+    tokens[amountIndex + 1],
+    'timePreposition',
+    'sourceMarker',
+    'purposeMarker',
+    'recipientMarker'
+  );
+  if (!tokens[amountIndex]?.money || !continues) return '';
+  return sliceText(text, tokens, amountIndex + 1, findLastIndex(tokens, amountIndex));
+}
+
+/** Returns the phrase around the item, in the spelling of `text`, with its first letter capitalised. */
+export function extractNote(tokens: Tokens, text: string): string {
+  const itemIndex = findItemIndex(tokens);
+  if (itemIndex === -1) return '';
+  const lastIndex = findLastIndex(tokens, itemIndex);
+  const phrase = sliceText(text, tokens, findFirstIndex(tokens, itemIndex), lastIndex);
+  const note = `${phrase} ${sliceContinuation(text, tokens, lastIndex)}`.replace(/\s+/g, ' ').trim();
   const hasInnerCapital = /^\p{Ll}\p{Lu}/u.test(note);
-  return hasInnerCapital ? note : (note.charAt(0).toUpperCase() + note.slice(1)).slice(0, MAX_NOTE_LENGTH);
+  return (hasInnerCapital ? note : note.charAt(0).toUpperCase() + note.slice(1)).slice(0, MAX_NOTE_LENGTH);
 }

@@ -1,5 +1,5 @@
 import type { UnclearReason } from '../../../../domain/api/parseMessage';
-import { containsRole, hasCategory, hasRole, isMoneyVerb, type Tokens } from '../token';
+import { containsRole, hasCategory, hasRole, isMoneyVerb, isUnknownWord, type Token, type Tokens } from '../token';
 import { correctCategoryTypos } from '../words/correctTypos';
 import { isNegation } from './findRestraint';
 
@@ -28,10 +28,16 @@ export function createRejection(reason: UnclearReason, tokens: Tokens): Rejectio
 /** Explains a message that holds no amount. */
 export function rejectWithoutAmount(rawTokens: Tokens): Rejection {
   const tokens = correctCategoryTypos(rawTokens);
-  if (containsRole(tokens, 'question', 'questionMark', 'edit', 'undo')) return createRejection('notUnderstood', []);
+  const isOtherRequest = containsRole(tokens, 'question', 'questionMark', 'edit', 'undo', 'statement', 'habit');
+  if (isOtherRequest || hasRole(tokens[0], 'hesitation', 'correction')) return createRejection('notUnderstood', []);
   const isSplitRequest = containsRole(tokens, 'split');
   if (isSplitRequest && tokens.length === 1) return { reason: 'unclearParticipants', isCertain: true, tokens: [] };
-  const reportsEntry = tokens.some((token) => hasCategory(token) || isMoneyVerb(token) || hasRole(token, 'incomeNoun'));
+  const hasUnknownWord = tokens.some(isUnknownWord);
+  const namesPurchase = (token: Token): boolean =>
+    hasCategory(token) && (token.term?.evidence !== 'hint' || !hasUnknownWord);
+  const reportsEntry = tokens.some(
+    (token) => namesPurchase(token) || isMoneyVerb(token) || hasRole(token, 'incomeNoun')
+  );
   if (!reportsEntry && !isSplitRequest) return createRejection('notUnderstood', []);
   if (tokens.some((_, index) => isNegation(tokens, index))) return createRejection('negation', tokens);
   if (containsRole(tokens, 'plan', 'future')) return createRejection('plan', tokens);

@@ -48,11 +48,21 @@ function classifyGetVerb(segment: Segment, verbIndex: number): Direction {
   return containsRole(between, 'article') ? 'unclear' : 'income';
 }
 
-/** Returns the word before the verb, unless a preposition governs it: "lunch with my wife paid 50". */
+/** Returns the word before the verb when its phrase opens the clause, unlike that of "after work paid 20". */
 function findSubject(tokens: Tokens, verbIndex: number): Token | undefined {
-  const before = tokens.slice(Math.max(0, verbIndex - 3), Math.max(0, verbIndex - 1));
-  const governor = before.findLast((token) => !hasRole(token, 'stopword'));
-  return hasRole(governor, 'withMarker', 'purposeMarker', 'recipientMarker') ? undefined : tokens[verbIndex - 1];
+  // An Arabic subject can follow a verb that is only third-person: "دفع العميل 1500".
+  const [verb, next] = [tokens[verbIndex], tokens[verbIndex + 1]];
+  if (hasRole(verb, 'thirdPerson') && !hasRole(verb, 'firstPerson') && isPerson(next)) return next;
+
+  const before = tokens.slice(findClauseBounds(tokens, verbIndex).start, verbIndex).filter((token) => !token.when);
+  const determinerIndex = before.findLastIndex((token) => hasRole(token, 'determiner', 'article'));
+  const phraseStart = determinerIndex === -1 ? before.length - 1 : determinerIndex;
+  const governor = before[phraseStart - 1];
+  const isGoverned =
+    determinerIndex === -1
+      ? governor !== undefined
+      : hasRole(governor, 'stopword', 'withMarker', 'purposeMarker', 'recipientMarker', 'sourceMarker');
+  return isGoverned ? undefined : before.at(-1);
 }
 
 /** True for "paid me" and "sent it to me". */

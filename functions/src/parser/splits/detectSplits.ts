@@ -16,10 +16,19 @@ export function isSplit(tokens: Tokens, memberNames: readonly string[]): boolean
   const namesEveryone = memberNames.length > 1 && tokens.some(isForEveryone);
   if (containsRole(tokens, 'weakSplit', 'amongMarker') && namesMember(tokens)) return true;
 
+  const amongNames = new Set(findNameList(tokens, ['amongMarker'], { payerName: SELF_NAME, needsKnownName: false }));
+  if (amongNames.has(SELF_NAME) && amongNames.size > 1) return true;
+
   const payer = findPayer(tokens, false);
   if (payer && payer.name !== SELF_NAME) return !hasRole(tokens[payer.index + 2], 'selfObject');
+  // A group name that is also an ordinary word ("Work") needs the word "split".
+  const isForGroup = ({ term }: Token, index: number): boolean =>
+    term?.groupName !== undefined &&
+    !term.roles &&
+    !term.category &&
+    (index === 0 || hasRole(tokens[index - 1], 'purposeMarker', 'stopword'));
   const beneficiaries = findNameList(tokens, ['purposeMarker'], { payerName: SELF_NAME, needsKnownName: true });
-  return namesEveryone || (beneficiaries.length > 1 && namesMember(tokens));
+  return namesEveryone || tokens.some(isForGroup) || (beneficiaries.length > 1 && namesMember(tokens));
 }
 
 /** True for an amount that is one person's part of a split, not an entry: "…, I had 30 of it". */

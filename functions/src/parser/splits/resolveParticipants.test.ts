@@ -42,13 +42,20 @@ describe('participants', () => {
     expect(parseText(text, ARABIC_MEMBERS)).toMatchObject({ intent: 'split', payer, sharedBy, excludeNames });
   });
 
+  it.each([
+    ['دفعت 60 عشاء بيني وبين سامي', ['Me', 'سامي']],
+    ['dinner 60 between me and Tom', ['Me', 'Tom']],
+  ])('reads "%s" as a split before any group exists', (text, sharedBy) => {
+    expect(parseText(text, { memberNames: ['Me'] })).toMatchObject({ intent: 'split', sharedBy });
+  });
+
   it('keeps a new name that is also an ordinary word', () => {
     const { sharedBy } = parseText('دفعت 60 للعشاء، قسّمها مع لينا وكريم وعلي', { memberNames: ['Me'] });
     expect(sharedBy).toEqual(['Me', 'لينا', 'كريم', 'علي']);
   });
 
-  it('returns the group that the text names', () => {
-    expect(parseText('ski trip: gas 60, split', ENGLISH_MEMBERS)).toMatchObject({ groupName: 'Ski trip' });
+  it.each(['ski trip: gas 60, split', 'hotel 300 for Ski trip'])('returns the group that "%s" names', (text) => {
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ groupName: 'Ski trip' });
   });
 
   it('gives each payer a split', () => {
@@ -61,9 +68,12 @@ describe('participants', () => {
 });
 
 describe('messages that are not splits', () => {
-  it.each(['lunch with Sam 30', 'gift for Sam 30', 'banana split 6'])('logs "%s" as an expense', (text) => {
-    expect(parseText(text, ENGLISH_MEMBERS).intent).toBe('expense');
-  });
+  it.each(['lunch with Sam 30', 'gift for Sam 30', 'banana split 6', 'train between London and Leeds 40'])(
+    'logs "%s" as an expense',
+    (text) => {
+      expect(parseText(text, ENGLISH_MEMBERS).intent).toBe('expense');
+    }
+  );
 
   it('reads a member name that is also a merchant as the merchant outside a list', () => {
     expect(parseText('اخدت كريم ب 80', ARABIC_MEMBERS)).toMatchObject({ intent: 'expense', category: 'transport' });

@@ -5,6 +5,7 @@ type GrammarRole =
   | 'filler' // Removed before parsing: "um".
   | 'stopword' // Has no effect, and never starts or ends a note: "the".
   | 'article' // "a".
+  | 'determiner' // "my".
   | 'genitive' // "of".
   | 'separator' // Ends a clause: ",".
   | 'conjunction' // Ends a clause, or joins the parts of a number: "and".
@@ -67,6 +68,7 @@ type DirectionRole =
   | 'thirdPerson' // An Arabic verb whose subject may follow it: "دفع".
   | 'firstPerson' // An Arabic verb that is also "I": "دفعت".
   | 'incomeNoun' // "bonus".
+  | 'paidWork' // Income for it is filed under salary: "project".
   | 'expenseNoun' // "expense".
   | 'charge' // Receiving one is an expense: "bill".
   | 'gratuity' // Getting one is income: "tip".

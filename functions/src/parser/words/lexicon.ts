@@ -1,5 +1,6 @@
 import { SELF_NAME, type ParseRequest } from '../../../../domain/api/parseMessage';
-import type { Tokens } from '../token';
+import { NOUN_ROLES, type Tokens } from '../token';
+import type { Role } from '../vocabulary/role';
 import type { Definition } from '../vocabulary/termTable';
 import { TERM_TABLES } from '../vocabulary/termTables';
 import { tokenizeText } from './tokenizeText';
@@ -18,7 +19,7 @@ export interface PhraseMatch {
 
 /** Written with or without a space after it: "عبد الله", "عبدالله". */
 const COMPOUND_NAME_PREFIX = /^(عبد|[أا]بو)/;
-const INFLECTED_ROLES = new Set(['incomeNoun', 'person', 'incomeSource', 'employee', 'charge', 'unit', 'workCost']);
+const INFLECTED_ROLES: readonly Role[] = [...NOUN_ROLES, 'unit', 'workCost'];
 
 export function mergeDefinitions(first: Definition | undefined, second: Definition): Definition {
   if (!first) return second;
@@ -73,7 +74,7 @@ export function buildContextLexicon({ memberNames, groupNames = [], categoryName
 function isInflectable(definition: Definition): boolean {
   const { category, customCategory, groupName, currencies, minorUnitDivisor, roles = [] } = definition;
   const nounField = category ?? customCategory ?? groupName ?? currencies ?? minorUnitDivisor;
-  return nounField !== undefined || roles.some((role) => INFLECTED_ROLES.has(role));
+  return nounField !== undefined || roles.some((role) => INFLECTED_ROLES.includes(role));
 }
 
 function matchSuffix(node: Lexicon, words: Tokens, depth: number, isInflected: boolean): PhraseMatch | null {

@@ -51,9 +51,10 @@ export const ENGLISH_CONVERSATION: TermTable = [
   },
   {
     roles: ['edit'],
-    terms: `make that, make it, change, update, edit, correct, fix that, fix it, should be, should have been, i meant,
-      should've been, put it under, put that under, put it in, put that in, file it under, move it, move that,
-      mark it, mark that, mark as, recategorize, categorize, switch it, exclude that, exclude it, include it, count it`,
+    terms: `make that, make it, change, make the, update, edit, correct, fix that, fix it, should be,
+      should have been, i meant, should've been, put it under, put that under, put it in, put that in, file it under,
+      move it, move that, mark it, mark that, mark as, recategorize, categorize, switch it, exclude that, exclude it,
+      include it, count it`,
   },
   { roles: ['workCost'], terms: `exclude that, exclude it` },
   { roles: ['backReference'], terms: `that was, it was, that one was, last one was, this was` },

@@ -71,15 +71,16 @@ export const ENGLISH_DIRECTION: TermTable = [
     roles: ['person'],
     terms: `mom, mum, mother, mama, dad, father, parent, brother, sister, sis, sibling, grandma, grandpa, grandmother,
       grandfather, granny, gran, nan, nana, grandparent, aunt, auntie, uncle, cousin, wife, husband, hubby, partner,
-      girlfriend, boyfriend, gf, bf, son, daughter, kid, niece, nephew, friend, buddy, neighbor, neighbour, roommate,
-      flatmate, housemate, coworker, colleague, family, in laws, someone, guy, landlord`,
+      girlfriend, boyfriend, gf, bf, son, daughter, grandson, granddaughter, grandkid, kid, niece, nephew, friend,
+      buddy, neighbor, neighbour, roommate, flatmate, housemate, coworker, colleague, family, in laws, someone, guy,
+      landlord`,
   },
   {
     roles: ['incomeSource'],
     terms: `client, customer, tenant, lodger, buyer, boss, employer, company, work, job, government, bank, irs, hmrc,
       upwork, fiverr`,
   },
-  { roles: ['employer'], terms: `boss, employer, company, work, office, hr, finance, firm, manager` },
+  { roles: ['employer'], terms: `boss, employer, company, work, office, hr, finance, firm, manager, client` },
   {
     roles: ['employee'],
     terms: `maid, nanny, housekeeper, cleaner, driver, gardener, babysitter, cook, helper, employee, staff, worker`,
@@ -116,4 +117,9 @@ export const ENGLISH_DIRECTION: TermTable = [
       e-transfer, wire, bank transfer`,
   },
   { roles: ['thirdPartyPronoun'], terms: `he, she, they` },
+  {
+    roles: ['paidWork'],
+    terms: `project, freelance, freelancing, client, gig, side gig, side job, consulting, contract, upwork, fiverr,
+      client payment`,
+  },
 ];

@@ -23,7 +23,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
       my share, my half, my part, my portion, myself, something, anything, nothing, thing, one of, those two,
       these two, them two, those three, the two of them, the three of them, the other two, time, entry, transaction,
       category, date, last, way, on the way, monthly, weekly, yearly, annual, daily, usual, instead, no, all day,
-      home, back home, in the end, ended up, so far, saw, end up`,
+      in the end, ended up, so far, saw, end up`,
   },
   { roles: ['article'], terms: `a, an` },
   { roles: ['conjunction'], terms: `and, n, plus` },
@@ -64,8 +64,8 @@ export const ENGLISH_GRAMMAR: TermTable = [
       estimated, asking, they want, wants, priced, costs, is worth, are worth, sells for, selling for, going for,
       on sale for, went up, gone up, going up, raised, increased, i have, i've got, i still have, in my account,
       in my wallet, in the bank, saved, offered, years old, testing, score, scored, steps, password, pin, code, weigh,
-      temperature, dreamt, dreamed, imagine, suppose, prices, invoiced, convert, raise, got a quote, got quoted,
-      got an estimate, got a raise, got a pay rise, pay rise, i make, i earn`,
+      temperature, dreamt, dreamed, imagine, suppose, prices, invoiced, convert, create, rename, raise, got a quote,
+      got quoted, got an estimate, got a raise, got a pay rise, pay rise, i make, i earn`,
   },
   {
     roles: ['question'],
@@ -83,8 +83,8 @@ export const ENGLISH_GRAMMAR: TermTable = [
   { roles: ['approximator'], terms: `almost, nearly` },
   {
     roles: ['habit'],
-    terms: `usually, normally, typically, every, always, on average, goes out, comes out, comes in, each month,
-      each week, each day, per month, per year, per week`,
+    terms: `usually, normally, typically, every, always, on average, i get paid, goes out, comes out, comes in,
+      each month, each week, each day, per month, per year, per week`,
   },
   { roles: ['completedVerb'], terms: `paid, spent, bought, renewed, subscribed, signed up, received` },
   { roles: ['presentCopula'], terms: `is, are` },
@@ -94,4 +94,5 @@ export const ENGLISH_GRAMMAR: TermTable = [
     terms: `buy, buying, pay, paying, spend, spending, get, getting, sell, send, give, receive, get paid, purchase,
       top up`,
   },
+  { roles: ['determiner'], terms: `the, my, our, his, her, their, this, that` },
 ];

@@ -29,7 +29,7 @@ export const ENGLISH_LIVING: TermTable = [
   {
     category: 'transport',
     evidence: 'hint',
-    terms: `car, ride, fare, airport, travel, grab, driver, motorbike, truck`,
+    terms: `car, ride, fare, subway, airport, travel, grab, driver, motorbike, truck`,
   },
   {
     category: 'bills',
