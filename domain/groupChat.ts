@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { currencyCodeSchema } from './currency';
+
 const expenseFieldsSchema = z.object({
   amount: z.int().positive(),
   description: z.string(),
@@ -40,7 +42,12 @@ const splitAttachmentSchema = z.object({
   splitExpenseId: z.string(),
   /** The expense that Undo deleted, kept so that the card can restore it. */
   undoneExpense: expenseFieldsSchema
-    .extend({ groupId: z.string(), payerMemberId: z.string(), sharedBy: z.array(z.string()).min(1) })
+    .extend({
+      groupId: z.string(),
+      currency: currencyCodeSchema,
+      payerMemberId: z.string(),
+      sharedBy: z.array(z.string()).min(1),
+    })
     .optional(),
 });
 export type SplitAttachment = z.infer<typeof splitAttachmentSchema>;

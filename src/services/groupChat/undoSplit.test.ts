@@ -14,15 +14,19 @@ import { restoreSplit, undoSplit } from './undoSplit';
 
 let session, group, location;
 
-beforeEach(async () => {
-  ({ session } = await createTestSession());
-  group = await addGroup(session, ['Sam']);
-  const { id: splitExpenseId } = await addSplitExpense(session, group, { amount: 30, excluded: true });
+async function undoNewSplit(amount) {
+  const { id: splitExpenseId } = await addSplitExpense(session, group, { amount, excluded: true });
   const reply = { text: 'Split', mood: 'happy', attachments: [{ kind: 'splitExpense', splitExpenseId }] };
   await session.database.write((executor) => appendReply(session, executor, reply, 'en'));
   const [{ message }] = await session.database.read((executor) => listChatHistory(executor, 1));
   location = { messageId: message.id, attachmentIndex: 0 };
   await runService(session, undoSplit, { ...location, splitExpenseId });
+}
+
+beforeEach(async () => {
+  ({ session } = await createTestSession());
+  group = await addGroup(session, ['Sam']);
+  await undoNewSplit(30);
 });
 
 it('removes the share and the transfers on undo', async () => {
@@ -35,6 +39,15 @@ it('restores the share and the transfers once when called twice', async () => {
 
   expect(await readTransactions(session)).toMatchObject([{ amount: createAmount(15), excluded: true }]);
   expect(await readTransfers(session, group)).toEqual(['Sam→Me 15 open']);
+});
+
+it('restores shares of 15.25 after a change to a currency without decimals', async () => {
+  await undoNewSplit(30.5);
+  await session.settingsStore.update({ currency: 'JPY' });
+
+  await runService(session, restoreSplit, location);
+
+  expect(await readTransactions(session)).toMatchObject([{ amount: createAmount(15.25) }]);
 });
 
 it('refuses to restore after a participant is deleted', async () => {

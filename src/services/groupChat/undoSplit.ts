@@ -19,7 +19,7 @@ export async function undoSplit(
   const expense = await deleteSplitExpense(session, executor, splitExpenseId);
   if (expense === null) return null;
 
-  const { id: _id, currency: _currency, ...fields } = expense;
+  const { id: _id, ...fields } = expense;
   const undoneExpense = { ...fields, excluded: share?.excluded ?? false };
   await replaceAttachment(executor, messageId, attachmentIndex, {
     kind: 'splitExpense',

@@ -76,13 +76,13 @@ async function syncShareTransaction(
   }
 }
 
-/** Stores the expense, logs the user's share and recomputes the open transfers. */
+/** Stores the expense, logs the user's share and recomputes the open transfers. `currency` defaults to the setting. */
 export async function createSplitExpense(
   session: Session,
   executor: Executor,
-  { excluded, messageId, ...fields }: SplitExpenseFields & ShareOptions & { groupId: string }
+  { excluded, messageId, ...fields }: SplitExpenseFields & ShareOptions & { groupId: string; currency?: string }
 ): Promise<SplitExpense> {
-  const { currency } = session.settingsStore.getState();
+  const currency = fields.currency ?? session.settingsStore.getState().currency;
   const members = await listMembers(executor, fields.groupId);
   const expense = normalizeExpense(
     { ...fields, ...resolveSplitAmount(fields.amount, currency, null), id: session.dependencies.createId() },
