@@ -98,7 +98,7 @@ export const chatActionSchema = z.discriminatedUnion('kind', [
     toName: z.string(),
     amount: majorUnitsSchema.nullable(),
     /** Dates the entry that is logged when no transfer is open. Defaults to the day of the message. */
-    date: z.iso.date().nullish(),
+    date: z.iso.date().nullable(),
   }),
   z.object({ kind: z.literal('smallTalk'), topic: z.enum(['greeting', 'thanks', 'help']) }),
 ]);

@@ -1,4 +1,5 @@
 import { createAmount } from '../../domain/money';
+import { addGroup } from '../support/groupBuilders';
 import { respondWithRules } from '../support/respondWithRules';
 import { createTestChat } from '../support/testChat';
 
@@ -33,4 +34,22 @@ it.each([[['taxi 20', 'make that 25', 'that was yesterday']], [['تاكسي 20',
 
 it.each([[['taxi 20', 'undo']], [['تاكسي 20', 'تراجع']]])('leaves no entry after %j', async (texts) => {
   expect(await logMessages(texts)).toEqual([]);
+});
+
+it('completes a repayment with a short answer, on the date that it states', async () => {
+  const chat = await createTestChat();
+  await addGroup(chat.session, ['Sam']);
+
+  for (const text of ['Sam paid me back yesterday', '15']) await chat.send(text, respondWithRules);
+
+  expect(await chat.listTransactions()).toMatchObject([
+    { type: 'income', amount: createAmount(15), localDate: '2027-03-31' },
+  ]);
+});
+
+it('totals KWD 0.375 and 1.125 as 1.500', async () => {
+  const chat = await createTestChat({ settings: { currency: 'KWD' } });
+  for (const text of ['parking 0.375', 'tea 1.125']) await chat.send(text, respondWithRules);
+
+  expect((await chat.send('how much did I spend today?', respondWithRules)).text).toContain('1.500');
 });

@@ -57,7 +57,7 @@ function convertEntry(entry: ModelEntry, request: ParseRequest): ParsedEntry | n
 
 function convertAction(action: ChatAction, request: ParseRequest): ChatAction | null {
   if ('amount' in action && action.amount !== null && !isAmountGrounded(action.amount, request)) return null;
-  if ('date' in action && action.date && !isDatePlausible(action.date, request)) return null;
+  if ('date' in action && action.date !== null && !isDatePlausible(action.date, request)) return null;
 
   if (action.kind === 'repayment') {
     const fromName = findMemberName(action.fromName, request);
