@@ -98,7 +98,7 @@ describe('a share of a split expense', () => {
     expect(screen.queryByLabelText(/^(Amount|Date,.*|Delete entry)$/)).toBeNull();
   });
 
-  it('is reported as gone after its split is deleted', async () => {
+  it('is reported as missing after its split is deleted', async () => {
     await openShare();
 
     await pressButton(/^Open the split/);

@@ -18,7 +18,7 @@ function getTokenUrl({ config, emulatorConfig }: Auth): string {
 
 /**
  * Calls the Auth REST API's token exchange directly. The SDK reports USER_NOT_FOUND and TOKEN_EXPIRED (a changed
- * password) as the same error, and only the first proves that the account is gone.
+ * password) as the same error, and only the first proves that the account is deleted.
  */
 export async function isAccountDeleted(auth: Auth, refreshToken: string): Promise<boolean> {
   const abortController = new AbortController();

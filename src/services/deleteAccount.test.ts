@@ -127,7 +127,7 @@ describe('deleteAccount', () => {
 });
 
 describe('finishInterruptedDeletion', () => {
-  it('wipes the data exactly when the account is gone, whichever call the app stopped at', async () => {
+  it('wipes the data exactly when the account is deleted, whichever call the app stopped at', async () => {
     const outcomes = new Set();
     for (let callLimit = 0, isFinished = false; !isFinished; callLimit += 1) {
       const { session, dependencies, auth } = await createAccount();
