@@ -63,7 +63,7 @@ describe('HomeScreen', () => {
   it('opens the backup screen from the empty state', async () => {
     await renderSignedInApp();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'New phone? Restore a backup' }));
+    await pressButton('New phone? Restore a backup');
 
     expect(await screen.findByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
   });

@@ -28,20 +28,20 @@ interface OptionGridProps extends PickerProps {
 }
 
 /** Includes the colour of every seeded category, and fills two rows. */
-const CATEGORY_COLORS = [
-  { name: 'indigo', color: '#4560E6' },
-  { name: 'orange', color: '#EA580C' },
-  { name: 'teal', color: '#0D9488' },
-  { name: 'pink', color: '#DB2777' },
-  { name: 'purple', color: '#7C3AED' },
-  { name: 'blue', color: '#0284C7' },
-  { name: 'gold', color: '#CA8A04' },
-  { name: 'green', color: '#16A34A' },
-  { name: 'cyan', color: '#0891B2' },
-  { name: 'red', color: '#D4183D' },
-  { name: 'brown', color: '#92400E' },
-  { name: 'grey', color: '#62667F' },
-] as const;
+const CATEGORY_COLORS = {
+  indigo: '#4560E6',
+  orange: '#EA580C',
+  teal: '#0D9488',
+  pink: '#DB2777',
+  purple: '#7C3AED',
+  blue: '#0284C7',
+  gold: '#CA8A04',
+  green: '#16A34A',
+  cyan: '#0891B2',
+  red: '#D4183D',
+  brown: '#92400E',
+  grey: '#62667F',
+};
 
 function OptionGrid({ title, options, value, onChange }: OptionGridProps): ReactNode {
   const styles = useStyles();
@@ -73,9 +73,9 @@ export function ColorPicker(props: PickerProps): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const styles = useStyles();
-  const options = CATEGORY_COLORS.map(({ name, color }) => ({
+  const options = Object.entries(CATEGORY_COLORS).map(([name, color]) => ({
     value: color,
-    label: t(`settings.categories.colors.${name}`),
+    label: t(`settings.categories.colors.${name as keyof typeof CATEGORY_COLORS}`),
     content: <View style={[styles.swatch, { backgroundColor: getAccentColors(color, isDark).icon }]} />,
   }));
   return <OptionGrid {...props} title={t('settings.categories.color')} options={options} />;

@@ -36,7 +36,7 @@ function SeriesLegend({ label, color }: { label: string; color: 'positive' | 'ne
 /** Shows the totals of the pressed month, and at first those of the last month. */
 export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isRtl } = useTheme();
   const { formatAmount, formatMonth } = useFormatters();
   const chartTheme = useChartTheme();
   const [selectedIndex, setSelectedIndex] = useState(trend.length - 1);
@@ -89,9 +89,11 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
           </View>
           {firstIndex === trend.length - 1 && (
             <View style={[styles.notice, { width: width - labelWidth }]}>
-              <Text variant="caption" color="textSecondary" align="center">
-                {t('reports.trend.noEarlierMonths')}
-              </Text>
+              <DirectionRoot isRtl={isRtl}>
+                <Text variant="caption" color="textSecondary" align="center">
+                  {t('reports.trend.noEarlierMonths')}
+                </Text>
+              </DirectionRoot>
             </View>
           )}
           {/* SVG text on Android does not join Arabic letters, so the month labels are native text. */}
