@@ -33,12 +33,14 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
   const days = useMemo(() => groupByDay(matches), [matches]);
   const isSearching = query.trim() !== '';
   const calendar = isCalendarSelected ? <CalendarGrid month={entries.month} days={days} /> : undefined;
+  // A count of 0 stays visible above the keyboard on a small phone, and screen readers announce it.
+  const header = isSearching ? <EntryTotals transactions={matches} /> : calendar;
   const month = formatMonth(entries.month, 'name');
 
   if (matches.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
-        {!isSearching && calendar}
+        {header}
         {isSearching ? (
           <EmptyState
             title={t('activity.noMatches.title', { month })}
@@ -65,7 +67,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
         key={[entries.month, isCalendarSelected, isSearching].join()}
         days={days}
         categoriesById={entries.categoriesById}
-        header={isSearching ? <EntryTotals transactions={matches} /> : calendar}
+        header={header}
       />
       {!isSearching && !isCalendarSelected && <AddEntryButton onPress={onAddEntry} />}
     </>
