@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 process.env.TZ = 'Asia/Riyadh';
 // Keeps Node's fetch in place, so that tests can reach the Firebase emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
@@ -50,6 +52,8 @@ function createPhoneProject(platform) {
 /** `*.test.ts` runs once in Node. `*.test.tsx` renders screens, under both phone presets. */
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core free, which on two cores would run everything in one process.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...sharedOptions,
