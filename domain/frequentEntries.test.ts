@@ -21,6 +21,7 @@ it.each([
   ['an excluded cost', { excluded: true }],
   ['a share of a split', { splitExpenseId: 'split-1' }],
   ['an empty note', { note: '' }],
+  ['a note with a number', { note: 'بنزين ٩١' }],
 ])('does not suggest %s', (_description, fields) => {
   expect(listFrequentEntries([createEntry('taxi', 4000, fields), createEntry('taxi', 4000, fields)])).toEqual([]);
 });

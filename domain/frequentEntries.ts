@@ -1,5 +1,5 @@
 import type { Amount } from './money';
-import { normalizeText } from './text';
+import { normalizeDigits, normalizeText } from './text';
 import type { Transaction } from './transaction';
 
 const MIN_OCCURRENCE_COUNT = 2;
@@ -13,7 +13,9 @@ export interface FrequentEntry {
 
 function isSuggestible({ type, note, excluded, splitExpenseId }: Transaction): boolean {
   const hasShortNote = note !== '' && note.length <= MAX_SUGGESTED_NOTE_LENGTH;
-  return type === 'expense' && hasShortNote && !excluded && splitExpenseId === null;
+  // A suggestion is sent as text, where a number in the note could be read as an amount: "Pier 39 lunch 30".
+  const hasDigit = /\d/.test(normalizeDigits(note));
+  return type === 'expense' && hasShortNote && !hasDigit && !excluded && splitExpenseId === null;
 }
 
 /** Returns the most repeated notes among `transactions` (newest first), each with its latest amount. */
