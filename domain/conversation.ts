@@ -12,10 +12,14 @@ export interface SequencedReply {
 export interface CorrectionTarget extends AttachmentLocation {
   attachment: ChatAttachment;
   turnSequence: number;
+  /** An ISO instant in UTC. */
+  repliedAt: string;
 }
 
 /** No money moved in these cases, so no answer can complete an entry. */
 const UNANSWERABLE_REASONS: readonly UnclearReason[] = ['plan', 'negation'];
+const WORD_SEPARATOR = /[\s,،.:()-]+/;
+const ARTICLE_OR_PLURAL = /^ال|'?s$/;
 
 /**
  * Orders `replies` (newest first) by how likely the message at `messageSequence` refers to them. A reply written after
@@ -36,19 +40,34 @@ function isAboutOwnMessage(attachment: ChatAttachment): boolean {
 }
 
 /**
- * Returns the last attachment of the conversation, which "undo" or "make that 25" refers to. Returns null when an
- * unlogged message came after it, because the user then means that message.
+ * Returns the attachments that "undo" or "make that 25" can refer to, the last one first. The list ends at an unlogged
+ * message, because the user may mean that message.
  */
-export function findCorrectionTarget(rankedReplies: readonly SequencedReply[]): CorrectionTarget | null {
+export function listCorrectionTargets(rankedReplies: readonly SequencedReply[]): CorrectionTarget[] {
+  const targets: CorrectionTarget[] = [];
   for (const { reply, turnSequence } of rankedReplies) {
-    if (reply.openQuestion !== null && reply.openQuestion.reason !== 'notUnderstood') return null;
-    const attachmentIndex = reply.attachments.length - 1;
-    const attachment = reply.attachments[attachmentIndex];
-    if (attachment !== undefined && isAboutOwnMessage(attachment)) {
-      return { messageId: reply.id, attachmentIndex, attachment, turnSequence };
-    }
+    if (reply.openQuestion !== null && reply.openQuestion.reason !== 'notUnderstood') break;
+    const replyTargets = reply.attachments.map((attachment, attachmentIndex) => ({
+      messageId: reply.id,
+      attachmentIndex,
+      attachment,
+      turnSequence,
+      repliedAt: reply.createdAt,
+    }));
+    targets.push(...replyTargets.filter(({ attachment }) => isAboutOwnMessage(attachment)).reverse());
   }
-  return null;
+  return targets;
+}
+
+function listWordStems(text: string): string[] {
+  const words = normalizeText(text).split(WORD_SEPARATOR);
+  return words.map((word) => word.replace(ARTICLE_OR_PLURAL, ''));
+}
+
+/** Whether `note` has every word of `itemName`: "uber" matches "Uber home", and "القهوة" matches "قهوة". */
+export function matchesNote(itemName: string, note: string): boolean {
+  const noteStems = listWordStems(note);
+  return listWordStems(itemName).every((stem) => noteStems.includes(stem));
 }
 
 /** Whether the message is about a payment that its reply has no card for, such as a plan or a refused split. */

@@ -70,12 +70,16 @@ export const UNCLEAR_REASONS = [
 ] as const;
 export type UnclearReason = (typeof UNCLEAR_REASONS)[number];
 
+/** The words that name the entry to change: "coffee" in "undo the coffee". Null means the last entry. */
+const targetNoteSchema = z.string().max(MAX_NOTE_LENGTH).nullable();
+
 /** What a message with the `chat` intent asks the app to do. The app answers from on-device data. */
 export const chatActionSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('undo') }),
-  /** Changes the last entry. A null field stays unchanged. */
+  z.object({ kind: z.literal('undo'), note: targetNoteSchema }),
+  /** A null field other than `note` stays unchanged. */
   z.object({
     kind: z.literal('correction'),
+    note: targetNoteSchema,
     amount: majorUnitsSchema.nullable(),
     date: z.iso.date().nullable(),
     time: z.iso.time({ precision: -1 }).nullable(),

@@ -36,6 +36,41 @@ it.each([[['taxi 20', 'undo']], [['تاكسي 20', 'تراجع']]])('leaves no e
   expect(await logMessages(texts)).toEqual([]);
 });
 
+describe('a change that names an item', () => {
+  it.each([[['coffee 4 and uber home 18', 'make the coffee 5']], [['قهوة 4', 'اوبر 18', 'خلي القهوة ٥']]])(
+    'corrects the entry with that note in %j',
+    async (texts) => {
+      expect(await logMessages(texts)).toMatchObject([{ amount: createAmount(5) }, { amount: createAmount(18) }]);
+    }
+  );
+
+  it('undoes only the last matching entry, however often it is repeated', async () => {
+    const texts = ['coffee 3', 'coffee 4', 'taxi 9', 'undo the coffee', 'undo the coffee'];
+
+    expect(await logMessages(texts)).toMatchObject([{ amount: createAmount(3) }, { amount: createAmount(9) }]);
+  });
+
+  it('changes nothing and names the item when no note matches', async () => {
+    const chat = await createTestChat();
+    await chat.send('steak 30', respondWithRules);
+
+    const reply = await chat.send('make the tea 5', respondWithRules);
+
+    expect(reply.text).toContain('I found no “tea”');
+    expect(await chat.listTransactions()).toMatchObject([{ amount: createAmount(30) }]);
+  });
+
+  it('leaves an entry of the previous day unchanged', async () => {
+    const chat = await createTestChat();
+    await chat.send('lunch 12', respondWithRules);
+    chat.dependencies.clock.setNow('2027-04-02T13:00:00+03:00');
+
+    await chat.send('sorry, lunch was 13', respondWithRules);
+
+    expect(await chat.listTransactions()).toMatchObject([{ amount: createAmount(12) }]);
+  });
+});
+
 it('completes a repayment with a short answer, on the date that it states', async () => {
   const chat = await createTestChat();
   await addGroup(chat.session, ['Sam']);

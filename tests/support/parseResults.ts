@@ -28,7 +28,7 @@ export function respondWithAction(action) {
 }
 
 export function respondWithCorrection(fields) {
-  const unchangedFields = { amount: null, date: null, time: null, category: null, excluded: null };
+  const unchangedFields = { note: null, amount: null, date: null, time: null, category: null, excluded: null };
   return respondWithAction({ kind: 'correction', ...unchangedFields, ...fields });
 }
 

@@ -76,6 +76,7 @@ export const ANSWER_JSON_SCHEMA = describeObject({
   action: allowNull(
     describeObject({
       kind: describeEnum(ACTION_KINDS),
+      note: allowNull(STRING),
       amount: allowNull(NUMBER),
       date: allowNull(STRING),
       time: allowNull(STRING),

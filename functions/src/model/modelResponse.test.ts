@@ -7,7 +7,7 @@ function convertEntry(entryOverrides, text = 'gadget 20', requestOverrides = {})
 }
 
 function convertAction(action, text) {
-  const nullFields = { amount: null, date: null, time: null, category: null, excluded: null, period: null };
+  const nullFields = { note: null, amount: null, date: null, time: null, category: null, excluded: null, period: null };
   const answer = { entries: [], action: { ...nullFields, ...action }, unclearReason: null };
   return createModelResponse(answer, createParseRequest(text, { memberNames: ['Me', 'Sam'] }));
 }

@@ -25,8 +25,8 @@ entries: one per payment that has already happened, in text order.
 - excluded: true for a work cost or its reimbursement.
 
 action: a request that logs nothing. Set kind and its fields; the other fields are null.
-- undo: remove the last entry.
-- correction: change the last entry's amount, date, time, category or excluded.
+- undo: remove an entry; note is the item that names it, or null for the last one.
+- correction: change an entry's amount, date, time, category or excluded; note as for undo.
 - remainingQuery: what is left; period is today or month.
 - totalQuery: how much; type (expense or income), category or null, period (today, yesterday, week, lastWeek, month, lastMonth).
 - affordabilityQuery: can the user afford amount.

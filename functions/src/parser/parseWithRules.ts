@@ -6,8 +6,9 @@ import {
   type ParseRequest,
 } from '../../../domain/api/parseMessage';
 import { analyzeText } from './analyzeText';
-import { classifyChatAction, isCorrectionOfNamedEntry } from './conversation/classifyChatAction';
+import { classifyChatAction } from './conversation/classifyChatAction';
 import { completeMessage } from './conversation/completeMessage';
+import { resemblesCorrection } from './conversation/readEntryChange';
 import { buildEntries, type EntryDraft } from './entries/buildEntries';
 import { extractNote } from './entries/extractNote';
 import { createRejection, rejectWithoutAmount, type Rejection } from './entries/rejection';
@@ -28,7 +29,7 @@ function interpretMessage(request: ParseRequest, names: Lexicon): Interpretation
   const tokens = analyzeText(text, { names, currency, now });
   const action = classifyChatAction(tokens, now);
   if (action) return { text, tokens, outcome: action };
-  if (isCorrectionOfNamedEntry(tokens)) return { text, tokens, outcome: createRejection('notUnderstood', []) };
+  if (resemblesCorrection(tokens)) return { text, tokens, outcome: createRejection('notUnderstood', []) };
   const hasAmount = tokens.some((token) => token.money);
   return { text, tokens, outcome: hasAmount ? buildEntries(tokens, request, now) : rejectWithoutAmount(tokens) };
 }

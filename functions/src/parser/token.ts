@@ -67,6 +67,8 @@ export const NOUN_ROLES: readonly Role[] = [
   'employee',
   'charge',
   'modelName',
+  'hijriMonth',
+  'instruction',
 ];
 
 export function hasRole(token: Token | undefined, ...roles: readonly Role[]): boolean {

@@ -78,6 +78,8 @@ export default {
     splitUndone: 'Undone. That split is off the group’s books.',
     splitUpdated: 'Updated the split and everyone’s shares.',
     nothingToUndo: 'I logged nothing just now, so nothing changed. To remove an earlier entry, tap Undo on its card.',
+    entryNotFound:
+      'I found no “{{item}}” among today’s latest entries, so nothing changed. Use the buttons on its card.',
     nothingToCorrect: 'I’m not sure which entry you mean, so nothing changed. Tap Edit on its card.',
     greeting: 'Hello! I’m all ears, wherever sharks keep those. What did you spend or earn?',
     thanks: 'Any time. I work for compliments and the odd sardine.',

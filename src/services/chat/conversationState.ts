@@ -4,7 +4,7 @@ import { listQueueStatusesBetween } from '../../../db/queries/queuedMessages';
 import type { ChatMessage, OpenQuestion } from '../../../domain/chat';
 import {
   findAnswerableQuestion,
-  findCorrectionTarget,
+  listCorrectionTargets,
   rankReplies,
   type CorrectionTarget,
 } from '../../../domain/conversation';
@@ -12,12 +12,13 @@ import {
 /** How far back "undo" and "make that 25" look for an entry. */
 const MAX_REPLY_LOOKBACK = 20;
 
-/** What a message can refer to. A reference is null when an unanswered message lies between it and the message. */
+/** What a message can refer to. A reply or question is null when an unanswered message came after it. */
 export interface ConversationState {
   /** The last reply that was on screen when the message was typed. */
   previousReply: ChatMessage | null;
   openQuestion: OpenQuestion | null;
-  correctionTarget: CorrectionTarget | null;
+  /** The last one comes first. */
+  correctionTargets: CorrectionTarget[];
   isAnswerBlocked: boolean;
   isCorrectionBlocked: boolean;
 }
@@ -25,7 +26,8 @@ export interface ConversationState {
 export async function loadConversationState(executor: Executor, { sequence }: ChatMessage): Promise<ConversationState> {
   const replies = rankReplies(await listEarlierReplies(executor, sequence, MAX_REPLY_LOOKBACK), sequence);
   const [lastReply] = replies;
-  const target = findCorrectionTarget(replies);
+  const correctionTargets = listCorrectionTargets(replies);
+  const [target] = correctionTargets;
   const statusesSinceReply = await listQueueStatusesBetween(executor, lastReply?.turnSequence ?? 0, sequence);
   const statusesSinceTarget = await listQueueStatusesBetween(executor, target?.turnSequence ?? 0, sequence);
   const adjacentReply = statusesSinceReply.length === 0 ? lastReply?.reply : undefined;
@@ -33,7 +35,7 @@ export async function loadConversationState(executor: Executor, { sequence }: Ch
   return {
     previousReply: adjacentReply !== undefined && adjacentReply.sequence < sequence ? adjacentReply : null,
     openQuestion: findAnswerableQuestion(adjacentReply),
-    correctionTarget: statusesSinceTarget.length === 0 ? target : null,
+    correctionTargets,
     isAnswerBlocked: statusesSinceReply.includes('pending'),
     isCorrectionBlocked: statusesSinceTarget.includes('pending'),
   };

@@ -12,6 +12,7 @@ import { OTHER_CATEGORY_ID } from '../../../domain/category';
 import type { ReplyDraft } from '../../../domain/chat';
 import { createOpenQuestion, isUnloggedPayment } from '../../../domain/conversation';
 import { createAmount, roundAmount } from '../../../domain/money';
+import { isolateName } from '../../locales/formatMembers';
 import { answerDebtQuery } from '../groupChat/answerDebtQuery';
 import { applyButtonAnswer } from '../groupChat/applyButtonAnswer';
 import { applyRepayment } from '../groupChat/applyRepayment';
@@ -19,6 +20,7 @@ import { answerBudgetQuery, answerTotalQuery } from './answerQuery';
 import { formatClarification } from './clarification';
 import type { ConversationState } from './conversationState';
 import { applyCorrection, applyUndo } from './correctEntry';
+import { findCorrectionTarget } from './correctionTarget';
 import { logEntries } from './logEntries';
 import { createNeutralReply } from './replies';
 import type { MessageContext } from './replyContext';
@@ -60,21 +62,32 @@ async function respondToRepayment(
   ]);
 }
 
+async function respondToEntryChange(
+  context: MessageContext,
+  state: ConversationState,
+  action: Extract<ChatAction, { kind: 'undo' | 'correction' }>
+): Promise<ReplyDraft> {
+  const { t } = context;
+  const isUndo = action.kind === 'undo';
+  const target = await findCorrectionTarget(context, state.correctionTargets, action.note);
+  const reply = target && (await (isUndo ? applyUndo(context, target) : applyCorrection(context, target, action)));
+  if (reply !== null) return reply;
+
+  if (action.note)
+    return createNeutralReply(t('chat.reply.entryNotFound', { item: isolateName(action.note, context.language) }));
+  return createNeutralReply(t(isUndo ? 'chat.reply.nothingToUndo' : 'chat.reply.nothingToCorrect'));
+}
+
 async function respondToAction(
   context: MessageContext,
   state: ConversationState,
   action: ChatAction
 ): Promise<ReplyDraft> {
   const { session, executor, language, t } = context;
-  const target = state.correctionTarget;
   switch (action.kind) {
     case 'undo':
-      return (target && (await applyUndo(context, target))) ?? createNeutralReply(t('chat.reply.nothingToUndo'));
     case 'correction':
-      return (
-        (target && (await applyCorrection(context, target, action))) ??
-        createNeutralReply(t('chat.reply.nothingToCorrect'))
-      );
+      return respondToEntryChange(context, state, action);
     case 'remainingQuery':
     case 'affordabilityQuery':
       return answerBudgetQuery(context, action);

@@ -5,7 +5,7 @@ describe('speech', () => {
     ['fifteen, no, fifty on gas', 50],
     ['um twenty on lunch, sorry, twenty five', 25],
     ['forty five, forty five dollars for gas', 45],
-    ['lunch was 50 not 15', 50],
+    ['lunch 50, not 15', 50],
     ['قهوة خمسطعش قصدي عشرين', 20],
     ['دفعت دفعت يعني 55 للحلاق', 55],
   ])('reads "%s" as %d', (text, amount) => {

@@ -85,6 +85,7 @@ function isCount(token: Token): boolean {
 
 function findUnitPriceMarker(tokens: Tokens, index: number): Token | undefined {
   if (hasRole(tokens[index + 1], 'each', 'rate')) return tokens[index + 1];
+  if (hasRole(tokens[index + 1], 'article') && hasRole(tokens[index + 2], 'pricedUnit')) return tokens[index + 2];
   const previous = tokens[index - 1];
   if (hasRole(previous, 'each', 'rate', 'ratePrefix')) return previous;
   const isAfterPreposition = hasRole(previous, 'pricePrefix', 'beneficiaryMarker', 'copula');
@@ -116,7 +117,7 @@ function applyUnitPrices(tokens: Tokens, currency: string): Token[] {
     const before = tokens.slice((indexes[position - 1] ?? -1) + 1, index);
     const after = indexes[position + 1] === undefined ? tokens.slice(index + 1) : [];
     const count = findCount(before, marker) ?? (hasRole(marker, 'ratePrefix') ? undefined : findCount(after, marker));
-    const isUnclear = count === undefined ? hasRole(marker, 'each') : count > MAX_UNIT_COUNT;
+    const isUnclear = count === undefined ? hasRole(marker, 'each', 'pricedUnit') : count > MAX_UNIT_COUNT;
     if (isUnclear) replaceMoney(result, index, { problem: 'multipleAmounts' });
     else if (count !== undefined) replaceValue(result, index, count * getValue(tokens[index]), currency);
   }
@@ -154,19 +155,23 @@ function applyStatedTotal(tokens: Tokens): Token[] {
   return result;
 }
 
-/** Marks "50 plus 20% tip" as unclear, because 50 is not what was paid. */
-function markPercentageSurcharges(tokens: Tokens): Token[] {
+/** Marks the 50 of "50 plus 20% tip" and "tip 20% on 50" as unclear, because it is not what was paid. */
+function markPercentageBases(tokens: Tokens): Token[] {
   const result = [...tokens];
   for (const index of findAmountIndexes(tokens)) {
     const following = tokens.slice(index + 1, index + 5);
     const isSurcharged = containsRole(following, 'percent') && containsRole(following, 'addition', 'conjunction');
-    if (isSurcharged) replaceMoney(result, index, { problem: 'multipleAmounts' });
+    const previous = tokens[index - 1];
+    const isAfterMarker =
+      hasRole(previous, 'purposeMarker', 'genitive', 'sourceMarker') && !hasRole(previous, 'beneficiaryMarker');
+    const isBase = isAfterMarker && containsRole(tokens.slice(Math.max(0, index - 3), index), 'percent');
+    if (isSurcharged || isBase) replaceMoney(result, index, { problem: 'multipleAmounts' });
   }
   return result;
 }
 
 /** Applies the arithmetic that the text states: unit prices, surcharges and totals. */
 export function combineAmounts(tokens: Tokens, currency: string): Token[] {
-  const multiplied = applyUnitPrices(markPercentageSurcharges(tokens), currency);
+  const multiplied = applyUnitPrices(markPercentageBases(tokens), currency);
   return applyStatedTotal(applySurcharges(multiplied, currency));
 }

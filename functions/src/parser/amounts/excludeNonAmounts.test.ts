@@ -12,6 +12,8 @@ describe('numbers that are not amounts', () => {
     ['got 20% off shoes, paid 48', 48],
     ['dinner was 80 including 10 tip', 80],
     ['card 1234 was charged 45.20 at Starbucks', 45.2],
+    ['flight AA123 250', 250],
+    ['حوالة واردة\nمبلغ: $500\nالى: 8877', 500],
     ['بنزين 92 ب 500', 500],
     ['٣ سندوتشات ب ٤٥', 45],
     ['جاكيت ب 150 بدل 300', 150],
@@ -20,11 +22,26 @@ describe('numbers that are not amounts', () => {
     expect(parseEntryAmounts(text)).toEqual([amount]);
   });
 
+  it('reads the number after a merchant as its price, not as a count of the next item', () => {
+    expect(parseEntryAmounts('starbucks 6 lunch 12')).toEqual([6, 12]);
+  });
+
+  it.each(['pier 39 lunch 30', 'uber to 221 baker street 18', 'tv 55" 400'])(
+    'asks which number of "%s" is the amount',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ unclearReason: 'multipleAmounts' });
+    }
+  );
+
+  it.each(['tea 3 zorba 8 taxi 9', 'tea 3, zorba 8, taxi 9'])('logs the unknown item of the list "%s"', (text) => {
+    expect(parseEntryAmounts(text)).toEqual([3, 8, 9]);
+  });
+
   it('ignores the numbering of a list', () => {
     expect(parseEntryAmounts('1. coffee 4\n2. bus 3')).toEqual([4, 3]);
   });
 
-  it.each(['bought 2 shirts', 'dinner for 4', 'bought an iphone 15', 'اشتريت 3 قمصان'])(
+  it.each(['bought 2 shirts', 'dinner for 4', 'a few hundred on clothes', 'bought an iphone 15', 'اشتريت 3 قمصان'])(
     'asks for the amount of "%s"',
     (text) => {
       expect(parseText(text)).toMatchObject({ unclearReason: 'missingAmount' });

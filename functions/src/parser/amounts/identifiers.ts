@@ -8,7 +8,7 @@ import {
   precedesItem,
   type Candidate,
 } from './candidate';
-import { MAX_COUNT, readInteger } from './parseNumbers';
+import { endsCode, MAX_COUNT, readInteger } from './parseNumbers';
 
 const MAX_MODEL_NUMBER = 30;
 const LATIN_LETTER = /^[a-z]$/;
@@ -16,11 +16,13 @@ const PHONE_NUMBER = /^0\d{4,}$/;
 const CARD_DIGITS = /^\d{4}$/;
 const LONG_DIGITS = /^\d{9,}$/;
 
-/** A phone or reference number, or the last digits of a card. */
+/** A phone or reference number, or the last digits of a card or an account. */
 function isReferenceNumber(candidate: Candidate): boolean {
-  const { tokens, index } = candidate;
+  const { tokens, index, previousIndex = -1 } = candidate;
   const key = tokens[index]?.key ?? '';
-  const isCardNumber = hasRole(tokens[index - 1], 'account') && CARD_DIGITS.test(key);
+  const isTransferParty =
+    hasRole(tokens[index - 1], 'recipientMarker', 'sourceMarker') && tokens[previousIndex]?.money?.hasCurrency === true;
+  const isCardNumber = (hasRole(tokens[index - 1], 'account') || isTransferParty) && CARD_DIGITS.test(key);
   return PHONE_NUMBER.test(key) || (hasOtherCandidate(candidate) && (isCardNumber || LONG_DIGITS.test(key)));
 }
 
@@ -42,9 +44,10 @@ function isListNumber({ tokens, index, nextIndex }: Candidate): boolean {
   return isNumbered && nextIndex !== undefined && !precedesItem(tokens, nextIndex);
 }
 
-/** "B12" and "4B". */
+/** "B12", "4B" and the flight of "AA123 250". */
 function isAttachedToLetter({ tokens, index, nextIndex }: Candidate): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (nextIndex === index + 1 && endsCode(tokens, index)) return true;
   const isAfterLetter = areAdjacent(previous, token) && LATIN_LETTER.test(previous?.key ?? '');
   const isBeforeLetter = areAdjacent(token, next) && LATIN_LETTER.test(next?.key ?? '');
   return nextIndex === undefined ? isAfterLetter && isUnknownWord(previous) : isAfterLetter || isBeforeLetter;

@@ -1,6 +1,15 @@
 import { parseDecimalText, type AmountTextResult } from '../../../../domain/amountText';
 import { toMajorUnits } from '../../../../domain/money';
-import { areAdjacent, hasRole, mergeMatches, type Token, type TokenMatch, type Tokens } from '../token';
+import {
+  areAdjacent,
+  hasRole,
+  isArabic,
+  isUnknownWord,
+  mergeMatches,
+  type Token,
+  type TokenMatch,
+  type Tokens,
+} from '../token';
 import { extendNumber, getNumberValue, startNumber, type PartialNumber } from './numberWords';
 
 /** A larger number before an item is more likely its price than its count. */
@@ -12,15 +21,27 @@ function createMatch(number: PartialNumber, isSpelled: boolean): TokenMatch {
   return { endIndex: number.endIndex, fields: { number: { value: getNumberValue(number), isSpelled } } };
 }
 
+/** True for the digits of "AA123". */
+export function endsCode(tokens: Tokens, index: number): boolean {
+  const previous = tokens[index - 1];
+  return areAdjacent(previous, tokens[index]) && isUnknownWord(previous) && !isArabic(previous);
+}
+
+/** True for the 500 of "12 500". A dropped symbol ends the number, like the inch mark of `55" 400`. */
+function isFollowingDigitGroup(tokens: Tokens, index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!previous || !token || hasRole(next, 'unit')) return false;
+  return token.start === previous.end + 1 && FOLLOWING_DIGIT_GROUP.test(token.key);
+}
+
 /** Returns the index after digits that are grouped by spaces: "12 500". */
 function findDigitsEnd(tokens: Tokens, index: number): number {
   const previous = tokens[index - 1];
   const isLabelled = hasRole(previous, 'numberedName', 'modelName', 'label', 'hourMarker', 'dayMarker');
-  if (isLabelled || previous?.term?.month || !LEADING_DIGIT_GROUP.test(tokens[index]?.key ?? '')) return index + 1;
+  if (isLabelled || previous?.term?.month || endsCode(tokens, index)) return index + 1;
+  if (!LEADING_DIGIT_GROUP.test(tokens[index]?.key ?? '')) return index + 1;
   let endIndex = index + 1;
-  while (FOLLOWING_DIGIT_GROUP.test(tokens[endIndex]?.key ?? '') && !hasRole(tokens[endIndex + 1], 'unit')) {
-    endIndex += 1;
-  }
+  while (isFollowingDigitGroup(tokens, endIndex)) endIndex += 1;
   return endIndex;
 }
 

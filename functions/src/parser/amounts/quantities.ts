@@ -1,4 +1,14 @@
-import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, isSeparator, type Token, type Tokens } from '../token';
+import {
+  containsRole,
+  hasRole,
+  isArabic,
+  isMoneyVerb,
+  isNoun,
+  isSeparator,
+  isUnknownWord,
+  type Token,
+  type Tokens,
+} from '../token';
 import {
   followsLeadingAmount,
   hasOtherCandidate,
@@ -62,8 +72,11 @@ function isPricedByNext(candidate: Candidate, count: number, nextIndex: number):
   const isSameClause = separatorOffset === -1;
   const hasPluralItem = isPlural(tokens[index + 1]);
 
-  // "coffee 5 bus 2" and "2 coffee. bus 3".
-  if (isItem(tokens[index - 1]) && (between.some(isItem) || !isMarkedAsPrice(tokens, nextIndex))) return false;
+  // "coffee 5 bus 2", "Starbucks 6 lunch 12" and "2 coffee. bus 3".
+  const previous = tokens[index - 1];
+  const canBeMerchant = previous?.term?.evidence === 'venue' || isUnknownWord(previous);
+  const canPricePrevious = isItem(previous) || (canBeMerchant && !hasPluralItem && count > MAX_SMALL_COUNT);
+  if (canPricePrevious && (between.some(isItem) || !isMarkedAsPrice(tokens, nextIndex))) return false;
   if (containsRole(between, 'sentenceBreak') && between.slice(1).some(isItem)) return false;
   // "5 coffee 12 lunch", unlike "2 tickets 30 for the concert".
   if (precedesItem(tokens, nextIndex) && !hasRole(tokens[nextIndex - 1], 'pricePrefix')) {

@@ -1,83 +1,14 @@
 import type { ChatAction } from '../../../../domain/api/parseMessage';
-import { resolveOccurrence } from '../dates/resolveOccurrence';
-import { findCategoryTermIndex } from '../entries/classifyCategory';
+import { findNamedCategory } from '../entries/classifyCategory';
 import type { LocalDateTime } from '../timeZone';
-import {
-  containsRole,
-  hasCategory,
-  hasRole,
-  isMoneyVerb,
-  isNoun,
-  isSeparator,
-  isUnknownWord,
-  listAmounts,
-  type Token,
-  type Tokens,
-} from '../token';
+import { containsRole, hasCategory, hasRole, isMoneyVerb, isUnknownWord, listAmounts, type Tokens } from '../token';
+import { readCorrection, readUndo } from './readEntryChange';
 import { readRepayment } from './readRepayment';
 
-/** "make that" can follow an opener such as "no, sorry, that one". */
-const MAX_OPENER_TOKEN_COUNT = 6;
 const SMALL_TALK_TOPICS = ['help', 'thanks', 'greeting'] as const;
-
-function findNamedCategory(tokens: Tokens): string | null {
-  const term = (tokens[findCategoryTermIndex(tokens)] ?? tokens.find(hasCategory))?.term;
-  return term?.customCategory ?? term?.category ?? null;
-}
 
 function isAsked(tokens: Tokens): boolean {
   return containsRole(tokens, 'question', 'questionMark', 'report');
-}
-
-/** An object other than the last entry makes it another request: "cancel Netflix", "remove Sam", "delete all". */
-function readUndo(tokens: Tokens): ChatAction | null {
-  const isOtherObject = (token: Token): boolean =>
-    isNoun(token) ||
-    Boolean(token.money ?? token.when ?? token.term?.memberName) ||
-    hasRole(token, 'ownAccount', 'everyone', 'plan');
-  const isUndo = containsRole(tokens, 'undo') && !containsRole(tokens, 'negator', 'question');
-  return isUndo && !tokens.some(isOtherObject) ? { kind: 'undo' } : null;
-}
-
-function readExcludedFlag(tokens: Tokens): boolean | null {
-  if (containsRole(tokens, 'personalCost')) return false;
-  return containsRole(tokens, 'workCost', 'workPurpose', 'reimbursement') ? !containsRole(tokens, 'negator') : null;
-}
-
-function hasCorrectionMarker(tokens: Tokens): boolean {
-  const [first, second] = tokens;
-  if (containsRole(tokens.slice(0, MAX_OPENER_TOKEN_COUNT), 'edit')) return true;
-  // "it's Friday" and "no coffee today" are remarks.
-  if (hasRole(first, 'presentReference')) return !tokens.some((token) => token.when);
-  if (hasRole(first, 'hesitation')) return !isNoun(second);
-  // "25 not 20" and "not dining, groceries".
-  const isRejectedValue = (token: Token, index: number): boolean =>
-    hasRole(tokens[index - 1], 'negator') &&
-    (token.isDiscarded ?? (hasCategory(token) && isSeparator(tokens[index + 1])));
-  return hasRole(first, 'backReference', 'correction') || tokens.some(isRejectedValue);
-}
-
-/** Reads "make that 25", "that was yesterday", "no, 25" and "put it under groceries". */
-function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction | null {
-  if (!hasCorrectionMarker(tokens)) return null;
-  if (containsRole(tokens, 'question', 'statement', 'plan') || tokens.some(isMoneyVerb)) return null;
-
-  const amounts = listAmounts(tokens);
-  const affirmedTokens = tokens.filter((_, index) => !hasRole(tokens[index - 1], 'negator'));
-  const category = findNamedCategory(affirmedTokens);
-  // An amount with an item is a new entry, or a change to an entry that may not be the last one.
-  if (amounts.length > 1 || (amounts.length === 1 && tokens.some(isNoun))) return null;
-  const { date, time, isUnclear } = resolveOccurrence(tokens, null, now);
-  const changes = { amount: amounts[0] ?? null, date, time, category, excluded: readExcludedFlag(tokens) };
-  const hasChange = Object.values(changes).some((value) => value !== null);
-  return hasChange && !isUnclear && !tokens.some(isUnknownWord) ? { kind: 'correction', ...changes } : null;
-}
-
-/** True for "make the coffee 5" and "actually the uber was 16", which change an entry that may not be the last. */
-export function isCorrectionOfNamedEntry(tokens: Tokens): boolean {
-  const opener = tokens.find((token) => !hasRole(token, 'hesitation') && !isSeparator(token));
-  const isRestated = hasRole(tokens[0], 'hesitation') && containsRole(tokens, 'copula');
-  return (hasRole(opener, 'edit', 'correction') || isRestated) && tokens.some(isNoun) && !tokens.some(isMoneyVerb);
 }
 
 function readAffordabilityQuery(tokens: Tokens): ChatAction | null {
@@ -111,7 +42,12 @@ function readQuery(tokens: Tokens): ChatAction | null {
   const asksAboutMoney = isIncome || containsRole(tokens, 'payVerb', 'expenseNoun', 'report', 'total');
   const isTotal = asksAboutMoney || (containsRole(tokens, 'amountQuestion') && (category ?? period) !== undefined);
   const isRequest = isAsked(tokens) || (period !== undefined && hasRole(tokens[0], 'total', 'expenseNoun'));
-  if (!isRequest || !isTotal || containsRole(tokens, 'help', 'statement') || hasUnsupportedFilter(tokens, category))
+  if (
+    !isRequest ||
+    !isTotal ||
+    containsRole(tokens, 'help', 'statement', 'instruction') ||
+    hasUnsupportedFilter(tokens, category)
+  )
     return null;
   return { kind: 'totalQuery', type: isIncome ? 'income' : 'expense', category, period: period ?? 'month' };
 }

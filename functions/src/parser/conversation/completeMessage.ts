@@ -28,6 +28,7 @@ const OWN_MESSAGE_ROLES: readonly Role[] = [
   'remaining',
   'debt',
   'statement',
+  'instruction',
   'plan',
   'cancellation',
   'ownTransfer',

@@ -111,6 +111,13 @@ function readDayOnly(tokens: Tokens, index: number): [DateParts, number] | null 
   return day !== null && isAfterMarker && isDay ? [{ day }, index + 1] : null;
 }
 
+/** Reads "15 رجب" as unclear, because the start of a Hijri month differs by country. */
+export function readHijriDate(tokens: Tokens, index: number): TokenMatch | null {
+  const monthIndex = skipStopword(tokens, index + 1);
+  const isDate = readDay(tokens, index) !== null && hasRole(tokens[monthIndex], 'hijriMonth');
+  return isDate ? { endIndex: monthIndex + 1, fields: { when: { problem: 'unclearDate' } } } : null;
+}
+
 /** Reads a date that names a month or a day of the month. */
 export function readCalendarDate(tokens: Tokens, index: number, today: LocalDate): TokenMatch | null {
   const reading = readMonthFirst(tokens, index) ?? readDayFirst(tokens, index) ?? readDayOnly(tokens, index);

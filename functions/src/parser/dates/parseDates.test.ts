@@ -26,6 +26,9 @@ describe('dates, on Wednesday 13 January 2027', () => {
     ['قبل يومين بنزين 40', '2027-01-11'],
     ['الخميس اللي فات بنزين 40', '2027-01-07'],
     ['٥ كانون الثاني بنزين 40', '2027-01-05'],
+    ['تاكسي ل 6 اكتوبر 40', '2027-01-13'],
+    ['اغراض رمضان 40', '2027-01-13'],
+    ['sunday roast 40', '2027-01-13'],
     ['غدا 40', '2027-01-13'],
     ['concert tickets for Friday 40', '2027-01-13'],
     ["paid last month's rent 40", '2027-01-13'],
@@ -38,6 +41,10 @@ describe('dates, on Wednesday 13 January 2027', () => {
     'gas 40 on 31 February',
     'gas 40 on Monday or Tuesday',
     'gas 40 on 3/4',
+    'lunch 40 two Fridays ago',
+    'gas 40 on 10 Rajab',
+    'دفعت 200 يوم 15 رجب',
+    'دفعت 50 يوم العيد',
     'gas 40 on 0001-01-01',
   ])('asks for the date of "%s"', (text) => {
     expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDate' });

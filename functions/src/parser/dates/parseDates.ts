@@ -1,7 +1,7 @@
 import { addDays, getWeekday, type LocalDate } from '../../../../domain/calendar';
 import type { LocalDateTime } from '../timeZone';
 import { hasRole, mergeMatches, type DateReference, type Token, type TokenMatch, type Tokens } from '../token';
-import { readCalendarDate, readNumericDate } from './calendarDates';
+import { readCalendarDate, readHijriDate, readNumericDate } from './calendarDates';
 import { MINUTES_PER_DAY, readClockTime, toMinuteOfDay } from './clockTimes';
 
 const MAX_DURATION_MINUTES = 366 * MINUTES_PER_DAY;
@@ -73,7 +73,9 @@ function describesItem(tokens: Tokens, index: number): boolean {
   const token = tokens[index];
   const previous = tokens[index - 1];
   if (token?.term?.dayOffset !== undefined || token?.when?.minuteOfDay !== undefined) return false;
-  if (hasRole(previous, 'beneficiaryMarker')) return true;
+  // Cities and streets are named after dates: "تاكسي ل 6 اكتوبر".
+  const isDestination = hasRole(previous, 'recipientMarker') && tokens[index - 2]?.term?.category === 'transport';
+  if (isDestination || hasRole(previous, 'beneficiaryMarker')) return true;
   const isPeriodicItem = previous?.term?.category === 'bills' || previous?.term?.category === 'salary';
   return hasRole(token, 'vaguePast') && (isPeriodicItem || token?.key.endsWith("'s") === true);
 }
@@ -86,6 +88,7 @@ export function parseDates(tokens: Tokens, now: LocalDateTime): Token[] {
       readElapsedTime(tokens, index, now) ??
       readWeekday(tokens, index, now.date) ??
       readNumericDate(tokens, index, now.date) ??
+      readHijriDate(tokens, index) ??
       readCalendarDate(tokens, index, now.date) ??
       readClockTime(tokens, index) ??
       readRelativeDay(tokens, index, now.date)

@@ -6,8 +6,9 @@ import { resolveOccurrence } from '../dates/resolveOccurrence';
 import { hasUnequalShares, isSplit, listSplitTokens } from '../splits/detectSplits';
 import { discardParticipants, resolveParticipants } from '../splits/resolveParticipants';
 import { formatZonedInstant, type LocalDateTime } from '../timeZone';
-import { containsRole, hasCategory, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
+import { containsRole, isMoneyVerb, type Token, type Tokens } from '../token';
 import { correctCategoryTypos } from '../words/correctTypos';
+import { findAmbiguousPair, statesPartOfExpense } from './ambiguousAmounts';
 import { classifyCategory } from './classifyCategory';
 import { classifyIntents } from './classifyIntent';
 import { extractNote } from './extractNote';
@@ -35,29 +36,6 @@ interface EntryContext {
 /** "one twenty" is as likely to be 120 as 1.20, except in the cheap categories. */
 const MIN_PLAUSIBLE_PAIR_AMOUNT = createAmount(3);
 const CHEAP_CATEGORIES = ['dining', 'transport'];
-
-/**
- * Finds an amount with no item, date or direction of its own, which may restate or adjust the one beside it.
- * Returns the tokens of both, or null.
- */
-function findUnexplainedPair(segments: readonly Segment[], directions: readonly Direction[]): Tokens | null {
-  if (segments.length < 2) return null;
-  const isDescription = (token: Token): boolean =>
-    isNoun(token) || hasCategory(token) || (token.when?.date ?? token.term?.memberName) !== undefined;
-  const faultIndex = segments.findIndex(({ tokens }, index) => {
-    const hasOwnDirection = directions[index] !== directions[index === 0 ? 1 : index - 1];
-    return directions[index] === 'unclear' || !(hasOwnDirection || tokens.some(isDescription));
-  });
-  const firstIndex = Math.max(0, faultIndex - 1);
-  return faultIndex === -1 ? null : segments.slice(firstIndex, firstIndex + 2).flatMap(({ tokens }) => tokens);
-}
-
-/** True for "dinner was 90, I had 30 of it", whose second amount is part of the first. */
-function statesPartOfExpense(segments: readonly Segment[], directions: readonly Direction[]): boolean {
-  return segments.some(
-    ({ tokens }, index) => directions[index - 1] === 'expense' && containsRole(tokens, 'partOfAmount')
-  );
-}
 
 function findAmountProblem({ tokens, money }: Segment, category: string, currency: string): UnclearReason | null {
   if (money.problem) return money.problem;
@@ -117,8 +95,8 @@ export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDa
     splitTokenLists[index] && direction === 'unclear' ? 'expense' : direction
   );
   if (statesPartOfExpense(segments, directions)) return createRejection('unequalSplit', segments[0]?.tokens ?? []);
-  const unexplainedTokens = findUnexplainedPair(segments, directions);
-  if (unexplainedTokens) return createRejection('multipleAmounts', unexplainedTokens);
+  const ambiguousTokens = findAmbiguousPair(segments, directions);
+  if (ambiguousTokens) return createRejection('multipleAmounts', ambiguousTokens);
 
   const drafts: EntryDraft[] = [];
   const isWorkCost = segments.length > 1 && isWholeMessageWorkCost(tokens);

@@ -60,6 +60,12 @@ export function findCategoryTermIndex(tokens: Tokens): number {
   return bestIndex;
 }
 
+/** Returns the category that a correction or a question names. */
+export function findNamedCategory(tokens: Tokens): string | null {
+  const term = (tokens[findCategoryTermIndex(tokens)] ?? tokens.find(hasCategory))?.term;
+  return term?.customCategory ?? term?.category ?? null;
+}
+
 function classifyExpense(tokens: Tokens): string | undefined {
   const term = tokens[findCategoryTermIndex(tokens)]?.term;
   if (term?.customCategory !== undefined || !FOOD_CATEGORIES.includes(term?.category)) {

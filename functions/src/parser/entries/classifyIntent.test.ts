@@ -41,10 +41,17 @@ describe('direction', () => {
     expect(parseText(text).intent).toBe('expense');
   });
 
-  it.each(['45', 'withdrew 200 from the atm', 'lent Sam 50', 'my wife paid 50 for groceries', 'اخوي زبطني ب 100'])(
-    'asks for the direction of "%s"',
-    (text) => {
-      expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDirection' });
-    }
-  );
+  it.each([
+    '45',
+    'withdrew 200 from the atm',
+    'lent Sam 50',
+    'my wife paid 50 for groceries',
+    'اخوي زبطني ب 100',
+    'company paid for my flight 400',
+    'الشركة دفعت التذكرة 1500',
+    'got a loan 5000',
+    'اخذت قرض 50000',
+  ])('asks for the direction of "%s"', (text) => {
+    expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDirection' });
+  });
 });

@@ -36,6 +36,7 @@ function canBoundNote(tokens: Tokens, index: number): boolean {
   const isCount = (token: Token | undefined): boolean => token?.number !== undefined && !token.money;
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (hasRole(token, 'unit')) return isArabic(token) || isCount(previous);
+  if (token?.term?.durationMinutes && isCount(previous)) return true;
   if (hasRole(token, 'label') && isCount(next)) return true;
   return isNoteWord(token) || (isCount(token) && !hasRole(next, 'percent'));
 }
@@ -81,7 +82,8 @@ function sliceContinuation(text: string, tokens: Tokens, lastIndex: number): str
     'timePreposition',
     'sourceMarker',
     'purposeMarker',
-    'recipientMarker'
+    'recipientMarker',
+    'withMarker'
   );
   if (!tokens[amountIndex]?.money || !continues) return '';
   return sliceText(text, tokens, amountIndex + 1, findLastIndex(tokens, amountIndex));

@@ -15,6 +15,14 @@ describe('messages that report no transaction', () => {
     ['my rent is 1200', 'notUnderstood'],
     ['I usually spend 300 on food', 'notUnderstood'],
     ['باقي معي 200', 'notUnderstood'],
+    ['rent is now 3000', 'notUnderstood'],
+    ['الايجار صار 3000', 'notUnderstood'],
+    ['اللحمة بقت ب 400', 'notUnderstood'],
+    ['set 500 for groceries', 'notUnderstood'],
+    ['asked for a refund of 40', 'notUnderstood'],
+    ['صاحبي عزمني على غدا ب 80', 'negation'],
+    ['عملية مرفوضة مبلغ 200 لدى نون', 'negation'],
+    ['غدا ادفع الايجار 3000', 'plan'],
   ])('answers "%s" with %s', (text, unclearReason) => {
     expect(parseText(text)).toMatchObject({ intent: 'unclear', unclearReason });
   });
@@ -25,6 +33,9 @@ describe('restraint words that govern something else', () => {
     ["didn't feel like cooking so I ordered sushi, 34", 34],
     ['I wanted to save money but I spent 80 on shoes', 80],
     ['booked a hotel for next week 300', 300],
+    ['lego set 60', 60],
+    ['meal plan 200', 200],
+    ['دفعت بقى 50 غدا', 50],
     ['can you add 20 for lunch?', 20],
     ["coffee 5 and I'll buy shoes for 80 tomorrow", 5],
     ['بعد ما خلصت الدوام اشتريت قهوة 15', 15],

@@ -90,8 +90,11 @@ function isStatement({ tokens, amountIndex }: Segment): boolean {
   // A clause that is only an amount belongs to the words before it: "they quoted me a lot, 900".
   const scope = clause.some((token) => isNoun(token) || isMoneyVerb(token)) ? clause : tokens.slice(0, end);
   if (containsRole(scope, 'habit')) return !containsRole(scope, 'completedVerb');
-  const isCurrentPrice = hasRole(tokens[amountIndex - 1], 'presentCopula');
-  const hasMarker = isCurrentPrice || containsRole(scope, 'statement', 'remaining', 'debt');
+  const markerIndex = amountIndex - (hasRole(tokens[amountIndex - 1], 'pricePrefix') ? 2 : 1);
+  const isCurrentPrice =
+    hasRole(tokens[amountIndex - 1], 'presentCopula') || hasRole(tokens[markerIndex], 'priceChange');
+  const isInstruction = scope.some((token, index) => hasRole(token, 'instruction') && !isNoun(scope[index - 1]));
+  const hasMarker = isCurrentPrice || isInstruction || containsRole(scope, 'statement', 'remaining', 'debt');
   return hasMarker && !tokens.slice(0, end).some(isMoneyVerb);
 }
 

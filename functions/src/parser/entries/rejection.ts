@@ -28,7 +28,16 @@ export function createRejection(reason: UnclearReason, tokens: Tokens): Rejectio
 /** Explains a message that holds no amount. */
 export function rejectWithoutAmount(rawTokens: Tokens): Rejection {
   const tokens = correctCategoryTypos(rawTokens);
-  const isOtherRequest = containsRole(tokens, 'question', 'questionMark', 'edit', 'undo', 'statement', 'habit');
+  const isOtherRequest = containsRole(
+    tokens,
+    'question',
+    'questionMark',
+    'edit',
+    'undo',
+    'statement',
+    'instruction',
+    'habit'
+  );
   if (isOtherRequest || hasRole(tokens[0], 'hesitation', 'correction')) return createRejection('notUnderstood', []);
   const isSplitRequest = containsRole(tokens, 'split');
   if (isSplitRequest && tokens.length === 1) return { reason: 'unclearParticipants', isCertain: true, tokens: [] };

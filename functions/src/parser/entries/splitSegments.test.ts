@@ -34,6 +34,17 @@ describe('several entries in one message', () => {
     expect(listEntryDates('pizza 21 yesterday and pharmacy 9 today')).toEqual(['2027-01-12', '2027-01-13']);
   });
 
+  it.each(['monday\ncoffee 4\nlunch 12\ntuesday\ngas 40', 'الاثنين:\nقهوة 4\nغدا 12\nامس:\nبنزين 40'])(
+    'applies each date line of %j to the entries below it',
+    (text) => {
+      expect(listEntryDates(text)).toEqual(['2027-01-11', '2027-01-11', '2027-01-12']);
+    }
+  );
+
+  it('applies a date line above a balance to the purchase', () => {
+    expect(listEntryDates('Purchase $20 at Aldi\n2027-01-10\nBalance $300')).toEqual(['2027-01-10']);
+  });
+
   it('logs none of the entries when one is unclear', () => {
     expect(parseText('coffee 5 and rent 1.200')).toMatchObject({ intent: 'unclear', note: 'Rent' });
   });

@@ -2,6 +2,7 @@ import { precedesItem } from '../amounts/candidate';
 import {
   containsRole,
   findAmountIndexes,
+  findClauseBounds,
   findIndexes,
   hasCategory,
   hasRole,
@@ -9,6 +10,7 @@ import {
   isNoun,
   isSeparator,
   type Money,
+  type Token,
   type Tokens,
 } from '../token';
 
@@ -26,11 +28,26 @@ function continuesEntry(clause: Tokens): boolean {
   return namesPeople && !clause.some((token) => hasCategory(token) || token.when);
 }
 
+/** True for a date on a line of its own. */
+function isDateLine(previous: Token | undefined, clause: Tokens): boolean {
+  const isOnlyDate = clause.every((token) => token.when ?? hasRole(token, 'dayMarker'));
+  return previous?.text === '\n' && isOnlyDate && clause.some((token) => token.when?.date);
+}
+
 /** Chooses among the separators between two amounts. Both bounds are amount indexes. */
 function chooseSeparator(tokens: Tokens, index: number, nextIndex: number, hasItem: boolean): number | undefined {
   const separators = findIndexes(tokens.slice(index, nextIndex), isSeparator).map((offset) => index + offset);
   const listClause = (position: number): Tokens =>
     tokens.slice((separators[position] ?? 0) + 1, separators[position + 1] ?? nextIndex);
+  const datePosition = separators.findIndex((separator, position) =>
+    isDateLine(tokens[separator], listClause(position))
+  );
+  // A date line heads the items below it. Above a balance, as in a bank's text message, it dates the purchase.
+  if (datePosition !== -1) {
+    const linesBelow = tokens.slice(separators[datePosition], findClauseBounds(tokens, nextIndex).end);
+    return linesBelow.some(isNoun) ? separators[datePosition] : separators.at(-1);
+  }
+
   const lastContinuation = separators.slice(0, -1).findLastIndex((_, position) => continuesEntry(listClause(position)));
   const firstPosition = lastContinuation + 1;
 

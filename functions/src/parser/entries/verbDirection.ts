@@ -95,6 +95,10 @@ function classifyOutgoingVerb(segment: Segment, verbIndex: number): Direction {
 
   const isByOther = isPerson(subject) || hasRole(subject, 'thirdPartyPronoun');
   if (!isByOther || hasRole(tokens[verbIndex + 1], 'recipientMarker')) return 'expense';
+  // In "the company paid for my flight, 400", no money reached the user, unlike in "the tenant paid the rent, 900".
+  const isPurchase = (token: Token): boolean => isExpenseItem(token) && token.term?.category !== 'bills';
+  if (hasRole(verb, 'payVerb') && isTransfer && tokens.slice(verbIndex, segment.amountIndex).some(isPurchase))
+    return 'unclear';
   if (isTransfer && (hasRole(subject, 'incomeSource') || !hasRole(verb, 'payVerb'))) return 'income';
   // Someone else's purchase is unclear, but "the landlord charged 50" is the user's expense.
   return isTransfer || hasRole(verb, 'buyVerb', 'completedVerb') ? 'unclear' : 'expense';

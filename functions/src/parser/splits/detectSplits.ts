@@ -16,7 +16,8 @@ export function isSplit(tokens: Tokens, memberNames: readonly string[]): boolean
   const namesEveryone = memberNames.length > 1 && tokens.some(isForEveryone);
   if (containsRole(tokens, 'weakSplit', 'amongMarker') && namesMember(tokens)) return true;
 
-  const amongNames = new Set(findNameList(tokens, ['amongMarker'], { payerName: SELF_NAME, needsKnownName: false }));
+  const payerName = findPayer(tokens, true)?.name ?? SELF_NAME;
+  const amongNames = new Set(findNameList(tokens, ['amongMarker'], { payerName, needsKnownName: false }));
   if (amongNames.has(SELF_NAME) && amongNames.size > 1) return true;
 
   const payer = findPayer(tokens, false);

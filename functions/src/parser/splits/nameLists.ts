@@ -53,7 +53,11 @@ function appendNewName(names: string[], token: Token, previous: Token | undefine
 }
 
 /** Reads the people listed from `startIndex`. */
-function readNameList(tokens: Tokens, startIndex: number, { payerName, needsKnownName }: NameListOptions): string[] {
+export function readNameList(
+  tokens: Tokens,
+  startIndex: number,
+  { payerName, needsKnownName }: NameListOptions
+): string[] {
   const names: string[] = [];
   for (let index = startIndex; index < tokens.length; index += 1) {
     const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];

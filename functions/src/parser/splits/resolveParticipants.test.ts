@@ -44,7 +44,9 @@ describe('participants', () => {
 
   it.each([
     ['دفعت 60 عشاء بيني وبين سامي', ['Me', 'سامي']],
+    ['زياد دفع 90 بيتزا بيني وبينه', ['Me', 'زياد']],
     ['dinner 60 between me and Tom', ['Me', 'Tom']],
+    ['me and Tom split a 30 cab', ['Me', 'Tom']],
   ])('reads "%s" as a split before any group exists', (text, sharedBy) => {
     expect(parseText(text, { memberNames: ['Me'] })).toMatchObject({ intent: 'split', sharedBy });
   });

@@ -1,7 +1,7 @@
 import { SELF_NAME, type ParsedEntry } from '../../../../domain/api/parseMessage';
-import { containsRole, discardToken, hasRole, isNoun, type Token, type Tokens } from '../token';
+import { containsRole, discardToken, hasCategory, hasRole, isNoun, type Token, type Tokens } from '../token';
 import { findPayer, listMentions, type Mention } from './findPayer';
-import { findNameList } from './nameLists';
+import { findNameList, readNameList } from './nameLists';
 
 export type Participants = Pick<ParsedEntry, 'sharedBy' | 'excludeNames' | 'groupName'> & { payer: string };
 
@@ -11,6 +11,15 @@ function listExcludedNames(tokens: Tokens, payerName: string): string[] {
     .map(({ name }) => name);
   const listedNames = findNameList(tokens, ['exceptMarker'], { payerName, needsKnownName: false });
   return [...new Set([...listedNames, ...absentNames])];
+}
+
+/** Returns the people of "me and Zed split a cab". */
+function listSplitSubjects(tokens: Tokens): string[] {
+  const splitIndex = tokens.findIndex((token) => hasRole(token, 'split'));
+  const subject = tokens.slice(0, Math.max(0, splitIndex));
+  if (subject.some((token) => token.money ?? hasCategory(token))) return [];
+  const names = readNameList(subject, 0, { payerName: SELF_NAME, needsKnownName: false });
+  return names.includes(SELF_NAME) ? names : [];
 }
 
 /** Returns the names that the text lists as sharing, or an empty list for everyone. */
@@ -23,7 +32,12 @@ function listSharers(tokens: Tokens, payer: Mention, excludeNames: readonly stri
   if (containsRole(tokens, 'everyone') || excludeNames.length > 0) return [];
 
   const mentionedNames = listMentions(tokens).map(({ name }) => name);
-  const names = [...amongNames, ...findNameList(tokens, ['withMarker'], options), ...mentionedNames];
+  const names = [
+    ...amongNames,
+    ...findNameList(tokens, ['withMarker'], options),
+    ...listSplitSubjects(tokens),
+    ...mentionedNames,
+  ];
   return names.some((name) => name !== payer.name) ? [payer.name, ...names] : [];
 }
 

@@ -38,6 +38,7 @@ type NumberRole =
   | 'addition' // "plus".
   | 'total'
   | 'each' // Marks a unit price that needs a count.
+  | 'pricedUnit' // With an article, marks the amount before it as a unit price: "80 a night".
   | 'rate' // Marks a unit price whose count may be 1: "الكيلو".
   | 'ratePrefix' // Marks the amount after it as a unit price: "@".
   | 'times' // "x".
@@ -51,6 +52,7 @@ type TimeRole =
   | 'clockSuffix' // "pm".
   | 'dayPart' // "morning".
   | 'dayMarker' // The number after it is a day of the month: "يوم".
+  | 'hijriMonth'
   | 'agoPrefix'
   | 'agoSuffix'
   | 'previous' // "last".
@@ -93,10 +95,12 @@ type RestraintRole =
   | 'approximator' // Negates a verb, but only rounds an amount: "almost".
   | 'cancellation' // Negates the entry on its own: "waived".
   | 'statement' // Introduces a figure that is not a transaction: "budget".
+  | 'instruction' // A `statement`, except as the last noun of a compound: "set", "Lego set".
   | 'habit' // "usually".
   | 'completedVerb' // Reports one payment even beside a habit or a future date: "paid".
   | 'baseVerb' // A money verb that is not in the past tense: "buy".
   | 'presentCopula' // Before an amount, states a price: "is".
+  | 'priceChange' // Before an amount, states a new price: "صار".
   | 'copula' // "is".
   | 'question'
   | 'amountQuestion' // "how much".

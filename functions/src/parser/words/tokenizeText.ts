@@ -42,9 +42,15 @@ function isInsideWord(token: Token, previous: Token | undefined, next: Token | u
   return token.key === '.' && previous?.kind === 'word' && previous.key.length <= 2;
 }
 
+/** True for the 2 of a line that starts with "2)". */
+function isListMarker(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
+  return token.kind === 'digits' && next?.key === ')' && (previous === undefined || previous.text === '\n');
+}
+
 /** Splits the text into words, numbers and symbols, each with its normalized key and its source offsets. */
 export function tokenizeText(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), createToken).filter(
-    (token, index, tokens) => token.key !== '' && !isInsideWord(token, tokens[index - 1], tokens[index + 1])
-  );
+  return Array.from(text.matchAll(TOKEN_PATTERN), createToken).filter((token, index, tokens) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    return token.key !== '' && !isInsideWord(token, previous, next) && !isListMarker(token, previous, next);
+  });
 }

@@ -57,11 +57,12 @@ export const ENGLISH_CONVERSATION: TermTable = [
       include it, count it`,
   },
   { roles: ['workCost'], terms: `exclude that, exclude it` },
+  { roles: ['determiner'], terms: `make the` },
   { roles: ['backReference'], terms: `that was, it was, that one was, last one was, this was` },
   { roles: ['copula'], terms: `that was, it was, that is, that one was, last one was, this was` },
   {
     roles: ['remaining'],
-    terms: `left, remaining, remain, remains, balance, allowance, my budget, over budget, on track, how am i doing`,
+    terms: `left, remaining, remain, remains, balance, bal, allowance, my budget, over budget, on track, how am i doing`,
   },
   {
     roles: ['affordability'],

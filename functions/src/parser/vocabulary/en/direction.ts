@@ -9,7 +9,7 @@ export const ENGLISH_DIRECTION: TermTable = [
       billed me, got billed, fined, fined me, got fined, debited, deducted, went out, came out, settled, had to pay,
       have paid, put, topped up, top up, recharged, made a payment, picked up the tab, picked up the bill,
       got the bill, got the check, footed, treated, contributed, got hit with, came to, came out to, took out, dafa3t,
-      daf3t, saraft, sarafet`,
+      daf3t, saraft, sarafet, left a`,
   },
   {
     roles: ['buyVerb'],
@@ -64,7 +64,7 @@ export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['ownTransfer'],
     terms: `withdrew, withdraw, withdrawal, borrowed, lent, loaned, moved, deposited, deposit, exchanged, invested,
-      401k, ira`,
+      401k, ira, got a loan, took a loan, took out a loan, got change for`,
   },
   { roles: ['selfObject'], terms: `me, us` },
   {

@@ -67,7 +67,10 @@ export const ENGLISH_NUMBERS: TermTable = [
   { roles: ['addition'], terms: `plus` },
   { roles: ['total'], terms: `total, in total, altogether, all together, grand total, all in, overall` },
   { roles: ['each'], terms: `each, apiece, a piece, ea, a pop, per person, a head, per head, pp` },
-  { roles: ['each'], terms: `per, a night, a gallon, a liter, a litre, a kilo, a ticket, a bottle` },
+  { roles: ['each'], terms: `per, twice` },
+  { roles: ['pricedUnit'], terms: `night, gallon, liter, litre, kilo, ticket, bottle` },
+  // These state no figure, so they hide their number words.
+  { roles: ['stopword'], terms: `few hundred, several hundred, few thousand, several thousand` },
   { roles: ['times'], terms: `times` },
   {
     roles: ['correction'],

@@ -35,6 +35,13 @@ export const ENGLISH_TIME: TermTable = [
       last evening`,
   },
   { dayOffset: -2, terms: `day before yesterday, night before last, two nights ago, 2 nights ago` },
+  {
+    roles: ['hijriMonth'],
+    terms: `muharram, safar, rajab, shaban, shaaban, ramadan, shawwal, dhul qadah, dhul hijjah`,
+  },
+  // These names contain a weekday and are not dates.
+  { category: 'dining', terms: `sunday roast, ruby tuesday` },
+  { category: 'shopping', terms: `sun hat, sun glasses, sat prep, sat nav` },
   { dayOfMonth: 1, terms: `first of the month, start of the month, beginning of the month, 1st of the month` },
   { month: 12, dayOfMonth: 31, terms: `new year's eve, new years eve, nye` },
   { month: 1, dayOfMonth: 1, terms: `new year's day, new years day` },
@@ -76,6 +83,6 @@ export const ENGLISH_TIME: TermTable = [
     roles: ['vaguePast'],
     terms: `the other day, few days ago, few days back, few weeks ago, a while ago, a while back, last year,
       month ago, months ago, year ago, years ago, last weekend, over the weekend, earlier this week,
-      earlier this month`,
+      earlier this month, ago, on eid, on thanksgiving, on easter`,
   },
 ];
