@@ -14,7 +14,7 @@ import { extractNote } from './entries/extractNote';
 import { createRejection, rejectWithoutAmount, type Rejection } from './entries/rejection';
 import type { RuleResult } from './ruleResult';
 import { getLocalNow } from './timeZone';
-import type { Tokens } from './token';
+import { containsAmount, type Tokens } from './token';
 import { buildContextLexicon, type Lexicon } from './words/lexicon';
 
 interface Interpretation {
@@ -30,7 +30,7 @@ function interpretMessage(request: ParseRequest, names: Lexicon): Interpretation
   const action = classifyChatAction(tokens, now);
   if (action) return { text, tokens, outcome: action };
   if (resemblesCorrection(tokens)) return { text, tokens, outcome: createRejection('notUnderstood', []) };
-  const hasAmount = tokens.some((token) => token.money);
+  const hasAmount = containsAmount(tokens);
   return { text, tokens, outcome: hasAmount ? buildEntries(tokens, request, now) : rejectWithoutAmount(tokens) };
 }
 
@@ -51,7 +51,7 @@ function interpretAnswer(request: ParseRequest, answer: Interpretation, names: L
   if (completedText === null) return null;
 
   const completed = interpretMessage({ ...previousRequest, text: completedText }, names);
-  const isAmountAnswer = answer.tokens.some((token) => token.money);
+  const isAmountAnswer = containsAmount(answer.tokens);
   return Array.isArray(completed.outcome) || isAmountAnswer ? completed : null;
 }
 

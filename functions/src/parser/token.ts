@@ -1,5 +1,5 @@
 import type { AmountTextError } from '../../../domain/amountText';
-import type { UnclearReason } from '../../../domain/api/parseMessage';
+import { SELF_NAME, type UnclearReason } from '../../../domain/api/parseMessage';
 import type { LocalDate } from '../../../domain/calendar';
 import { toMajorUnits, type Amount } from '../../../domain/money';
 import type { Role } from './vocabulary/role';
@@ -42,7 +42,7 @@ export interface Token {
   term?: Definition;
   number?: ParsedNumber;
   money?: Money;
-  when?: DateReference;
+  dateTime?: DateReference;
   /** Superseded by a self-correction, or folded into another amount. */
   isDiscarded?: boolean;
 }
@@ -52,7 +52,7 @@ export type Tokens = readonly Token[];
 /** The result of reading a construct that ends before `endIndex`. */
 export interface TokenMatch {
   endIndex: number;
-  fields: Pick<Token, 'number' | 'money' | 'when'>;
+  fields: Pick<Token, 'number' | 'money' | 'dateTime'>;
 }
 
 const ARABIC_LETTER = /[\u0621-\u064a]/;
@@ -94,8 +94,12 @@ export function isSeparator(token: Token | undefined): boolean {
   return hasRole(token, 'separator', 'conjunction', 'sentenceBreak', 'questionMark');
 }
 
+export function isLineBreak(token: Token | undefined): boolean {
+  return token?.text === '\n';
+}
+
 export function isUnknownWord(token: Token | undefined): boolean {
-  return token?.kind === 'word' && !token.term && !token.number && !token.money && !token.when;
+  return token?.kind === 'word' && !token.term && !token.number && !token.money && !token.dateTime;
 }
 
 export function hasCategory(token: Token | undefined): boolean {
@@ -105,6 +109,15 @@ export function hasCategory(token: Token | undefined): boolean {
 /** True for a word that can name what an entry is for. */
 export function isNoun(token: Token | undefined): boolean {
   return isUnknownWord(token) || (hasCategory(token) && !isMoneyVerb(token)) || hasRole(token, ...NOUN_ROLES);
+}
+
+/** Returns the member, or the user, that the token names. */
+export function readKnownName(token: Token | undefined): string | null {
+  return token?.term?.memberName ?? (hasRole(token, 'self') ? SELF_NAME : null);
+}
+
+export function containsAmount(tokens: Tokens): boolean {
+  return tokens.some((token) => token.money);
 }
 
 /** True when no space lies between the tokens. */

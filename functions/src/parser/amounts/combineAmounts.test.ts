@@ -15,8 +15,8 @@ describe('stated arithmetic', () => {
     expect(parseEntryAmounts(text)).toEqual([amount]);
   });
 
-  it('does not log a total that repeats the entries', () => {
-    expect(parseEntryAmounts('coffee 5 and cake 4, total 9')).toEqual([5, 4]);
+  it.each(['coffee 5 and cake 4, total 9', 'coffee 5 cake 4 total 9'])('does not log the total of "%s"', (text) => {
+    expect(parseEntryAmounts(text)).toEqual([5, 4]);
   });
 
   it.each([

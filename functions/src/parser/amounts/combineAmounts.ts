@@ -19,22 +19,22 @@ const MARKER_WINDOW = 2;
 /** A larger count is probably in a smaller unit than the price: "500 g at 12 per kg". */
 const MAX_UNIT_COUNT = 100;
 
-function replaceValue(tokens: Token[], index: number, value: number, currency: string): void {
+function replaceMajorUnits(tokens: Token[], index: number, value: number, currency: string): void {
   const money = tokens[index]?.money;
   if (!money || money.problem) return;
   replaceMoney(tokens, index, { ...createMoney(value, money.hasCurrency, currency), hundredsReading: undefined });
 }
 
-function getValue(token: Token | undefined): number {
+function getMajorUnits(token: Token | undefined): number {
   return toMajorUnits(token?.money?.amount ?? 0);
 }
 
-function discardAt(tokens: Token[], index: number): void {
+function discardAmount(tokens: Token[], index: number): void {
   const token = tokens[index];
   if (token) tokens[index] = discardToken(token);
 }
 
-function listPairs(tokens: Tokens): [index: number, nextIndex: number][] {
+function listAmountPairs(tokens: Tokens): [index: number, nextIndex: number][] {
   const indexes = findAmountIndexes(tokens);
   return indexes.slice(1).map((nextIndex, position) => [indexes[position] ?? 0, nextIndex]);
 }
@@ -50,11 +50,11 @@ function isRange(tokens: Tokens, index: number, nextIndex: number): boolean {
 export function markRanges(tokens: Tokens): Token[] {
   const result = [...tokens];
   const problem: UnclearReason = 'multipleAmounts';
-  for (const [index, nextIndex] of listPairs(tokens)) {
+  for (const [index, nextIndex] of listAmountPairs(tokens)) {
     const isQuantity = hasRole(tokens[nextIndex + 1], 'unit') || hasRole(tokens[index - 1], 'label', 'modelName');
     if (isQuantity || !isRange(tokens, index, nextIndex)) continue;
     replaceMoney(result, nextIndex, { problem, hasCurrency: true });
-    discardAt(result, index);
+    discardAmount(result, index);
   }
   return result;
 }
@@ -66,9 +66,9 @@ export function applyMultiplicationSigns(tokens: Tokens, currency: string): Toke
     if (!hasRole(token, 'times')) continue;
     const [left, right] = [result[index - 1], result[index + 1]];
     if (left?.money && right?.money && !right.money.problem) {
-      replaceValue(result, index - 1, getValue(left) * getValue(right), currency);
+      replaceMajorUnits(result, index - 1, getMajorUnits(left) * getMajorUnits(right), currency);
       replaceMoney(result, index - 1, { hasCurrency: true });
-      discardAt(result, index + 1);
+      discardAmount(result, index + 1);
       continue;
     }
     const countIndex = left?.money ? index - 1 : index + 1;
@@ -119,7 +119,7 @@ function applyUnitPrices(tokens: Tokens, currency: string): Token[] {
     const count = findCount(before, marker) ?? (hasRole(marker, 'ratePrefix') ? undefined : findCount(after, marker));
     const isUnclear = count === undefined ? hasRole(marker, 'each', 'pricedUnit') : count > MAX_UNIT_COUNT;
     if (isUnclear) replaceMoney(result, index, { problem: 'multipleAmounts' });
-    else if (count !== undefined) replaceValue(result, index, count * getValue(tokens[index]), currency);
+    else if (count !== undefined) replaceMajorUnits(result, index, count * getMajorUnits(tokens[index]), currency);
   }
   return result;
 }
@@ -127,15 +127,15 @@ function applyUnitPrices(tokens: Tokens, currency: string): Token[] {
 /** Adds "plus 5 tip" and "+ 5" to the previous amount. */
 function applySurcharges(tokens: Tokens, currency: string): Token[] {
   const result = [...tokens];
-  for (const [index, nextIndex] of listPairs(tokens).reverse()) {
+  for (const [index, nextIndex] of listAmountPairs(tokens).reverse()) {
     const between = tokens.slice(index + 1, nextIndex);
     const isAddition = containsRole(between, 'addition');
     const isSurcharge = hasRole(tokens[nextIndex + 1], 'surcharge') || hasRole(between.at(-1), 'surcharge');
     const isBareSum = between.length === 1 && !isNoun(tokens[nextIndex + 1]) && isNoun(tokens[index - 1]);
     const isPlainTerm = isBareSum && !hasRole(tokens[nextIndex + 1], 'purposeMarker');
     if (!isAddition || !(isSurcharge || isPlainTerm) || result[nextIndex]?.money?.problem) continue;
-    replaceValue(result, index, getValue(result[index]) + getValue(result[nextIndex]), currency);
-    discardAt(result, nextIndex);
+    replaceMajorUnits(result, index, getMajorUnits(result[index]) + getMajorUnits(result[nextIndex]), currency);
+    discardAmount(result, nextIndex);
   }
   return result;
 }
@@ -150,7 +150,7 @@ function applyStatedTotal(tokens: Tokens): Token[] {
   if (indexes.length < 2 || !containsRole(neighbours, 'total') || namesItem) return result;
 
   const sum = sumAmounts(indexes.slice(0, -1).map((index) => tokens[index]?.money?.amount ?? 0));
-  if (sum === tokens[lastIndex]?.money?.amount) discardAt(result, lastIndex);
+  if (sum === tokens[lastIndex]?.money?.amount) discardAmount(result, lastIndex);
   else replaceMoney(result, lastIndex, { problem: 'multipleAmounts' });
   return result;
 }

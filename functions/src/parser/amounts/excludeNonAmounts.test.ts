@@ -12,6 +12,7 @@ describe('numbers that are not amounts', () => {
     ['got 20% off shoes, paid 48', 48],
     ['dinner was 80 including 10 tip', 80],
     ['card 1234 was charged 45.20 at Starbucks', 45.2],
+    ['went to the movies three tickets were 36', 36],
     ['flight AA123 250', 250],
     ['حوالة واردة\nمبلغ: $500\nالى: 8877', 500],
     ['بنزين 92 ب 500', 500],

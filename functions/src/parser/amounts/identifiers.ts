@@ -1,4 +1,13 @@
-import { areAdjacent, hasCategory, hasRole, isNoun, isSeparator, isUnknownWord, type Token } from '../token';
+import {
+  areAdjacent,
+  containsRole,
+  hasCategory,
+  hasRole,
+  isNoun,
+  isSeparator,
+  isUnknownWord,
+  type Token,
+} from '../token';
 import {
   followsLeadingAmount,
   hasOtherCandidate,
@@ -70,7 +79,8 @@ function isPartOfName(candidate: Candidate): boolean {
 
   const between = listTokensToNext(candidate);
   const startsEntry = (token: Token): boolean => hasRole(token, 'conjunction', 'sentenceBreak') || isItem(token);
-  if (between.some(startsEntry) || isItem(tokens[nextIndex + 1])) return false;
+  const precedesTotal = candidate.previousIndex !== undefined && containsRole(between, 'total');
+  if (precedesTotal || between.some(startsEntry) || isItem(tokens[nextIndex + 1])) return false;
   if (isNumberedName) return true;
   const isUninterrupted = !between.some(
     (token) => isNoun(token) || isSeparator(token) || hasRole(token, 'rangeMarker')

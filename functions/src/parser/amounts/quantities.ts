@@ -72,8 +72,10 @@ function isPricedByNext(candidate: Candidate, count: number, nextIndex: number):
   const isSameClause = separatorOffset === -1;
   const hasPluralItem = isPlural(tokens[index + 1]);
 
-  // "coffee 5 bus 2", "Starbucks 6 lunch 12" and "2 coffee. bus 3".
   const previous = tokens[index - 1];
+  // "at the movies three tickets were 36", unlike "coffee was 3 donuts were 6".
+  if (hasPluralItem && hasRole(between[1], 'copula')) return count <= MAX_COUNT && !hasRole(previous, 'copula');
+  // "coffee 5 bus 2", "Starbucks 6 lunch 12" and "2 coffee. bus 3".
   const canBeMerchant = previous?.term?.evidence === 'venue' || isUnknownWord(previous);
   const canPricePrevious = isItem(previous) || (canBeMerchant && !hasPluralItem && count > MAX_SMALL_COUNT);
   if (canPricePrevious && (between.some(isItem) || !isMarkedAsPrice(tokens, nextIndex))) return false;

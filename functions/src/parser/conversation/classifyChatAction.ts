@@ -1,7 +1,16 @@
 import type { ChatAction } from '../../../../domain/api/parseMessage';
 import { findNamedCategory } from '../entries/classifyCategory';
 import type { LocalDateTime } from '../timeZone';
-import { containsRole, hasCategory, hasRole, isMoneyVerb, isUnknownWord, listAmounts, type Tokens } from '../token';
+import {
+  containsAmount,
+  containsRole,
+  hasCategory,
+  hasRole,
+  isMoneyVerb,
+  isUnknownWord,
+  listAmounts,
+  type Tokens,
+} from '../token';
 import { readCorrection, readUndo } from './readEntryChange';
 import { readRepayment } from './readRepayment';
 
@@ -20,7 +29,7 @@ function readAffordabilityQuery(tokens: Tokens): ChatAction | null {
 /** True for a period or a subject that a total cannot be filtered by: "in December", "this year", "on theremins". */
 function hasUnsupportedFilter(tokens: Tokens, category: string | null): boolean {
   return tokens.some((token, index) => {
-    const isPeriod = (token.when ?? token.number ?? token.term?.month) !== undefined || hasRole(token, 'unit');
+    const isPeriod = (token.dateTime ?? token.number ?? token.term?.month) !== undefined || hasRole(token, 'unit');
     const isSubject = isUnknownWord(token) && hasRole(tokens[index - 1], 'purposeMarker');
     return (isPeriod && token.term?.period === undefined) || (isSubject && category === null);
   });
@@ -28,12 +37,12 @@ function hasUnsupportedFilter(tokens: Tokens, category: string | null): boolean 
 
 /** Reads the questions that hold no amount. */
 function readQuery(tokens: Tokens): ChatAction | null {
-  if (tokens.some((token) => token.money)) return null;
+  if (containsAmount(tokens)) return null;
   const period = tokens.find((token) => token.term?.period)?.term?.period;
   const isTerse = !tokens.some(isUnknownWord);
   if (containsRole(tokens, 'debt') && (isAsked(tokens) || isTerse)) return { kind: 'debtQuery' };
   if (containsRole(tokens, 'remaining', 'affordability') && (isAsked(tokens) || isTerse)) {
-    const isAboutOtherDay = tokens.some((token) => token.when && token.term?.period !== 'today');
+    const isAboutOtherDay = tokens.some((token) => token.dateTime && token.term?.period !== 'today');
     return isAboutOtherDay ? null : { kind: 'remainingQuery', period: period === 'month' ? 'month' : 'today' };
   }
 
@@ -67,5 +76,5 @@ export function classifyChatAction(tokens: Tokens, now: LocalDateTime): ChatActi
     readAffordabilityQuery(tokens) ??
     readCorrection(tokens, now) ??
     readQuery(tokens);
-  return action ?? (tokens.some((token) => token.money) ? null : readSmallTalk(tokens));
+  return action ?? (containsAmount(tokens) ? null : readSmallTalk(tokens));
 }

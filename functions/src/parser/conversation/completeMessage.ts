@@ -1,6 +1,6 @@
 import type { Rejection } from '../entries/rejection';
-import { readKnownName } from '../splits/nameLists';
 import {
+  containsAmount,
   containsRole,
   findAmountIndexes,
   hasCategory,
@@ -8,6 +8,7 @@ import {
   isMoneyVerb,
   isNoun,
   isUnknownWord,
+  readKnownName,
   type Token,
   type Tokens,
 } from '../token';
@@ -65,7 +66,7 @@ function completeAmount(previous: AnalyzedText, answer: AnalyzedText): string | 
     return null;
 
   // The "=" marks the answer as a price, whatever precedes it.
-  const amountText = `= ${sliceTokens(answer, (token) => isAmountPart(token) || token.when !== undefined)}`;
+  const amountText = `= ${sliceTokens(answer, (token) => isAmountPart(token) || token.dateTime !== undefined)}`;
   const leadsIntoAmount = (token: Token, index: number): boolean =>
     hasRole(previous.tokens[index + 1], 'percent') ||
     (hasRole(token, 'dash', 'rangeMarker') && isAmountPart(previous.tokens[index + 1]));
@@ -76,7 +77,7 @@ function completeAmount(previous: AnalyzedText, answer: AnalyzedText): string | 
 }
 
 function completeDate(previous: AnalyzedText, answer: AnalyzedText): string | null {
-  const isDate = (token: Token): boolean => token.when !== undefined;
+  const isDate = (token: Token): boolean => token.dateTime !== undefined;
   if (!answer.tokens.some(isDate) || answer.tokens.some(isNoun)) return null;
   return replaceTokens(previous.text, previous.tokens.filter(isDate), sliceTokens(answer, isDate));
 }
@@ -110,7 +111,7 @@ export function completeMessage(previousText: string, rejection: Rejection, answ
   if (isOwnMessage || answer.tokens.length > MAX_ANSWER_TOKEN_COUNT) return null;
 
   const previous = { text: previousText, tokens: rejection.tokens };
-  const hasAmount = answer.tokens.some((token) => token.money);
+  const hasAmount = containsAmount(answer.tokens);
   switch (rejection.reason) {
     case 'missingAmount':
     case 'multipleAmounts':

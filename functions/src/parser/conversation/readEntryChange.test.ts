@@ -70,14 +70,17 @@ describe('changes to a named entry', () => {
     expect(parseAction(text)).toEqual({ ...EMPTY_CORRECTION, ...changes });
   });
 
-  it.each(['coffee 4, make that 5', 'coffee was 4, no sorry, 5', 'sorry, coffee 5'])(
-    'logs "%s" as a new entry',
-    (text) => {
-      expect(parseText(text)).toMatchObject({ intent: 'expense', amount: 5 });
-    }
-  );
+  it.each([
+    'coffee 4, make that 5',
+    'coffee was 4, no sorry, 5',
+    'sorry, coffee 5',
+    'oops forgot, parking was 5',
+    'phone update 5',
+  ])('logs "%s" as a new entry', (text) => {
+    expect(parseText(text)).toMatchObject({ intent: 'expense', amount: 5 });
+  });
 
-  it.each(['make the coffee 5 and the uber 16', 'change the coffee from 4 to 5'])(
+  it.each(['make the coffee 5 and the uber 16', 'change the coffee from 4 to 5', 'undo that, taxi 12'])(
     'logs no second entry for "%s"',
     (text) => {
       expect(parseText(text)).toMatchObject({ unclearReason: 'notUnderstood' });

@@ -48,7 +48,7 @@ function findNamedItem(tokens: Tokens): NamedItem | null {
 
 /** An object that is not an entry makes it another request: "cancel Netflix", "remove Sam", "delete all". */
 function isOtherObject(token: Token): boolean {
-  const hasValue = Boolean(token.money ?? token.when ?? token.term?.memberName);
+  const hasValue = Boolean(token.money ?? token.dateTime ?? token.term?.memberName);
   return isNoun(token) || hasValue || hasRole(token, 'ownAccount', 'everyone', 'plan');
 }
 
@@ -92,18 +92,19 @@ function hasCorrectionMarker(tokens: Tokens): boolean {
   const [first, second] = tokens;
   if (containsRole(tokens.slice(0, MAX_OPENER_TOKEN_COUNT), 'edit')) return true;
   // "it's Friday" and "no coffee today" are remarks.
-  if (hasRole(first, 'presentReference')) return !tokens.some((token) => token.when);
+  if (hasRole(first, 'presentReference')) return !tokens.some((token) => token.dateTime);
   if (hasRole(first, 'hesitation')) return !isNoun(second);
   return hasRole(first, 'backReference', 'correction') || rejectsValue(tokens);
 }
 
 /** True for the item of "make the coffee 5", "coffee should be 5", "sorry, lunch was 13" and "lunch was 13, not 12". */
 function isCorrectedItem({ isDefinite, before, after }: NamedItem): boolean {
-  if (before.some((token) => token.money ?? token.when ?? token.isDiscarded) || containsRole(before, 'copula'))
+  if (before.some((token) => token.money ?? token.dateTime ?? token.isDiscarded) || containsRole(before, 'copula'))
     return false;
   if (containsRole(before, 'edit')) return isDefinite || hasRole(after[0], 'recipientMarker', 'copula');
-  const isRestated = containsRole(before, 'hesitation', 'correction') || rejectsValue(after);
-  return hasRole(after[0], 'edit') || (hasRole(after[0], 'copula') && isRestated);
+  const isRestated =
+    containsRole(before, 'hesitation', 'correction') || hasRole(after[0], 'edit') || rejectsValue(after);
+  return hasRole(after[0], 'copula') && isRestated && !containsRole(before, 'newEntry');
 }
 
 /** Reads "make that 25", "that was yesterday", "put it under groceries" and "make the coffee 5". */
@@ -116,7 +117,10 @@ export function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction |
 
 /** True for a correction that `readCorrection` cannot read, and that must not log a second entry. */
 export function resemblesCorrection(tokens: Tokens): boolean {
+  // Logging the taxi of "undo that, taxi 12" would ignore the undo.
+  if (hasRole(tokens[0], 'undo') && tokens.slice(1, 3).some(isSeparator)) return true;
   const opener = tokens.find((token) => !hasRole(token, 'hesitation') && !isSeparator(token));
-  const isRestated = hasRole(tokens[0], 'hesitation') && containsRole(tokens, 'copula');
+  const isRestated =
+    hasRole(tokens[0], 'hesitation') && containsRole(tokens, 'copula') && !containsRole(tokens, 'newEntry');
   return (hasRole(opener, 'edit', 'correction') || isRestated) && tokens.some(isNoun) && !tokens.some(isMoneyVerb);
 }

@@ -1,13 +1,22 @@
 import { SELF_NAME, type ChatAction } from '../../../../domain/api/parseMessage';
 import { resolveOccurrence } from '../dates/resolveOccurrence';
 import type { LocalDateTime } from '../timeZone';
-import { containsRole, findIndexes, hasRole, isMoneyVerb, isNoun, listAmounts, type Tokens } from '../token';
+import {
+  containsAmount,
+  containsRole,
+  findIndexes,
+  hasRole,
+  isMoneyVerb,
+  isNoun,
+  listAmounts,
+  type Tokens,
+} from '../token';
 
 type Repayment = Extract<ChatAction, { kind: 'repayment' }>;
 
 /** True for "Sam sent me 30" and "حولت لكريم 50". With an item or a date, a transfer is an ordinary entry. */
 function isBareTransfer(tokens: Tokens, memberIndex: number): boolean {
-  if (!tokens.some((token) => token.money) || tokens.some((token) => isNoun(token) || token.when)) return false;
+  if (!containsAmount(tokens) || tokens.some((token) => isNoun(token) || token.dateTime)) return false;
   const previous = tokens[memberIndex - 1];
   const isVerbObject = hasRole(previous, 'transferVerb') && !hasRole(previous, 'thirdPerson');
   const hasOtherParty =

@@ -68,7 +68,7 @@ export function readNumericDate(tokens: Tokens, index: number, today: LocalDate)
   const recentDates = pastDates.filter((date) => date >= addMonths(getMonth(today), -RECENT_MONTH_COUNT));
   const isAmbiguous = pastDates.length > 1 && recentDates.length !== 1;
   const date = isAmbiguous ? null : (pastDates.at(-1) ?? dates[0] ?? null);
-  return { endIndex: index + 1, fields: { when: createDateReference(date, today) } };
+  return { endIndex: index + 1, fields: { dateTime: createDateReference(date, today) } };
 }
 
 function readDay(tokens: Tokens, index: number): number | null {
@@ -115,7 +115,7 @@ function readDayOnly(tokens: Tokens, index: number): [DateParts, number] | null 
 export function readHijriDate(tokens: Tokens, index: number): TokenMatch | null {
   const monthIndex = skipStopword(tokens, index + 1);
   const isDate = readDay(tokens, index) !== null && hasRole(tokens[monthIndex], 'hijriMonth');
-  return isDate ? { endIndex: monthIndex + 1, fields: { when: { problem: 'unclearDate' } } } : null;
+  return isDate ? { endIndex: monthIndex + 1, fields: { dateTime: { problem: 'unclearDate' } } } : null;
 }
 
 /** Reads a date that names a month or a day of the month. */
@@ -129,5 +129,5 @@ export function readCalendarDate(tokens: Tokens, index: number, today: LocalDate
   // A number outside these years is more likely an amount: "rent Jan 1 2000".
   const year = parts.month === undefined ? null : readInteger(tokens[yearIndex], currentYear - 3, currentYear + 1);
   const date = resolveDateParts({ ...parts, year: year ?? undefined }, today);
-  return { endIndex: year === null ? endIndex : yearIndex + 1, fields: { when: createDateReference(date, today) } };
+  return { endIndex: year === null ? endIndex : yearIndex + 1, fields: { dateTime: createDateReference(date, today) } };
 }

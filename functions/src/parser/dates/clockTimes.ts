@@ -58,6 +58,6 @@ export function readClockTime(tokens: Tokens, index: number): TokenMatch | null 
   const suffixHour = suffix?.term?.typicalHour;
   const is24Hour = hour > NOON || tokens[clockIndex]?.key.startsWith('0') === true;
   const hourOfDay = suffixHour === undefined ? hour : (hour % NOON) + (suffixHour >= NOON ? NOON : 0);
-  const when = { minuteOfDay: hourOfDay * 60 + minute, isHalfDayAmbiguous: suffixHour === undefined && !is24Hour };
-  return { endIndex: suffix ? endIndex + 1 : endIndex, fields: { when } };
+  const dateTime = { minuteOfDay: hourOfDay * 60 + minute, isHalfDayAmbiguous: suffixHour === undefined && !is24Hour };
+  return { endIndex: suffix ? endIndex + 1 : endIndex, fields: { dateTime } };
 }

@@ -29,7 +29,7 @@ function readElapsedTime(tokens: Tokens, index: number, now: LocalDateTime): Tok
   const duration = readDuration(tokens, hasPrefix ? index + 1 : index);
   if (!duration || (!hasPrefix && !hasRole(tokens[duration.endIndex], 'agoSuffix'))) return null;
   const endIndex = hasPrefix ? duration.endIndex : duration.endIndex + 1;
-  return { endIndex, fields: { when: subtractDuration(duration.minutes, now) } };
+  return { endIndex, fields: { dateTime: subtractDuration(duration.minutes, now) } };
 }
 
 function resolveWeekday(weekday: number, modifier: Token | undefined, today: LocalDate): DateReference {
@@ -54,25 +54,25 @@ function readWeekday(tokens: Tokens, index: number, today: LocalDate): TokenMatc
 
   const hasSuffix = !hasPrefix && isWeekdayModifier(tokens[index + 1]);
   const modifier = hasSuffix ? tokens[index + 1] : tokens[index];
-  const when = resolveWeekday(term.weekday, modifier, today);
-  return { endIndex: weekdayIndex + (hasSuffix ? 2 : 1), fields: { when } };
+  const dateTime = resolveWeekday(term.weekday, modifier, today);
+  return { endIndex: weekdayIndex + (hasSuffix ? 2 : 1), fields: { dateTime } };
 }
 
 function readRelativeDay(tokens: Tokens, index: number, today: LocalDate): TokenMatch | null {
   const token = tokens[index];
   const dayOffset = token?.term?.dayOffset;
   const endIndex = index + 1;
-  if (dayOffset !== undefined) return { endIndex, fields: { when: { date: addDays(today, dayOffset) } } };
-  if (hasRole(token, 'future')) return { endIndex, fields: { when: { problem: 'plan' } } };
-  if (hasRole(token, 'vaguePast')) return { endIndex, fields: { when: { problem: 'unclearDate' } } };
-  return hasRole(token, 'dayPart') ? { endIndex, fields: { when: {} } } : null;
+  if (dayOffset !== undefined) return { endIndex, fields: { dateTime: { date: addDays(today, dayOffset) } } };
+  if (hasRole(token, 'future')) return { endIndex, fields: { dateTime: { problem: 'plan' } } };
+  if (hasRole(token, 'vaguePast')) return { endIndex, fields: { dateTime: { problem: 'unclearDate' } } };
+  return hasRole(token, 'dayPart') ? { endIndex, fields: { dateTime: {} } } : null;
 }
 
 /** True for a date that describes the item, not the payment: "tickets for Friday", "last month's rent". */
 function describesItem(tokens: Tokens, index: number): boolean {
   const token = tokens[index];
   const previous = tokens[index - 1];
-  if (token?.term?.dayOffset !== undefined || token?.when?.minuteOfDay !== undefined) return false;
+  if (token?.term?.dayOffset !== undefined || token?.dateTime?.minuteOfDay !== undefined) return false;
   // Cities and streets are named after dates: "تاكسي ل 6 اكتوبر".
   const isDestination = hasRole(previous, 'recipientMarker') && tokens[index - 2]?.term?.category === 'transport';
   if (isDestination || hasRole(previous, 'beneficiaryMarker')) return true;
@@ -80,7 +80,7 @@ function describesItem(tokens: Tokens, index: number): boolean {
   return hasRole(token, 'vaguePast') && (isPeriodicItem || token?.key.endsWith("'s") === true);
 }
 
-/** Merges each date and clock time into one token with a `when`, so that its numbers are not read as amounts. */
+/** Merges each date and clock time into one token with a `dateTime`, so that its numbers are not read as amounts. */
 export function parseDates(tokens: Tokens, now: LocalDateTime): Token[] {
   const merged = mergeMatches(
     tokens,
@@ -94,6 +94,8 @@ export function parseDates(tokens: Tokens, now: LocalDateTime): Token[] {
       readRelativeDay(tokens, index, now.date)
   );
   return merged.map((token, index) =>
-    token.when ? { ...token, number: undefined, when: describesItem(merged, index) ? {} : token.when } : token
+    token.dateTime
+      ? { ...token, number: undefined, dateTime: describesItem(merged, index) ? {} : token.dateTime }
+      : token
   );
 }

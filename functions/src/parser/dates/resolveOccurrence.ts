@@ -35,11 +35,11 @@ function resolveHalfDay(clock: DateReference, typicalHour: number | undefined, l
 
 /** Returns the stated date. Of two different ones, the second counts only after a self-correction. */
 function findStatedDate(tokens: Tokens): LocalDate | null | 'conflict' {
-  const indexes = findIndexes(tokens, (token) => token.when?.date !== undefined);
+  const indexes = findIndexes(tokens, (token) => token.dateTime?.date !== undefined);
   const [firstIndex = 0] = indexes;
   const lastIndex = indexes.at(-1) ?? 0;
-  const firstDate = tokens[firstIndex]?.when?.date ?? null;
-  const lastDate = tokens[lastIndex]?.when?.date ?? null;
+  const firstDate = tokens[firstIndex]?.dateTime?.date ?? null;
+  const lastDate = tokens[lastIndex]?.dateTime?.date ?? null;
   if (firstDate === lastDate || hasRole(tokens[lastIndex - 1], 'negator')) return firstDate;
   const isCorrected = containsRole(tokens.slice(firstIndex, lastIndex), 'correction', 'hesitation');
   return isCorrected || hasRole(tokens[firstIndex - 1], 'negator') ? lastDate : 'conflict';
@@ -48,13 +48,13 @@ function findStatedDate(tokens: Tokens): LocalDate | null | 'conflict' {
 /** Resolves the dates and times in one entry's tokens. `defaultDate` is the date of a neighbouring entry. */
 export function resolveOccurrence(tokens: Tokens, defaultDate: LocalDate | null, now: LocalDateTime): Occurrence {
   const statedDate = findStatedDate(tokens);
-  const isVague = statedDate === null && tokens.some((token) => token.when?.problem === 'unclearDate');
+  const isVague = statedDate === null && tokens.some((token) => token.dateTime?.problem === 'unclearDate');
   if (statedDate === 'conflict' || isVague) return { date: null, time: null, isUnclear: true };
 
   const date = statedDate ?? defaultDate;
   const latestMinute = date === null || date === now.date ? toMinuteOfDay(now.time) : null;
   const dayPartHour = tokens.find((token) => hasRole(token, 'dayPart'))?.term?.typicalHour;
-  const clock = tokens.findLast((token) => token.when?.minuteOfDay !== undefined)?.when;
+  const clock = tokens.findLast((token) => token.dateTime?.minuteOfDay !== undefined)?.dateTime;
   if (!clock) {
     const hasPassed = dayPartHour !== undefined && dayPartHour * 60 <= (latestMinute ?? MINUTES_PER_DAY);
     return { date, time: hasPassed ? formatMinuteOfDay(dayPartHour * 60) : null, isUnclear: false };

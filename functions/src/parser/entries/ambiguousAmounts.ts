@@ -24,7 +24,7 @@ function canBePartOfName({ tokens, amountIndex, money }: Segment, precedingSegme
 }
 
 function isDescription(token: Token): boolean {
-  return isNoun(token) || hasCategory(token) || (token.when?.date ?? token.term?.memberName) !== undefined;
+  return isNoun(token) || hasCategory(token) || (token.dateTime?.date ?? token.term?.memberName) !== undefined;
 }
 
 /**

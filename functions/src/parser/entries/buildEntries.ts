@@ -78,7 +78,7 @@ function buildEntry(segment: Segment, context: EntryContext): EntryDraft | Rejec
 function findClosingDate(segments: readonly Segment[]): LocalDate | null {
   const { tokens = [], amountIndex = 0 } = segments.at(-1) ?? {};
   if (tokens.slice(0, amountIndex).some(isMoneyVerb)) return null;
-  return tokens.slice(amountIndex).find((token) => token.when?.date)?.when?.date ?? null;
+  return tokens.slice(amountIndex).find((token) => token.dateTime?.date)?.dateTime?.date ?? null;
 }
 
 /** Builds one entry per completed amount, or rejects the whole message when any of them is unclear. */
@@ -107,7 +107,7 @@ export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDa
     const draft = buildEntry(segment, { request, now, direction, defaultDate, isWorkCost, splitTokens });
     if ('reason' in draft) return draft;
     drafts.push(draft);
-    defaultDate = segment.tokens.findLast((token) => token.when?.date)?.when?.date ?? defaultDate;
+    defaultDate = segment.tokens.findLast((token) => token.dateTime?.date)?.dateTime?.date ?? defaultDate;
   }
   return drafts;
 }

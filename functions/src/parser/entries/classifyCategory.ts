@@ -33,7 +33,7 @@ function getEvidence(token: Token | undefined): Evidence {
 function scoreTerm(tokens: Tokens, index: number): number {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
 
-  if (!hasCategory(token) || token?.money || token?.when || token?.term?.category === 'salary') return 0;
+  if (!hasCategory(token) || token?.money || token?.dateTime || token?.term?.category === 'salary') return 0;
 
   // The last noun of an English compound is its head: "gym shoes".
   const isModifier = !isArabic(token) && hasCategory(next) && getEvidence(next) === 'item' && !next?.money;

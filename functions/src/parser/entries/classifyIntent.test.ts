@@ -12,6 +12,8 @@ describe('direction', () => {
     'venmo from Jake 40',
     'bonus paid 500',
     'recevied 300',
+    'Sam Lee paid you $25.00',
+    'A deposit of $2,000 was posted to your account',
     'أمي حولت لي 500',
     'العميل حول 1500',
     'الشركة حولت 5000',

@@ -1,4 +1,13 @@
-import { containsRole, hasCategory, hasRole, isNoun, isUnknownWord, type Token, type Tokens } from '../token';
+import {
+  containsRole,
+  hasCategory,
+  hasRole,
+  isLineBreak,
+  isNoun,
+  isUnknownWord,
+  type Token,
+  type Tokens,
+} from '../token';
 import { correctCategoryTypos } from '../words/correctTypos';
 import { classifyByNouns, isExpenseItem, isPerson, type Direction } from './nounDirection';
 import type { Segment } from './splitSegments';
@@ -27,7 +36,7 @@ function isTerseEntry({ tokens, money }: Segment): boolean {
   if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand');
   if (hasUnknownVerb(tokens)) return false;
   if (containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
-  const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.when).length;
+  const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.dateTime).length;
   if (money.hasCurrency) return tokens.filter(isUnknownWord).length <= MAX_TERSE_WORD_COUNT;
   return wordCount <= MAX_TERSE_WORD_COUNT && !containsRole(tokens, 'copula', 'self', 'account');
 }
@@ -36,13 +45,18 @@ function hasPlusSign({ tokens, amountIndex }: Segment): boolean {
   return amountIndex === 1 && tokens[0]?.key === '+';
 }
 
+/** True when a line such as "Income:" is above the item, and so may cover the following items too. */
+function hasIncomeHeading({ tokens }: Segment): boolean {
+  return hasRole(tokens[0], 'incomeNoun') && isLineBreak(tokens[1]) && isNoun(tokens[2]);
+}
+
 /** A segment with no cue of its own continues the one before it: "sold the bike 100 and the helmet 20". */
 function classifyByPrevious({ tokens }: Segment, previous: ClassifiedSegment): Direction | null {
   if (previous.direction !== 'income') {
-    return tokens.some((token) => isNoun(token) || token.when?.date) ? previous.direction : null;
+    return tokens.some((token) => isNoun(token) || token.dateTime?.date) ? previous.direction : null;
   }
   if (containsRole(previous.segment.tokens, 'sellVerb') || containsRole(tokens, 'sourceMarker')) return 'income';
-  return tokens.some(isExpenseItem) ? 'expense' : 'unclear';
+  return tokens.some(isExpenseItem) && !hasIncomeHeading(previous.segment) ? 'expense' : 'unclear';
 }
 
 /** True for money that stays the user's: a withdrawal, a loan, a move to savings. */

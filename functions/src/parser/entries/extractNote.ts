@@ -6,14 +6,14 @@ import { findCategoryTermIndex } from './classifyCategory';
 const MAX_ITEM_DISTANCE = 7;
 
 function isNoteWord(token: Token | undefined): boolean {
-  if (!token || token.money || token.when || token.isDiscarded) return false;
+  if (!token || token.money || token.dateTime || token.isDiscarded) return false;
   const namesPayment = hasRole(token, 'payment', 'ownAccount') && !hasRole(token, 'stopword');
   return namesPayment || isNoun(token) || token.term?.memberName !== undefined;
 }
 
 function endsNote(tokens: Tokens, index: number): boolean {
   const token = tokens[index];
-  if (!token || token.money || token.when || token.isDiscarded || isMoneyVerb(token)) return true;
+  if (!token || token.money || token.dateTime || token.isDiscarded || isMoneyVerb(token)) return true;
   // "milk and eggs" is one note.
   if (hasRole(token, 'conjunction')) return !isNoteWord(tokens[index - 1]) || isMoneyVerb(tokens[index + 2]);
   if (isNoteWord(token)) return false;

@@ -22,6 +22,8 @@ describe('messages that report no transaction', () => {
     ['asked for a refund of 40', 'notUnderstood'],
     ['صاحبي عزمني على غدا ب 80', 'negation'],
     ['عملية مرفوضة مبلغ 200 لدى نون', 'negation'],
+    ['Your bill of $89.99 is ready', 'plan'],
+    ['رصيدك الحالي 1200', 'notUnderstood'],
     ['غدا ادفع الايجار 3000', 'plan'],
   ])('answers "%s" with %s', (text, unclearReason) => {
     expect(parseText(text)).toMatchObject({ intent: 'unclear', unclearReason });

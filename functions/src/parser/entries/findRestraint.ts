@@ -62,7 +62,7 @@ function isNegated(segment: Segment): boolean {
 
 /** "tomorrow" dates the payment unless the verb is in the past: "booked a hotel, arriving tomorrow". */
 function isDatedInFuture({ tokens, amountIndex }: Segment): boolean {
-  const futureIndex = tokens.findIndex((token) => token.when?.problem === 'plan');
+  const futureIndex = tokens.findIndex((token) => token.dateTime?.problem === 'plan');
   if (futureIndex === -1 || containsRole(tokens, 'completedVerb', 'reimbursement', 'repayment')) return false;
   const verbIndex = tokens.slice(0, amountIndex).findIndex(isMoneyVerb);
   return verbIndex === -1 || futureIndex < verbIndex || hasRole(tokens[verbIndex], 'baseVerb');

@@ -51,6 +51,6 @@ export function rejectWithoutAmount(rawTokens: Tokens): Rejection {
   if (tokens.some((_, index) => isNegation(tokens, index))) return createRejection('negation', tokens);
   if (containsRole(tokens, 'plan', 'future')) return createRejection('plan', tokens);
   // A number that was read as a count or a time may have been the amount.
-  const hasNumber = tokens.some((token) => token.number !== undefined || token.when?.minuteOfDay !== undefined);
+  const hasNumber = tokens.some((token) => token.number !== undefined || token.dateTime?.minuteOfDay !== undefined);
   return { reason: 'missingAmount', isCertain: !hasNumber, tokens };
 }

@@ -15,6 +15,7 @@ describe('several entries in one message', () => {
     'coffee 5, bus 2',
     'coffee 5 bus 2',
     '5 coffee 2 bus',
+    'coffee was 5 buses were 2',
     'spent 5 on coffee and cake and 2 on the bus',
     '☕ 5 🚌 2',
     'قهوة بخمسة وباص باثنين',
@@ -51,6 +52,10 @@ describe('several entries in one message', () => {
 
   it('logs none of the entries when one may be only a price', () => {
     expect(parseText('coffee is 5 and lunch 12').intent).toBe('unclear');
+  });
+
+  it('logs no expense for an item under an income heading', () => {
+    expect(parseText('Income:\nlogo 300\ntutoring 50').intent).toBe('unclear');
   });
 
   it('drops and merges no entry of a list', () => {

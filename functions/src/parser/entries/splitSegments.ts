@@ -6,9 +6,11 @@ import {
   findIndexes,
   hasCategory,
   hasRole,
+  isLineBreak,
   isMoneyVerb,
   isNoun,
   isSeparator,
+  readKnownName,
   type Money,
   type Token,
   type Tokens,
@@ -24,14 +26,14 @@ export interface Segment {
 /** True for a clause that adds to the previous entry: who shares it, or that it is a work cost. */
 function continuesEntry(clause: Tokens): boolean {
   if (containsRole(clause, 'split', 'halves', 'exceptMarker', 'absence', 'workCost', 'reimbursement')) return true;
-  const namesPeople = clause.some((token) => token.term?.memberName !== undefined || hasRole(token, 'self'));
-  return namesPeople && !clause.some((token) => hasCategory(token) || token.when);
+  const namesPeople = clause.some((token) => readKnownName(token) !== null);
+  return namesPeople && !clause.some((token) => hasCategory(token) || token.dateTime);
 }
 
 /** True for a date on a line of its own. */
 function isDateLine(previous: Token | undefined, clause: Tokens): boolean {
-  const isOnlyDate = clause.every((token) => token.when ?? hasRole(token, 'dayMarker'));
-  return previous?.text === '\n' && isOnlyDate && clause.some((token) => token.when?.date);
+  const isOnlyDate = clause.every((token) => token.dateTime ?? hasRole(token, 'dayMarker'));
+  return isLineBreak(previous) && isOnlyDate && clause.some((token) => token.dateTime?.date);
 }
 
 /** Chooses among the separators between two amounts. Both bounds are amount indexes. */
@@ -70,7 +72,7 @@ function findBoundary(tokens: Tokens, start: number, index: number, nextIndex: n
   if (verbOffset !== -1) return index + 1 + verbOffset;
   if (!hasItem && precedesItem(tokens, index)) return nextIndex;
   // In "coffee 5 yesterday bus 2", the date follows its own entry, unless the message starts with a date.
-  const takesDate = between[0]?.when !== undefined && !tokens.slice(start, index).some((token) => token.when);
+  const takesDate = between[0]?.dateTime !== undefined && !tokens.slice(start, index).some((token) => token.dateTime);
   return index + (takesDate ? 2 : 1);
 }
 

@@ -37,7 +37,7 @@ function classifyGetVerb(segment: Segment, verbIndex: number): Direction {
   const isPriced = containsRole(between, 'pricePrefix', 'beneficiaryMarker');
   if (byNouns && (!isPriced || containsRole(tokens, 'incomeNoun'))) return byNouns;
   // "اخذت من خالد 50" may be goods or money.
-  const firstWord = between.find((token) => !token.when);
+  const firstWord = between.find((token) => !token.dateTime);
   if (hasRole(firstWord, 'sourceMarker') && !isPriced) return 'unclear';
 
   const hasGoods = isPriced || between.some(isNoun);
@@ -54,7 +54,7 @@ function findSubject(tokens: Tokens, verbIndex: number): Token | undefined {
   const [verb, next] = [tokens[verbIndex], tokens[verbIndex + 1]];
   if (hasRole(verb, 'thirdPerson') && !hasRole(verb, 'firstPerson') && isPerson(next)) return next;
 
-  const before = tokens.slice(findClauseBounds(tokens, verbIndex).start, verbIndex).filter((token) => !token.when);
+  const before = tokens.slice(findClauseBounds(tokens, verbIndex).start, verbIndex).filter((token) => !token.dateTime);
   const determinerIndex = before.findLastIndex((token) => hasRole(token, 'determiner', 'article'));
   const phraseStart = determinerIndex === -1 ? before.length - 1 : determinerIndex;
   const governor = before[phraseStart - 1];

@@ -1,8 +1,8 @@
 import { SELF_NAME } from '../../../../domain/api/parseMessage';
 import type { Segment } from '../entries/splitSegments';
-import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
+import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, readKnownName, type Token, type Tokens } from '../token';
 import { findPayer } from './findPayer';
-import { findNameList, readKnownName } from './nameLists';
+import { findNameList } from './nameLists';
 
 function namesMember(tokens: Tokens): boolean {
   return tokens.some((token) => token.term?.memberName !== undefined);
@@ -41,7 +41,7 @@ function isShare({ tokens, amountIndex }: Segment): boolean {
 
 /** True for "split 60/40", "70% on me" and "I had 30 of it". */
 export function hasUnequalShares(tokens: Tokens, segments: readonly Segment[]): boolean {
-  const hasRatio = tokens.some((token) => token.kind === 'numericDate' && token.when?.problem === 'unclearDate');
+  const hasRatio = tokens.some((token) => token.kind === 'numericDate' && token.dateTime?.problem === 'unclearDate');
   const hasPercentage = containsRole(tokens, 'percent') && !containsRole(tokens, 'surcharge', 'referenceSuffix');
 
   const hasShareSegment = segments.slice(1).some(isShare);

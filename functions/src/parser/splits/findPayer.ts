@@ -1,6 +1,6 @@
-import { findIndexes, hasRole, isSeparator, isUnknownWord, type Tokens } from '../token';
+import { findIndexes, hasRole, isSeparator, isUnknownWord, readKnownName, type Tokens } from '../token';
 import type { Role } from '../vocabulary/role';
-import { canBeNewName, readKnownName } from './nameLists';
+import { canBeNewName } from './nameLists';
 
 export interface Mention {
   name: string;

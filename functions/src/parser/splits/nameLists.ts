@@ -1,19 +1,22 @@
-import { SELF_NAME } from '../../../../domain/api/parseMessage';
-import { hasCategory, hasRole, isMoneyVerb, isSeparator, isUnknownWord, type Token, type Tokens } from '../token';
+import {
+  hasCategory,
+  hasRole,
+  isMoneyVerb,
+  isSeparator,
+  isUnknownWord,
+  readKnownName,
+  type Token,
+  type Tokens,
+} from '../token';
 import type { Role } from '../vocabulary/role';
 import { isInitial } from '../words/disambiguateNames';
 
 const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}+$/u;
 
-/** Returns the member, or the user, that the token names. */
-export function readKnownName(token: Token | undefined): string | null {
-  return token?.term?.memberName ?? (hasRole(token, 'self') ? SELF_NAME : null);
-}
-
 /** True when the word at `index` can be the name of someone who is not a member yet. */
 export function canBeNewName(tokens: Tokens, index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  if (!token || token.money || token.when || token.term?.groupName !== undefined) return false;
+  if (!token || token.money || token.dateTime || token.term?.groupName !== undefined) return false;
   if (hasRole(token, 'givenName')) {
     const endsName = next === undefined || isSeparator(next) || isMoneyVerb(next) || hasAttachedConjunction(next);
     return endsName && !hasRole(tokens[index - 1], 'stopword', 'article') && !hasCategory(tokens[index - 1]);

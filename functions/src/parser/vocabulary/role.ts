@@ -129,6 +129,7 @@ type SplitRole =
 type ChatRole =
   | 'undo'
   | 'edit' // "make that".
+  | 'newEntry' // Makes "sorry, lunch was 12" an entry instead of a correction: "forgot".
   | 'backReference' // "that was".
   | 'presentReference' // "it's".
   | 'remaining'

@@ -59,7 +59,7 @@ function findFirstDifference(word: string, term: string): number {
 }
 
 /** True when `word` is `term` with two letters swapped, an inner letter dropped, or a letter doubled. */
-function isKeyboardSlip(word: string, term: string): boolean {
+function isKeystrokeError(word: string, term: string): boolean {
   if (word.length < MIN_TYPO_LENGTH) return false;
   const index = findFirstDifference(word, term);
   if (index === -1) return false;
@@ -80,7 +80,7 @@ function hasWrongDots(word: string, term: string): boolean {
 
 /** A substitution turns one real word into another more often than other edits do, so it needs a longer word. */
 function isCloseSpelling(word: string, term: string): boolean {
-  if (word === term || isKeyboardSlip(word, term) || hasWrongDots(word, term)) return true;
+  if (word === term || isKeystrokeError(word, term) || hasWrongDots(word, term)) return true;
   if (word.length >= MIN_DOUBLE_TYPO_LENGTH && word.at(-1) === term.at(-1)) return distance(word, term) <= 2;
   const minLength = word.length === term.length ? MIN_TYPO_LENGTH + 1 : MIN_TYPO_LENGTH;
   return Math.max(word.length, term.length) >= minLength && distance(word, term) === 1;
@@ -96,10 +96,10 @@ function correctToken(token: Token, index: TypoIndex, isTypo: (word: string, ter
 
 /**
  * Corrects English words that decide an entry's date or direction. A wrong correction would log a wrong entry, so it
- * accepts only slips, and no Arabic words, where a slip usually gives another form of the verb.
+ * accepts only keystroke errors, and no Arabic words, where one usually gives another form of the verb.
  */
 export function correctKeywordTypos(tokens: Tokens): Token[] {
-  return tokens.map((token) => (isArabic(token) ? token : correctToken(token, KEYWORDS, isKeyboardSlip)));
+  return tokens.map((token) => (isArabic(token) ? token : correctToken(token, KEYWORDS, isKeystrokeError)));
 }
 
 /** When no word names a category, gives unknown words the definition of a closely spelled category term. */

@@ -1,12 +1,17 @@
-import { hasCategory, hasRole, isArabic, isMoneyVerb, isSeparator, type Token, type Tokens } from '../token';
+import {
+  hasCategory,
+  hasRole,
+  isArabic,
+  isMoneyVerb,
+  isSeparator,
+  readKnownName,
+  type Token,
+  type Tokens,
+} from '../token';
 
 /** True for the initial in "except C", and false for the pronoun "I". */
 export function isInitial(token: Token | undefined): boolean {
   return /^[A-HJ-Z]$/.test(token?.text ?? '');
-}
-
-function isPersonWord(token: Token | undefined): boolean {
-  return token?.term?.memberName !== undefined || hasRole(token, 'self');
 }
 
 /** True where a list or a verb calls for a person: "with Bill", "Bill paid", "دفع كريم". */
@@ -18,8 +23,8 @@ function isInNamePosition(previous: Token | undefined, next: Token | undefined):
 
 function isUsedAsName(tokens: Tokens, index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  const isListed = isSeparator(previous) && isPersonWord(tokens[index - 2]);
-  const startsList = isSeparator(next) && isPersonWord(tokens[index + 2]);
+  const isListed = isSeparator(previous) && readKnownName(tokens[index - 2]) !== null;
+  const startsList = isSeparator(next) && readKnownName(tokens[index + 2]) !== null;
   const hasNamePosition = isListed || startsList || isInNamePosition(previous, next);
   if (!hasRole(token, 'article', 'purposeMarker', 'plan')) {
     const endsList = isSeparator(previous) && next === undefined;

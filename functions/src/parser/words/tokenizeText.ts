@@ -1,5 +1,5 @@
 import { normalizeText } from '../../../../domain/text';
-import { areAdjacent, type Token } from '../token';
+import { areAdjacent, isLineBreak, type Token } from '../token';
 
 const DIGIT = '\\p{Nd}';
 const ANY_DIGIT = /\p{Nd}/u;
@@ -44,7 +44,7 @@ function isInsideWord(token: Token, previous: Token | undefined, next: Token | u
 
 /** True for the 2 of a line that starts with "2)". */
 function isListMarker(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
-  return token.kind === 'digits' && next?.key === ')' && (previous === undefined || previous.text === '\n');
+  return token.kind === 'digits' && next?.key === ')' && (previous === undefined || isLineBreak(previous));
 }
 
 /** Splits the text into words, numbers and symbols, each with its normalized key and its source offsets. */

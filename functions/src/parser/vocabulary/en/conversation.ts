@@ -58,6 +58,8 @@ export const ENGLISH_CONVERSATION: TermTable = [
   },
   { roles: ['workCost'], terms: `exclude that, exclude it` },
   { roles: ['determiner'], terms: `make the` },
+  { roles: ['copula'], terms: `should be, should have been, should've been` },
+  { roles: ['newEntry'], terms: `forgot, also, and also, forgot to log, forgot to add, forgot to mention` },
   { roles: ['backReference'], terms: `that was, it was, that one was, last one was, this was` },
   { roles: ['copula'], terms: `that was, it was, that is, that one was, last one was, this was` },
   {

@@ -30,7 +30,8 @@ export const ENGLISH_DIRECTION: TermTable = [
       credited, collected, inherited, refunded, got refunded, got back, reimbursed, got reimbursed, cashed out,
       brought in, took home, got tipped, got sent, was sent, was credited, was refunded, got awarded, awarded,
       raked in, banked, pocketed, cashed, recovered, reclaimed, was given, got given, hit my account, paid me back,
-      paid out, netted`,
+      paid out, netted, paid you, sent you, posted to your account, deposited to your account,
+      deposited into your account`,
   },
   { roles: ['sellVerb'], terms: `sold, sell, flipped, resold, returned` },
   {

@@ -43,7 +43,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
       expecting, expected, intend, supposed to, due, is due, upcoming, saving up, saving for, save up, looking at,
       looking to, eyeing, tempted, wish, if i, if we, what if, remind, remind me, reminder, remember to, don't forget,
       yet to, pending, scheduled, soon, someday, promised, waiting for, waiting on, still need, i need, getting paid,
-      plans to, plan is`,
+      plans to, plan is, is ready, please pay`,
   },
   {
     roles: ['negator'],
@@ -67,7 +67,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
       in my wallet, in the bank, saved, offered, years old, testing, score, scored, steps, password, pin, code, weigh,
       temperature, dreamt, dreamed, imagine, suppose, prices, invoiced, convert, create, rename, raise, got a quote,
       got quoted, got an estimate, got a raise, got a pay rise, pay rise, i make, i earn, delayed, is late, insurance covered,
-      insurance covers, asked for, applied for, requested, sent invoice,
+      insurance covers, asked for, applied for, requested, requests, sent invoice,
       sent an invoice, sent the invoice`,
   },
   {
