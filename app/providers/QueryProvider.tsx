@@ -25,7 +25,8 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const unsubscribe = database.subscribe(() => void queryClient.invalidateQueries());
+    // The timeout lets the writer queue its next step, such as sending a message, ahead of the screens' queries.
+    const unsubscribe = database.subscribe(() => setTimeout(() => queryClient.invalidateQueries()));
     return () => {
       unsubscribe();
       queryClient.clear();

@@ -1,5 +1,5 @@
 import { findNextPendingMessage, updateQueueStatus } from '../../../db/queries/queuedMessages';
-import { createUnclearResponse } from '../../../domain/api/parseMessage';
+import { createUnclearResponse, type ParseRequest } from '../../../domain/api/parseMessage';
 import type { ChatMessage, QueuedMessage, ReplyDraft } from '../../../domain/chat';
 import type { Session } from '../session';
 import { applyParseResult, applyTimeout, type ApplyResult } from './applyParseResult';
@@ -22,7 +22,24 @@ export type FlushResult = { kind: 'completed' } | { kind: 'interrupted'; retryAf
 
 const COMPLETED: FlushResult = { kind: 'completed' };
 
-async function sendMessage(session: Session, queued: QueuedMessage, callbacks: FlushCallbacks): Promise<FlushResult> {
+interface PreparedMessage {
+  queued: QueuedMessage;
+  request: ParseRequest;
+}
+
+/** Uses one read, so that no screen's query runs between its steps and delays the request. */
+function prepareNextMessage(session: Session, afterSequence: number): Promise<PreparedMessage | null> {
+  return session.database.read(async (executor) => {
+    const queued = await findNextPendingMessage(executor, afterSequence);
+    return queued && { queued, request: await buildParseRequest(session, executor, queued) };
+  });
+}
+
+async function sendMessage(
+  session: Session,
+  { queued, request }: PreparedMessage,
+  callbacks: FlushCallbacks
+): Promise<FlushResult> {
   const { database, dependencies, user, signal } = session;
   const { message } = queued;
 
@@ -33,7 +50,6 @@ async function sendMessage(session: Session, queued: QueuedMessage, callbacks: F
   }
 
   callbacks.onSend(message);
-  const request = await database.read((executor) => buildParseRequest(session, executor, queued));
   const result = await dependencies.functionsClient.parseMessage(request, { uid: user.uid, signal });
   if (result.isOk) return reportOutcome(await applyParseResult(session, queued, result.response));
 
@@ -67,12 +83,12 @@ async function sendMessage(session: Session, queued: QueuedMessage, callbacks: F
 export async function flushMessageQueue(session: Session, callbacks: FlushCallbacks): Promise<FlushResult> {
   let lastSequence = 0;
   while (session.dependencies.isOnline.getValue() && !session.signal.aborted) {
-    const queued = await session.database.read((executor) => findNextPendingMessage(executor, lastSequence));
-    if (queued === null) return COMPLETED;
-    lastSequence = queued.queueSequence;
-    if (callbacks.isDeferred(queued.message.id)) continue;
+    const prepared = await prepareNextMessage(session, lastSequence);
+    if (prepared === null) return COMPLETED;
+    lastSequence = prepared.queued.queueSequence;
+    if (callbacks.isDeferred(prepared.queued.message.id)) continue;
 
-    const result = await sendMessage(session, queued, callbacks);
+    const result = await sendMessage(session, prepared, callbacks);
     if (result.kind === 'interrupted') return result;
   }
   return { kind: 'interrupted' };
