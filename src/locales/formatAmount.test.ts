@@ -56,6 +56,7 @@ describe('formatAmount', () => {
     [18.5, '19'],
     [999.6, '1k'],
     [2600, '2.6k'],
+    [4350, '4.4k'],
     [999_999, '1M'],
     [9_999_999_999, '10B'],
   ])('abbreviates %d as %s', (majorUnits, expected) => {

@@ -44,7 +44,8 @@ function formatCompactDigits(magnitude: Amount, language: Language): { digits: s
     value /= 1000;
     suffixIndex += 1;
   }
-  const roundedValue = value < 10 ? Number(value.toPrecision(2)) : Math.round(value);
+  const decimalScale = value < 1 ? 100 : value < 10 ? 10 : 1;
+  const roundedValue = Math.round(value * decimalScale) / decimalScale;
   return { digits: String(roundedValue), suffix: suffixes[suffixIndex] ?? '' };
 }
 
