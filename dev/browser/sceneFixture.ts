@@ -1,4 +1,4 @@
-import { deserializeDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqliteConnection } from '../../db/connection';
 import { createConnection } from '../../src/adapters/sqlite';
@@ -21,11 +21,20 @@ declare global {
   }
 }
 
+/** Copies the bytes into a database file, so that a scene uses the same storage as any other preview. */
+async function importDatabase(databaseBase64: string): Promise<SQLiteDatabase> {
+  const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
+  const sourceDatabase = await deserializeDatabaseAsync(bytes);
+  const destDatabase = await openDatabaseAsync('scene.db');
+  await backupDatabaseAsync({ sourceDatabase, destDatabase });
+  await sourceDatabase.closeAsync();
+  return destDatabase;
+}
+
 async function openFixtureDatabase({ databaseBase64, databaseFault }: SceneFixture): Promise<SqliteConnection> {
   if (databaseFault === 'openError') throw new Error('databaseFault=openError');
   if (databaseFault === 'openStall') return new Promise(() => undefined);
-  const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
-  const connection = createConnection(await deserializeDatabaseAsync(bytes));
+  const connection = createConnection(await importDatabase(databaseBase64));
 
   return {
     ...connection,

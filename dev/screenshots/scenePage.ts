@@ -59,7 +59,7 @@ export async function openScenePage(
 ): Promise<Page> {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: isOptimized ? 1 : 2,
     locale: BROWSER_LOCALES[language],
     timezoneId: NODE_TIME_ZONE,
   });

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { EMULATOR_PROJECT_ID, getAuthEmulatorUrl, getFunctionsEmulatorUrl } from '../../dev/emulators';
 import { createAuthClient } from '../../src/adapters/firebaseAuth';
 import { createFunctionsClient } from '../../src/adapters/functionsClient';
+import type { AuthClient, AuthUser } from '../../src/ports/auth';
 
 export function createUniqueLogin() {
   return { email: `${randomUUID()}@qirsh.test`, password: 'test-password' };
@@ -20,12 +21,12 @@ export function createEmulatorClients() {
 }
 
 /** Creates an account and leaves it signed in. */
-export async function signUpUser(auth, login = createUniqueLogin()) {
+export async function signUpUser(auth: AuthClient, login = createUniqueLogin()): Promise<AuthUser> {
   await auth.signUp(login.email, login.password);
   return new Promise((resolve) => {
     const unsubscribe = auth.subscribe((user) => {
       unsubscribe();
-      resolve(user);
+      resolve(user as AuthUser);
     });
   });
 }
