@@ -3,10 +3,14 @@ import type { AppDependencies } from '../../src/ports/dependencies';
 import { openSession } from '../../src/services/session';
 import { DEMO_LOGIN } from '../testLogins';
 import { seedDemoData } from './demoData';
+import { seedDemoGroup } from './demoGroup';
 
 async function seedDemoAccount(dependencies: AppDependencies, user: AuthUser): Promise<void> {
   const session = await openSession(dependencies, user, dependencies.device.getLocale().language);
-  if (!session.settingsStore.getState().isOnboarded) await seedDemoData(session);
+  if (!session.settingsStore.getState().isOnboarded) {
+    await seedDemoData(session);
+    await seedDemoGroup(session);
+  }
   await session.close();
 }
 
