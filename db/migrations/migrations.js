@@ -1,5 +1,5 @@
 import journal from './meta/_journal.json';
-import m0000 from './0000_create_tables_062125.sql';
+import m0000 from './0000_create_tables.sql';
 import m0001 from './0001_seed_categories.sql';
 
   export default {
