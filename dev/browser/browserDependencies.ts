@@ -3,6 +3,7 @@ import type { Auth } from 'firebase/auth';
 import { createCommonDependencies } from '../../src/adapters/commonDependencies';
 import { createRecorder } from '../../src/adapters/recorder';
 import type { AppDependencies } from '../../src/ports/dependencies';
+import { createObservableFlag } from '../../src/store/observableFlag';
 import { createBrowserClipFiles } from './browserClipFiles';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
@@ -22,6 +23,8 @@ export async function createBrowserDependencies(firebaseAuth: Auth, functionsUrl
       setNativeTheme: () => undefined,
       playHaptic: () => undefined,
     },
+    // A computer with no network reports offline, although the emulators on its loopback interface are reachable.
+    isOnline: navigator.onLine ? commonDependencies.isOnline : createObservableFlag(true),
     secureStorage: commonDependencies.storage,
     recorder: createRecorder(createBrowserClipFiles()),
     speaker: createBrowserSpeaker(),
