@@ -14,6 +14,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    permissions: ['microphone'],
     launchOptions: getChromiumLaunchOptions(),
   },
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import dayjs from 'dayjs';
 
 import { signUp } from './support/signUp';
 
@@ -18,6 +19,10 @@ test('pressing a chart shows the value under the pointer', async ({ page }) => {
   await page.getByRole('img', { name: /^Daily spending/ }).click({ position: { x: 14, y: 60 } });
   await expect(page.getByText(/^1 \w{3} · \$\d/)).toBeVisible();
 
-  await page.getByRole('img', { name: /^Income and expenses/ }).click({ position: { x: 12, y: 60 } });
+  // Only the current month has a point, so the first month is selected through its label.
+  const trend = page.getByRole('img', { name: /^Income and expenses/ });
+  await page.getByText(dayjs().subtract(5, 'month').format('MMM'), { exact: true }).click();
   await expect(page.getByText(/^\w+ \d{4}\$0.00\$0.00$/)).toBeVisible();
+  await trend.click({ position: { x: (await trend.boundingBox()).width - 20, y: 60 } });
+  await expect(page.getByText(/^\w+ \d{4}\$0.00−\$7.40$/)).toBeVisible();
 });
