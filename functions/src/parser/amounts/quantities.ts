@@ -1,3 +1,4 @@
+import { toMajorUnits } from '../../../../domain/money';
 import {
   containsRole,
   hasRole,
@@ -77,7 +78,9 @@ function isPricedByNext(candidate: Candidate, count: number, nextIndex: number):
   if (hasPluralItem && hasRole(between[1], 'copula')) return count <= MAX_COUNT && !hasRole(previous, 'copula');
   // "coffee 5 bus 2", "Starbucks 6 lunch 12" and "2 coffee. bus 3".
   const canBeMerchant = previous?.term?.evidence === 'venue' || isUnknownWord(previous);
-  const canPricePrevious = isItem(previous) || (canBeMerchant && !hasPluralItem && count > MAX_SMALL_COUNT);
+  // The 17 of "Zorba 17 boots 6.49" would count items that cost less than 1 each.
+  const isPlausibleCount = hasPluralItem && count <= toMajorUnits(tokens[nextIndex]?.money?.amount ?? 0);
+  const canPricePrevious = isItem(previous) || (canBeMerchant && !isPlausibleCount && count > MAX_SMALL_COUNT);
   if (canPricePrevious && (between.some(isItem) || !isMarkedAsPrice(tokens, nextIndex))) return false;
   if (containsRole(between, 'sentenceBreak') && between.slice(1).some(isItem)) return false;
   // "5 coffee 12 lunch", unlike "2 tickets 30 for the concert".

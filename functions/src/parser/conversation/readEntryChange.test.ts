@@ -87,3 +87,13 @@ describe('changes to a named entry', () => {
     }
   );
 });
+
+describe('"غير"', () => {
+  it('corrects a named entry as the first word', () => {
+    expect(parseText('غير القهوة الى 5').action).toMatchObject({ kind: 'correction', note: 'القهوة', amount: 5 });
+  });
+
+  it('corrects nothing as "except"', () => {
+    expect(parseText('ما صرفت غير 20 على القهوة')).toMatchObject({ intent: 'expense', amount: 20 });
+  });
+});

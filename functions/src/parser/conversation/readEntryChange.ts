@@ -101,6 +101,7 @@ function hasCorrectionMarker(tokens: Tokens): boolean {
 function isCorrectedItem({ isDefinite, before, after }: NamedItem): boolean {
   if (before.some((token) => token.money ?? token.dateTime ?? token.isDiscarded) || containsRole(before, 'copula'))
     return false;
+  if (hasRole(before[0], 'editOpener')) return isDefinite && hasRole(after[0], 'recipientMarker');
   if (containsRole(before, 'edit')) return isDefinite || hasRole(after[0], 'recipientMarker', 'copula');
   const isRestated =
     containsRole(before, 'hesitation', 'correction') || hasRole(after[0], 'edit') || rejectsValue(after);

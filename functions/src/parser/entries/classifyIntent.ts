@@ -31,12 +31,26 @@ function hasUnknownVerb(tokens: Tokens): boolean {
   return isAfterPerson || hasSelfObject;
 }
 
+/** True for "child support came 275" and "Zorba dashed me 50 for lunch", whose item does not give the direction. */
+function hasUndirectedVerb({ tokens, amountIndex }: Segment): boolean {
+  if (containsRole(tokens, 'charge')) return false;
+  const isBesideAmount = (index: number): boolean => Math.abs(index - amountIndex) === 1;
+  return tokens.some((token, index) => {
+    if (hasRole(token, 'arrivalVerb')) return isBesideAmount(index) && tokens.slice(0, index).some(isNoun);
+    const hasSelfObject = hasRole(tokens[index + 1], 'selfObject') && !hasRole(tokens[index + 2], 'conjunction');
+    return isUnknownWord(token) && index < amountIndex && hasSelfObject;
+  });
+}
+
 /** True for "zorba 45"; false for "my cat is 12" and a bare "45". */
-function isTerseEntry({ tokens, money }: Segment): boolean {
+function isTerseEntry({ tokens, amountIndex, money }: Segment): boolean {
   if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand');
   if (hasUnknownVerb(tokens)) return false;
   if (containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
-  const wordCount = tokens.filter((token) => token.kind === 'word' && !token.money && !token.dateTime).length;
+  // Only the nouns count in a list such as "zorbs and glue for Maya 48".
+  const isItemList = amountIndex === tokens.length - 1 && containsRole(tokens, 'beneficiaryMarker', 'conjunction');
+  const isWord = (token: Token): boolean => token.kind === 'word' && !token.money && !token.dateTime;
+  const wordCount = tokens.filter(isItemList ? isNoun : isWord).length;
   if (money.hasCurrency) return tokens.filter(isUnknownWord).length <= MAX_TERSE_WORD_COUNT;
   return wordCount <= MAX_TERSE_WORD_COUNT && !containsRole(tokens, 'copula', 'self', 'account');
 }
@@ -74,6 +88,7 @@ function classifyIntent(segment: Segment, previous: ClassifiedSegment | undefine
     (hasPlusSign(segment) ? 'income' : classifyByNouns(segment)) ??
     (previous && classifyByPrevious(segment, previous));
   if (direction) return direction;
+  if (hasUndirectedVerb(segment)) return 'unclear';
   return tokens.some(hasCategory) || containsRole(tokens, 'workCost') || isTerseEntry(segment) ? 'expense' : 'unclear';
 }
 

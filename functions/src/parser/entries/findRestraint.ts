@@ -1,5 +1,6 @@
 import type { UnclearReason } from '../../../../domain/api/parseMessage';
 import { containsRole, findClauseBounds, hasRole, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
+import { isRemark } from './detectRemarks';
 import type { Segment } from './splitSegments';
 
 /** Why a segment with an amount reports no completed transaction. */
@@ -89,10 +90,13 @@ function isStatement({ tokens, amountIndex }: Segment): boolean {
   const clause = tokens.slice(start, end);
   // A clause that is only an amount belongs to the words before it: "they quoted me a lot, 900".
   const scope = clause.some((token) => isNoun(token) || isMoneyVerb(token)) ? clause : tokens.slice(0, end);
-  if (containsRole(scope, 'habit')) return !containsRole(scope, 'completedVerb');
-  const markerIndex = amountIndex - (hasRole(tokens[amountIndex - 1], 'pricePrefix') ? 2 : 1);
+  if (containsRole(scope, 'habit', 'balance')) return !containsRole(scope, 'completedVerb');
+  // The budget of "toner 30, keep it out of my budget" is not the amount.
+  if (containsRole(scope, 'workCost')) return false;
+  // A `priceChange` that opens the clause has another subject: "صار بنشر ب 20".
   const isCurrentPrice =
-    hasRole(tokens[amountIndex - 1], 'presentCopula') || hasRole(tokens[markerIndex], 'priceChange');
+    hasRole(tokens[amountIndex - 1], 'presentCopula', 'priceChange') ||
+    containsRole(tokens.slice(start + 1, amountIndex), 'priceChange');
   const isInstruction = scope.some((token, index) => hasRole(token, 'instruction') && !isNoun(scope[index - 1]));
   const hasMarker = isCurrentPrice || isInstruction || containsRole(scope, 'statement', 'remaining', 'debt');
   return hasMarker && !tokens.slice(0, end).some(isMoneyVerb);
@@ -103,5 +107,5 @@ export function findRestraint(segment: Segment): Restraint | null {
   if (isQuestion(segment)) return 'notUnderstood';
   if (isNegated(segment)) return 'negation';
   if (isPlanned(segment)) return 'plan';
-  return isStatement(segment) ? 'notUnderstood' : null;
+  return isStatement(segment) || isRemark(segment) ? 'notUnderstood' : null;
 }

@@ -19,6 +19,9 @@ import {
 } from './nounDirection';
 import type { Segment } from './splitSegments';
 
+/** A transfer verb with more tokens than this before the amount may have another object: "sent me to the store…". */
+const MAX_TRANSFER_DISTANCE = 8;
+
 /** Returns the verb that governs the amount: the last one before it, else the first one after it. */
 function findVerbIndex({ tokens, amountIndex }: Segment): number {
   const beforeIndex = tokens.slice(0, amountIndex).findLastIndex(isMoneyVerb);
@@ -36,6 +39,7 @@ function classifyGetVerb(segment: Segment, verbIndex: number): Direction {
   const between = tokens.slice(verbIndex + 1, amountIndex);
   const isPriced = containsRole(between, 'pricePrefix', 'beneficiaryMarker');
   if (byNouns && (!isPriced || containsRole(tokens, 'incomeNoun'))) return byNouns;
+  if (isPriced && hasRole(tokens[verbIndex], 'findVerb')) return 'unclear';
   // "اخذت من خالد 50" may be goods or money.
   const firstWord = between.find((token) => !token.dateTime);
   if (hasRole(firstWord, 'sourceMarker') && !isPriced) return 'unclear';
@@ -89,7 +93,9 @@ function classifyOutgoingVerb(segment: Segment, verbIndex: number): Direction {
   const subject = findSubject(tokens, verbIndex);
   const isTransfer = hasRole(verb, 'transferVerb');
   const isIncomePaid = hasRole(subject, 'incomeNoun') && verbIndex <= 2 && !hasRole(verb, 'firstPerson');
-  if (isTransfer && isToSelf(tokens, verbIndex)) return 'income';
+  if (isTransfer && isToSelf(tokens, verbIndex)) {
+    return segment.amountIndex - verbIndex > MAX_TRANSFER_DISTANCE ? 'unclear' : 'income';
+  }
   if (isIncomePaid && !containsRole(tokens, 'employee')) return 'income';
   if (hasUnknownSubject(segment, verbIndex)) return 'unclear';
 
@@ -116,6 +122,9 @@ function classifySellVerb(segment: Segment, verbIndex: number): Direction {
 
 /** Receiving a bill or a fine is an expense: "جاتني مخالفة 150". */
 function classifyIncomeVerb({ tokens, amountIndex }: Segment, verbIndex: number): Direction {
+  // In "the conductor collected 300", someone else got the money.
+  const subject = hasRole(tokens[verbIndex], 'earnVerb') ? findSubject(tokens, verbIndex) : undefined;
+  if (isPerson(subject) || isUnknownWord(subject) || hasRole(subject, 'thirdPartyPronoun')) return 'unclear';
   const isChargeReceived = containsRole(tokens.slice(0, amountIndex + 2), 'charge');
   const namesIncome = containsRole(tokens, 'incomeNoun', 'reimbursement', 'repayment', 'incomeSource');
   const isPayment = namesIncome || hasCategory(tokens[verbIndex]) || hasPersonAfter(tokens, 'sourceMarker');

@@ -1,4 +1,4 @@
-import { parseEntries } from '../../../../tests/support/parseText';
+import { parseEntries, parseText } from '../../../../tests/support/parseText';
 
 describe('work costs', () => {
   it.each([
@@ -15,4 +15,13 @@ describe('work costs', () => {
   ])('marks the entries of "%s" as excluded: %j', (text, flags) => {
     expect(parseEntries(text).map(({ excluded }) => excluded)).toEqual(flags);
   });
+});
+
+describe('a request to keep an entry out of the budget', () => {
+  it.each(['toner 30 dont count it', 'toner 30 leave it out of my budget', 'اقلام 28 لا تحسبها من ميزانيتي'])(
+    'excludes "%s"',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ intent: 'expense', excluded: true });
+    }
+  );
 });

@@ -13,7 +13,7 @@ function containsAffirmed(tokens: Tokens, role: Role): boolean {
 
 /** True for a work cost, or for the reimbursement of one. */
 export function isExcluded(tokens: Tokens, type: TransactionType, category: string): boolean {
-  if (containsRole(tokens, 'personalCost')) return false;
+  if (containsAffirmed(tokens, 'personalCost')) return false;
   const isRepaidByEmployer = containsAffirmed(tokens, 'repayment') && containsRole(tokens, 'employer', 'workCost');
   const isRepaidLater = type === 'income' || containsRole(tokens, 'plan', 'selfObject');
   if (containsAffirmed(tokens, 'reimbursement') || (isRepaidByEmployer && isRepaidLater)) return true;

@@ -2,19 +2,35 @@ import { SELF_NAME } from '../../../../domain/api/parseMessage';
 import type { Segment } from '../entries/splitSegments';
 import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, readKnownName, type Token, type Tokens } from '../token';
 import { findPayer } from './findPayer';
-import { findNameList } from './nameLists';
+import { findNameList, readNameList } from './nameLists';
 
 function namesMember(tokens: Tokens): boolean {
   return tokens.some((token) => token.term?.memberName !== undefined);
 }
 
+/** True when the people follow the amount with no marker: "pizza 60 me, Sam and Theo", "pizza 60 everyone but Theo". */
+function listsSharersAfterAmount(tokens: Tokens): boolean {
+  const amountIndex = tokens.findIndex((token) => token.money);
+  const startIndex = amountIndex + (hasRole(tokens[amountIndex + 1], 'separator') ? 2 : 1);
+  const [first, second, third] = tokens.slice(startIndex);
+  if (hasRole(first, 'everyone')) return hasRole(second, 'exceptMarker');
+  if (hasRole(first, 'exceptMarker')) return second?.term?.memberName !== undefined && third === undefined;
+  const names = readNameList(tokens, startIndex, { payerName: SELF_NAME, needsKnownName: true });
+  return names.includes(SELF_NAME) && new Set(names).size > 2;
+}
+
 /** True when the tokens describe a cost that is shared with other people. */
 export function isSplit(tokens: Tokens, memberNames: readonly string[]): boolean {
   if (containsRole(tokens, 'split', 'halves')) return true;
-  const isForEveryone = (token: Token, index: number): boolean =>
-    hasRole(token, 'everyone', 'us') && (isArabic(token) || hasRole(tokens[index - 1], 'purposeMarker', 'amongMarker'));
+  const isForEveryone = (token: Token, index: number): boolean => {
+    const previous = tokens[index - 1];
+    const endsEntry = previous?.money !== undefined && index === tokens.length - 1 && !hasRole(token, 'allEntries');
+    const isMarked = isArabic(token) || endsEntry || hasRole(previous, 'purposeMarker', 'amongMarker');
+    return hasRole(token, 'everyone', 'us') && isMarked;
+  };
   const namesEveryone = memberNames.length > 1 && tokens.some(isForEveryone);
-  if (containsRole(tokens, 'weakSplit', 'amongMarker') && namesMember(tokens)) return true;
+  const hasSharingCue = containsRole(tokens, 'weakSplit', 'amongMarker') || listsSharersAfterAmount(tokens);
+  if (hasSharingCue && namesMember(tokens)) return true;
 
   const payerName = findPayer(tokens, true)?.name ?? SELF_NAME;
   const amongNames = new Set(findNameList(tokens, ['amongMarker'], { payerName, needsKnownName: false }));

@@ -25,8 +25,8 @@ export function canBeNewName(tokens: Tokens, index: number): boolean {
   return isUnknownWord(token) || isInitial(token) || isCapitalizedNoun;
 }
 
-/** An unknown Arabic name keeps the "و" that joins it to the previous name, because no lexicon entry splits it. */
-function hasAttachedConjunction(token: Token): boolean {
+/** An unknown Arabic word keeps the "و" that joins it to the previous word, because no lexicon entry splits it. */
+export function hasAttachedConjunction(token: Token): boolean {
   return token.key.startsWith('و') && token.key.length > 3;
 }
 

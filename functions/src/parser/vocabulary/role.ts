@@ -30,6 +30,7 @@ type NumberRole =
   | 'account' // Four digits after it identify a card: "card".
   | 'modelName' // A small number after it is a model: "iphone".
   | 'numberedName' // The number after it is an identifier when an amount follows: "bus".
+  | 'venueType' // The number after it may be the venue's name: "cafe".
   | 'pricePrefix' // The number after it is an amount: "came to".
   | 'referencePrefix' // The amount after it was not paid: "instead of".
   | 'referenceSuffix' // The amount before it was not paid: "off".
@@ -64,8 +65,11 @@ type DirectionRole =
   | 'payVerb' // Its object is money: "spent".
   | 'buyVerb' // Its object is goods: "ordered".
   | 'getVerb' // Income when its object is money, else an expense: "got".
+  | 'findVerb' // A `getVerb` whose priced object may not have been bought: "found".
   | 'transferVerb' // Its direction depends on its subject and object: "sent".
   | 'incomeVerb' // "earned".
+  | 'earnVerb' // An `incomeVerb` whose subject gets the money: "collected".
+  | 'arrivalVerb' // Its subject may be income, a bill or a price: "hit".
   | 'sellVerb'
   | 'thirdPerson' // An Arabic verb whose subject may follow it: "دفع".
   | 'firstPerson' // An Arabic verb that is also "I": "دفعت".
@@ -96,9 +100,12 @@ type RestraintRole =
   | 'cancellation' // Negates the entry on its own: "waived".
   | 'statement' // Introduces a figure that is not a transaction: "budget".
   | 'instruction' // A `statement`, except as the last noun of a compound: "set", "Lego set".
+  | 'balance' // A `statement`, even after "got": "to last".
+  | 'debtPrefix' // Opens a debt when an amount follows: "عليا".
   | 'habit' // "usually".
   | 'completedVerb' // Reports one payment even beside a habit or a future date: "paid".
   | 'baseVerb' // A money verb that is not in the past tense: "buy".
+  | 'verbalNoun' // A `baseVerb` that is also a noun: "purchase".
   | 'presentCopula' // Before an amount, states a price: "is".
   | 'priceChange' // Before an amount, states a new price: "صار".
   | 'copula' // "is".
@@ -129,6 +136,7 @@ type SplitRole =
 type ChatRole =
   | 'undo'
   | 'edit' // "make that".
+  | 'editOpener' // An `edit` only as the first word: "غير".
   | 'newEntry' // Makes "sorry, lunch was 12" an entry instead of a correction: "forgot".
   | 'backReference' // "that was".
   | 'presentReference' // "it's".

@@ -21,7 +21,7 @@ export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['transferVerb'],
     terms: `paid, payed, pay, sent, send, gave, give, gifted, transferred, transfered, wired, venmoed, venmo'd,
-      zelled, tipped, handed, slipped, e-transferred, paypaled, returned`,
+      zelled, tipped, handed, slipped, e-transferred, paypaled, returned, dashed, cashapped, cash apped, gpayed`,
   },
   {
     roles: ['incomeVerb'],
@@ -33,6 +33,9 @@ export const ENGLISH_DIRECTION: TermTable = [
       paid out, netted, paid you, sent you, posted to your account, deposited to your account,
       deposited into your account`,
   },
+  { roles: ['findVerb'], terms: `found` },
+  { roles: ['earnVerb'], terms: `collected, earned, earnt, won, inherited, pocketed` },
+  { roles: ['arrivalVerb', 'stopword'], terms: `came, hit, hits, arrived, is in` },
   { roles: ['sellVerb'], terms: `sold, sell, flipped, resold, returned` },
   {
     roles: ['incomeNoun'],
@@ -74,14 +77,14 @@ export const ENGLISH_DIRECTION: TermTable = [
       grandfather, granny, gran, nan, nana, grandparent, aunt, auntie, uncle, cousin, wife, husband, hubby, partner,
       girlfriend, boyfriend, gf, bf, son, daughter, grandson, granddaughter, grandkid, kid, niece, nephew, friend,
       buddy, neighbor, neighbour, roommate, flatmate, housemate, coworker, colleague, family, in laws, someone, guy,
-      landlord`,
+      landlord, my mate, my bro, my man, the man, the woman, the lady`,
   },
   {
     roles: ['incomeSource'],
     terms: `client, customer, tenant, lodger, buyer, boss, employer, company, work, job, government, bank, irs, hmrc,
       upwork, fiverr`,
   },
-  { roles: ['employer'], terms: `boss, employer, company, work, office, hr, finance, firm, manager, client` },
+  { roles: ['employer'], terms: `boss, employer, company, work, office, job, hr, finance, firm, manager, client` },
   {
     roles: ['employee'],
     terms: `maid, nanny, housekeeper, cleaner, driver, gardener, babysitter, cook, helper, employee, staff, worker`,
@@ -95,7 +98,8 @@ export const ENGLISH_DIRECTION: TermTable = [
       on expenses, claim it back, claim back, claiming it back, claim it, claiming it, claimable, billable, exclude,
       excluded, don't count, do not count, not personal, company pays, work pays, company will pay, work will pay,
       company will cover, work will cover, company covers, work covers, work is paying, company is paying,
-      work's paying, expense report, work conference`,
+      work's paying, expense report, work conference, dont count, dont count it, don't include, dont include,
+      leave it out, keep it out, off budget, not from my budget, not my money, off work expenses`,
   },
   {
     roles: ['workCost'],
@@ -105,13 +109,16 @@ export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['reimbursement'],
     terms: `reimbursable, reimburse, reimburses, reimbursed, reimbursing, reimbursement, got reimbursed,
-      expense claim, expenses back, per diem`,
+      expense claim, expenses back, per diem, work will refund, company will refund, office will refund`,
   },
   { roles: ['reimbursement'], terms: `will be reimbursed, to be reimbursed, get reimbursed, getting reimbursed` },
   { roles: ['personalCost'], terms: `not for work, not work, not a work expense, personal, include it, count it` },
   { roles: ['allEntries', 'stopword'], terms: `both, all, all of it` },
   { roles: ['gratuity'], terms: `tip, gift, present, donation` },
-  { roles: ['ownAccount'], terms: `atm, savings, savings account, checking, my account, emergency fund` },
+  {
+    roles: ['ownAccount'],
+    terms: `atm, savings, savings account, checking, my account, in my account, emergency fund, aside, piggy bank`,
+  },
   {
     roles: ['payment'],
     terms: `transfer, payment, money, cash, check, cheque, venmo, zelle, paypal, cash app, upi, mpesa, m-pesa,

@@ -35,7 +35,8 @@ export const ENGLISH_NUMBERS: TermTable = [
       gallon, km, kms, kilometer, kilometre, mile, meter, metre, cm, inch, ft, feet, gb, tb, mb, gig, mg, kwh, watt,
       pack, pk, pc, pcs, piece, slice, bottle, can, box, bag, cup, carton, dozen, pair, item, scoop, load, stop, star,
       year, yr, month, mo, night, times, person, people, guest, adult, kids, session, round, hole, seat, page, degree,
-      step, calorie`,
+      step, calorie, copies, sheets of, tin, jars of, tray, crate, sachet, packet, bunch, portion, amps,
+      cylinder, units`,
   },
   {
     roles: ['label'],
@@ -50,6 +51,7 @@ export const ENGLISH_NUMBERS: TermTable = [
     terms: `iphone, galaxy, pixel, ipad, playstation, ps, windows, fifa, fc, gta, series, jordan, redmi, oneplus,
       formula`,
   },
+  { roles: ['venueType'], terms: `cafe, restaurant, bar` },
   { roles: ['numberedName'], terms: `bus, tram, train, flight, petrol, gas, fuel, unleaded, premium, order, invoice` },
   {
     roles: ['pricePrefix'],
@@ -75,7 +77,7 @@ export const ENGLISH_NUMBERS: TermTable = [
   {
     roles: ['correction'],
     terms: `i mean, i meant, no wait, wait no, make that, make it, scratch that, or rather, correction, no sorry,
-      sorry no`,
+      sorry no, i tell a lie, tell a lie, i lie, i lied`,
   },
   {
     roles: ['hesitation'],

@@ -1,0 +1,25 @@
+import { parseEntryAmounts, parseText } from '../../../../tests/support/parseText';
+
+describe('two numbers that may be one entry', () => {
+  it.each([
+    ['a venue name', 'cafe 21 coffee 4'],
+    ['a year', 'netflix 2026 subscription 120'],
+    ['the object of a service', 'dry cleaning 5 shirts 55'],
+    ['an unknown unit', 'milk 2 zorbs 14'],
+    ['an implausible ratio', 'milk 5 rice 60000'],
+    ['an implausible count', 'zorba 17 boots 6.49'],
+    ['a restated amount', 'lunch 12 well 14 with the drink'],
+    ['a pronoun subject', 'taxi 20, it was zorba 30'],
+    ['change', 'gave the driver 20 and got 6 back'],
+  ])('asks about %s', (_, text) => {
+    expect(parseText(text)).toMatchObject({ intent: 'unclear', unclearReason: 'multipleAmounts' });
+  });
+
+  it.each([
+    ['tesco 23 milk 2', [23, 2]],
+    ['coffee 4 donuts 6', [4, 6]],
+    ['زوربا 8 وبلورب 12', [8, 12]],
+  ])('reads "%s" as two entries', (text, amounts) => {
+    expect(parseEntryAmounts(text)).toEqual(amounts);
+  });
+});
