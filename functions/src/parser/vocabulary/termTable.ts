@@ -13,6 +13,8 @@ export interface Definition {
   category?: SeededCategoryId;
   /** Defaults to `item`. */
   evidence?: Evidence;
+  /** Excludes the term from typo correction, which would turn ordinary words and names into rare terms. */
+  requiresExactSpelling?: boolean;
   /** The value of a number word. */
   value?: number;
   fraction?: number;

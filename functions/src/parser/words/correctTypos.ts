@@ -38,7 +38,7 @@ function getBucketKey(word: string, length: number): string {
 function buildTypoIndex(isIncluded: (definition: Definition) => boolean): TypoIndex {
   const index = new Map<string, [string, Definition][]>();
   for (const [key, { definition }] of VOCABULARY.children ?? []) {
-    if (!definition || !isIncluded(definition)) continue;
+    if (!definition || definition.requiresExactSpelling || !isIncluded(definition)) continue;
     const word = foldSpelling(key);
     const bucketKey = getBucketKey(word, word.length);
     index.set(bucketKey, [...(index.get(bucketKey) ?? []), [word, definition]]);

@@ -1,0 +1,46 @@
+import type { TermTable } from '../../termTable';
+
+/** Medicines, treatments and fitness classes, then pharmacies, insurers and gyms. */
+export const ENGLISH_HEALTH: TermTable = [
+  {
+    category: 'health',
+    terms: `amoxicillin, augmentin, azithromycin, penicillin, doxycycline, cipro, flagyl, metformin, lisinopril,
+      amlodipine, losartan, statin, atorvastatin, levothyroxine, thyroxine, omeprazole, pantoprazole, prednisone,
+      gabapentin, sertraline, zoloft, lexapro, prozac, antidepressants, adderall, vyvanse, ozempic, wegovy, mounjaro,
+      albuterol, ventolin, puffer, naproxen, aleve, motrin, excedrin, acetaminophen, codeine, co-codamol, solpadeine,
+      voltaren, voltarol, diclofenac, brufen, disprin, panado, grandpa powder, crocin, combiflam, biogesic, neozep,
+      bioflu, mucinex, sudafed, robitussin, theraflu, benylin, codral, strepsils, vicks, flonase, cetirizine,
+      loratadine, piriton, telfast, gaviscon, rennies, pepto, imodium, miralax, laxative, ors, electrolytes,
+      pedialyte, hydralyte, berocca, neosporin, savlon, sudocrem, betadine, hydrocortisone, antiseptic, tiger balm,
+      deep heat, icy hot, gauze, bandaids, syringe, test strips, glucometer, bp monitor, bp meds, nebulizer, cpap,
+      knee brace, orthotics, heating pad, sanitizer, sanitiser, face masks, sanitary pads, sanitary towels,
+      period pads, condoms, contraceptive, plan b, iud, nicotine patches, nicorette, folic acid, iron tablets,
+      fish oil, cod liver oil, zinc, collagen, biotin, ashwagandha, prenatals, pre workout, drugs, malaria,
+      antimalarial, coartem, typhoid, dewormer, wormer, flea treatment, heartworm, gamot, dawai, ayurvedic,
+      homeopathy, contact solution, throat spray, ear drops, steroid cream, eczema cream, antifungal, teething gel,
+      gripe water, cough mixture, cough medicine, decongestant, pain relief, sleeping pills, hay fever, hayfever, hrt,
+      statins, eliquis, warfarin, tramadol, tamiflu, paxlovid, zofran, pepcid, prilosec, nexium, canesten, bonjela,
+      compeed, compression socks, blister pads, lancets, saline, epsom salts`,
+  },
+  {
+    category: 'health',
+    terms: `injection, jab, booster shot, ecg, ekg, ct scan, biopsy, colonoscopy, endoscopy, dialysis, chemo, ivf,
+      pap smear, smear test, pathology, antenatal, obgyn, ob gyn, gynae, gyno, paediatrician, neurologist, urologist,
+      ophthalmologist, audiologist, chiropodist, naturopath, counsellor, counselor, osteo, rehab, dentures,
+      wisdom tooth, dental crown, spectacles, opd, medical aid, hmo, nhif, philhealth, mediclaim, zumba, barre,
+      bootcamp, boxing class, muay thai, jiu jitsu, bjj, kickboxing, aqua aerobics, sauna, pt session, strava,
+      myfitnesspal, headspace, betterhelp, bloods, blood pressure, sugar test, thyroid test, medical checkup,
+      sick note, dental cleaning, sonogram, speech therapy, reflexology, cupping`,
+  },
+  {
+    category: 'health',
+    evidence: 'venue',
+    terms: `duane reade, shoppers drug mart, rexall, jean coutu, london drugs, priceline pharmacy, terry white,
+      lloyds pharmacy, holland and barrett, holland & barrett, gnc, iherb, myprotein, dis-chem, dischem, medplus,
+      apollo pharmacy, pharmeasy, netmeds, 1mg, practo, lal pathlabs, medical store, medical shop, mercury drug,
+      watsons, polyclinic, healthplus, goodlife, aster pharmacy, life pharmacy, apotheke, pharmacie, farmacia,
+      labcorp, quest diagnostics, goodrx, aetna, cigna, blue cross, bupa, medibank, vhi, lenscrafters, warby parker,
+      lenskart, vision express, opsm, la fitness, anytime fitness, orangetheory, equinox, soulcycle, f45, ymca,
+      david lloyd, virgin active, basic fit, mcfit, flyefit, cult fit, cultfit, gymnation`,
+  },
+];
