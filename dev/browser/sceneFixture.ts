@@ -21,11 +21,11 @@ declare global {
   }
 }
 
-/** Copies the bytes into a database file, so that a scene uses the same storage as any other preview. */
+/** Copies the bytes into an in-memory database, because writing to a large deserialized one loses its tables. */
 async function importDatabase(databaseBase64: string): Promise<SQLiteDatabase> {
   const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
   const sourceDatabase = await deserializeDatabaseAsync(bytes);
-  const destDatabase = await openDatabaseAsync('scene.db');
+  const destDatabase = await openDatabaseAsync(':memory:', { useNewConnection: true });
   await backupDatabaseAsync({ sourceDatabase, destDatabase });
   await sourceDatabase.closeAsync();
   return destDatabase;
