@@ -39,6 +39,8 @@ function findKnownSubject(tokens: Tokens, verbIndex: number): Mention | null {
 }
 
 function findNewSubject(tokens: Tokens, verbIndex: number): Mention | null {
+  // The subject of "came to" or "cost" is the purchase.
+  if (hasRole(tokens[verbIndex], 'pricePrefix')) return null;
   const isFirstPerson = hasRole(tokens[verbIndex], 'firstPerson');
   const index = listSubjectIndexes(tokens, verbIndex).find(
     (candidate) => canBeNewName(tokens, candidate) && (candidate < verbIndex || !isFirstPerson)

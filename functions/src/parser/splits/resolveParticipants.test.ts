@@ -21,6 +21,7 @@ describe('participants', () => {
 
   it.each([
     ['split 36 uber with sam', 'Me', ['Me', 'Sam'], []],
+    ['Lunch at Harbour House came to 69, split with Sam', 'Me', ['Me', 'Sam'], []],
     ['Mary Ann bought $112 of groceries, split evenly', 'Mary Ann', [], []],
     ['Will paid 60 for gas, split between him and me', 'Will', ['Will', 'Me'], []],
     ['Sam and I split a 40 pizza, he paid', 'Sam', ['Sam', 'Me'], []],
