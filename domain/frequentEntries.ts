@@ -11,7 +11,9 @@ export interface FrequentEntry {
   amount: Amount;
 }
 
-function isSuggestible({ type, note, excluded, splitExpenseId }: Transaction): boolean {
+export type SuggestionCandidate = Pick<Transaction, 'type' | 'note' | 'amount' | 'excluded' | 'splitExpenseId'>;
+
+function isSuggestible({ type, note, excluded, splitExpenseId }: SuggestionCandidate): boolean {
   const hasShortNote = note !== '' && note.length <= MAX_SUGGESTED_NOTE_LENGTH;
   // A suggestion is sent as text, where a number in the note could be read as an amount: "Pier 39 lunch 30".
   const hasDigit = /\d/.test(normalizeDigits(note));
@@ -19,7 +21,7 @@ function isSuggestible({ type, note, excluded, splitExpenseId }: Transaction): b
 }
 
 /** Returns the most repeated notes among `transactions` (newest first), each with its latest amount. */
-export function listFrequentEntries(transactions: readonly Transaction[]): FrequentEntry[] {
+export function listFrequentEntries(transactions: readonly SuggestionCandidate[]): FrequentEntry[] {
   const countByNote = new Map<string, { entry: FrequentEntry; occurrenceCount: number }>();
   for (const { note, amount } of transactions.filter(isSuggestible)) {
     const key = normalizeText(note);

@@ -1,6 +1,7 @@
 import { between, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { DateRange } from '../../domain/calendar';
+import type { SuggestionCandidate } from '../../domain/frequentEntries';
 import type { Transaction } from '../../domain/transaction';
 import type { Executor } from '../database';
 import { transactions } from '../schema/transactions';
@@ -32,6 +33,16 @@ export function listTransactions(executor: Executor, range: DateRange): Promise<
 export function listLatestTransactions(executor: Executor, limit: number): Promise<Transaction[]> {
   return executor
     .select()
+    .from(transactions)
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+}
+
+/** Selects only the needed columns of the latest entries, because it runs after every chat message. */
+export function listSuggestionCandidates(executor: Executor, limit: number): Promise<SuggestionCandidate[]> {
+  const { type, note, amount, excluded, splitExpenseId } = transactions;
+  return executor
+    .select({ type, note, amount, excluded, splitExpenseId })
     .from(transactions)
     .orderBy(...NEWEST_FIRST)
     .limit(limit);

@@ -1,4 +1,4 @@
-import { listLatestTransactions } from '../../../db/queries/transactions';
+import { listSuggestionCandidates } from '../../../db/queries/transactions';
 import { listFrequentEntries, type FrequentEntry } from '../../../domain/frequentEntries';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
@@ -6,7 +6,7 @@ const SAMPLE_SIZE = 150;
 
 export function useFrequentEntries(): FrequentEntry[] {
   const query = useDatabaseQuery(['frequentEntries'], async (executor) =>
-    listFrequentEntries(await listLatestTransactions(executor, SAMPLE_SIZE))
+    listFrequentEntries(await listSuggestionCandidates(executor, SAMPLE_SIZE))
   );
   return query.data ?? [];
 }
