@@ -1,9 +1,13 @@
 const COMPOSER_SELECTOR = '[data-testid="chat-composer"]';
 
-/** As on a phone: an input has no focus outline, a multiline one grows with its text, and Enter sends in the composer. */
+/**
+ * As on a phone: an input has no focus outline and clips no Arabic letter, a multiline one grows with its text, and
+ * Enter sends in the composer.
+ */
 export function adaptTextInputsToBrowser(): void {
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none; } textarea { field-sizing: content; }';
+  style.textContent =
+    'input, textarea { outline: none; } input { line-height: 1.6 !important; } textarea { field-sizing: content; }';
   document.head.append(style);
 
   document.addEventListener(
