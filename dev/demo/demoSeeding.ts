@@ -1,16 +1,19 @@
 import type { AuthUser } from '../../src/ports/auth';
 import type { AppDependencies } from '../../src/ports/dependencies';
 import { openSession } from '../../src/services/session';
+import { getUserStorageKey } from '../../src/store/storageKeys';
 import { DEMO_LOGIN } from '../testLogins';
 import { seedDemoData } from './demoData';
 import { seedDemoGroup } from './demoGroup';
 
 async function seedDemoAccount(dependencies: AppDependencies, user: AuthUser): Promise<void> {
+  // After a restart the app is already opening this database, and the browser cannot open it twice at once.
+  const isSeeded = (await dependencies.storage.getItem(getUserStorageKey(user.uid, 'settings'))) !== null;
+  if (isSeeded) return;
+
   const session = await openSession(dependencies, user, dependencies.device.getLocale().language);
-  if (!session.settingsStore.getState().isOnboarded) {
-    await seedDemoData(session);
-    await seedDemoGroup(session);
-  }
+  await seedDemoData(session);
+  await seedDemoGroup(session);
   await session.close();
 }
 
