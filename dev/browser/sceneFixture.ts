@@ -3,6 +3,7 @@ import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync, type 
 import type { SqliteConnection } from '../../db/connection';
 import { createConnection } from '../../src/adapters/sqlite';
 import type { AppDependencies } from '../../src/ports/dependencies';
+import { simulateFontScale } from './browserFontScale';
 
 /** The state that the screenshot runner prepares for a page before the app starts. */
 export interface SceneFixture {
@@ -11,6 +12,8 @@ export interface SceneFixture {
   login: { email: string; password: string } | null;
   storageEntries: [string, string][];
   databaseBase64: string;
+  /** The phone's text size setting: 1.3 is 130%. */
+  fontScale: number;
   /** `openError` and `openStall` affect opening the database; `readError` and `readStall` affect every SELECT. */
   databaseFault?: 'openError' | 'openStall' | 'readError' | 'readStall';
 }
@@ -52,6 +55,7 @@ export async function applySceneFixture(
   dependencies: AppDependencies,
   fixture: SceneFixture
 ): Promise<AppDependencies> {
+  simulateFontScale(fixture.fontScale);
   for (const [key, value] of fixture.storageEntries) await dependencies.storage.setItem(key, value);
   if (fixture.login !== null) await dependencies.auth.signIn(fixture.login.email, fixture.login.password);
 

@@ -22,6 +22,7 @@ const SMALL_VIEWPORT = { width: 320, height: 640 };
 const KEYBOARD_HEIGHT = 290;
 const ANIMATION_WAIT_MS = 800;
 const LAYOUT_WAIT_MS = 300;
+const LARGE_FONT_SCALE = 1.3;
 
 const ALL_VARIANTS = [
   { colorScheme: 'light', viewport: PHONE_VIEWPORT },
@@ -31,6 +32,11 @@ const ALL_VARIANTS = [
 ] as const;
 type Variant = (typeof ALL_VARIANTS)[number];
 
+interface CaptureOptions {
+  variants: Variant[];
+  hasLargeText: boolean;
+}
+
 async function applyVariant(page: Page, { colorScheme, viewport }: Variant, hasKeyboard: boolean): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ ...viewport, height: viewport.height - (hasKeyboard ? KEYBOARD_HEIGHT : 0) });
@@ -38,16 +44,27 @@ async function applyVariant(page: Page, { colorScheme, viewport }: Variant, hasK
 }
 
 /** Returns false when the scene throws. Console warnings and errors are printed once each. */
-async function runScene(browser: Browser, scene: Scene, language: Language, variants: Variant[]): Promise<boolean> {
+async function runScene(
+  browser: Browser,
+  scene: Scene,
+  language: Language,
+  { variants, hasLargeText }: CaptureOptions
+): Promise<boolean> {
   const problems = new Set<string>();
-  const page = await openScenePage(browser, { setup: scene, language, onConsoleProblem: (text) => problems.add(text) });
+  const page = await openScenePage(browser, {
+    setup: scene,
+    language,
+    fontScale: hasLargeText ? LARGE_FONT_SCALE : 1,
+    onConsoleProblem: (text) => problems.add(text),
+  });
   const t = getTranslator(language);
+  const suffix = hasLargeText ? '.large-text' : '';
 
   async function capture(name: string, { keyboard = false } = {}): Promise<void> {
     await page.waitForTimeout(ANIMATION_WAIT_MS);
     for (const variant of variants) {
       await applyVariant(page, variant, keyboard);
-      const fileName = `${name}.${language}.${variant.colorScheme}.${variant.viewport.width}.png`;
+      const fileName = `${name}.${language}.${variant.colorScheme}.${variant.viewport.width}${suffix}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     }
     await applyVariant(page, ALL_VARIANTS[0], false);
@@ -72,20 +89,21 @@ async function runScene(browser: Browser, scene: Scene, language: Language, vari
 runScript(async (interruptSignal) => {
   const { values: flags, positionals: namePrefixes } = parseArgs({
     allowPositionals: true,
-    options: { quick: { type: 'boolean' } },
+    options: { quick: { type: 'boolean' }, 'large-text': { type: 'boolean' } },
   });
   const scenes = SCENES.filter(
     ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix))
   );
   // A quick run pairs light 390 pt with dark 320 pt.
   const variants = ALL_VARIANTS.filter((_, index) => !flags.quick || index % 2 === 0);
+  const options = { variants, hasLargeText: flags['large-text'] ?? false };
 
   const stopPreviewServer = await startPreviewServer(interruptSignal);
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const results: boolean[] = [];
     for (const scene of scenes) {
-      results.push(...(await Promise.all(LANGUAGES.map((language) => runScene(browser, scene, language, variants)))));
+      results.push(...(await Promise.all(LANGUAGES.map((language) => runScene(browser, scene, language, options)))));
     }
     return results.every(Boolean) ? 0 : 1;
   } finally {

@@ -19,6 +19,7 @@ type SceneSetup = Omit<Scene, 'name' | 'run'>;
 interface ScenePageOptions {
   setup: SceneSetup;
   language: Language;
+  fontScale?: number;
   onConsoleProblem: (text: string) => void;
   /** Loads bundles without React's development checks, for timing. */
   isOptimized?: boolean;
@@ -36,7 +37,7 @@ async function createAccount(login: { email: string; password: string }): Promis
   return z.object({ localId: z.string() }).parse(await response.json()).localId;
 }
 
-async function createFixture(setup: SceneSetup, language: Language): Promise<SceneFixture> {
+async function createFixture(setup: SceneSetup, language: Language, fontScale: number): Promise<SceneFixture> {
   const { nowIso = NODE_NOW_ISO, databaseFault } = setup;
   const login = { email: `user-${randomUUID().slice(0, 8)}@qirsh.test`, password: 'test-password' };
   const user = { uid: await createAccount(login), email: login.email };
@@ -46,6 +47,7 @@ async function createFixture(setup: SceneSetup, language: Language): Promise<Sce
   return {
     nowIso,
     databaseFault,
+    fontScale,
     login: setup.isSignedOut ? null : login,
     storageEntries: [...storageValues],
     databaseBase64: Buffer.from(await databaseFiles.exportFile(user.uid)).toString('base64'),
@@ -55,7 +57,7 @@ async function createFixture(setup: SceneSetup, language: Language): Promise<Sce
 /** Opens the preview in a new browser context with the scene's data. The caller closes the context. */
 export async function openScenePage(
   browser: Browser,
-  { setup, language, onConsoleProblem, isOptimized = false }: ScenePageOptions
+  { setup, language, fontScale = 1, onConsoleProblem, isOptimized = false }: ScenePageOptions
 ): Promise<Page> {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
@@ -68,7 +70,7 @@ export async function openScenePage(
     (fixture) => {
       window.sceneFixture = fixture;
     },
-    await createFixture(setup, language)
+    await createFixture(setup, language, fontScale)
   );
   // Silences Metro's sockets, so that saving a file does not reload the page in the middle of a scene.
   await context.routeWebSocket(/.*/, () => undefined);
