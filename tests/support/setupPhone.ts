@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -32,6 +33,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A console warning or error fails the test.
+failOnConsole();
 
 // The app runs on real timers, SQLite and HTTP here, so state updates between two steps of a test are expected.
 beforeEach(() => {
