@@ -1,6 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import { deleteSplitExpense } from '../../services/groups/splitExpenses';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -14,7 +16,7 @@ interface DeleteExpenseButtonProps {
 export function DeleteExpenseButton({ splitExpenseId, onDeleted }: DeleteExpenseButtonProps): ReactNode {
   const { t } = useTranslation();
   const deletion = useDatabaseMutation(deleteSplitExpense);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openDialog, dialogProps } = useConfirmation(() => deletion.mutate(splitExpenseId, { onSuccess: onDeleted }));
 
   return (
     <>
@@ -22,19 +24,17 @@ export function DeleteExpenseButton({ splitExpenseId, onDeleted }: DeleteExpense
         icon="trash-outline"
         color="negative"
         label={t('groups.expense.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          openDialog();
+        }}
       />
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('groups.expense.deleteTitle')}
         message={t('groups.expense.deleteMessage')}
         confirmLabel={t('common.delete')}
         isDestructive
-        onConfirm={() => {
-          setIsConfirming(false);
-          deletion.mutate(splitExpenseId, { onSuccess: onDeleted });
-        }}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

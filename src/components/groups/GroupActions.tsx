@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupOverview } from '../../../domain/groupOverview';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import { deleteGroup } from '../../services/groups/groups';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -13,11 +14,12 @@ import { RenameGroupForm } from './RenameGroupForm';
 /** The rows that rename and delete the group. */
 export function GroupActions({ group, onDeleted }: { group: GroupOverview; onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [visibleModal, setVisibleModal] = useState<'rename' | 'delete' | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
   const remove = useDatabaseMutation(deleteGroup);
+  const { openDialog, dialogProps } = useConfirmation(() => remove.mutate(group.id, { onSuccess: onDeleted }));
 
-  function closeModal(): void {
-    setVisibleModal(null);
+  function closeRenameSheet(): void {
+    setIsRenaming(false);
   }
 
   const deleteSentences = [
@@ -31,26 +33,24 @@ export function GroupActions({ group, onDeleted }: { group: GroupOverview; onDel
   return (
     <>
       <ListGroup>
-        <ListRow icon="create-outline" title={t('groups.detail.rename')} onPress={() => setVisibleModal('rename')} />
+        <ListRow icon="create-outline" title={t('groups.detail.rename')} onPress={() => setIsRenaming(true)} />
         <ListRow
           icon="trash-outline"
           title={t('groups.detail.delete')}
           isDestructive
-          onPress={() => setVisibleModal('delete')}
+          disabled={remove.isPending}
+          onPress={openDialog}
         />
       </ListGroup>
-      <Sheet isVisible={visibleModal === 'rename'} title={t('groups.detail.rename')} onClose={closeModal}>
-        <RenameGroupForm group={group} onDone={closeModal} />
+      <Sheet isVisible={isRenaming} title={t('groups.detail.rename')} onClose={closeRenameSheet}>
+        <RenameGroupForm group={group} onDone={closeRenameSheet} />
       </Sheet>
       <ConfirmDialog
-        isVisible={visibleModal === 'delete'}
+        {...dialogProps}
         title={t('groups.deleteDialog.title', { name: group.name })}
         message={deleteSentences.filter(Boolean).join(' ')}
         confirmLabel={t('common.delete')}
         isDestructive
-        isLoading={remove.isPending}
-        onConfirm={() => remove.mutate(group.id, { onSuccess: onDeleted, onSettled: closeModal })}
-        onCancel={closeModal}
       />
     </>
   );

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { SettlementDetail } from '../../../domain/group';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -36,37 +37,31 @@ function MarkPaidButton({ transfer }: { transfer: SettlementDetail }): ReactNode
   );
 }
 
-/** Undoing asks first, because the badge appears under the finger that may still double-tap "Mark paid". */
+/** Undoing asks first, because the badge replaces "Mark paid" at the same position, where a double tap would hit it. */
 function PaidBadge({ transfer }: { transfer: SettlementDetail }): ReactNode {
   const { t } = useTranslation();
   const { language, formatAmount } = useFormatters();
-  const [isConfirming, setIsConfirming] = useState(false);
   const undoPayment = useDatabaseMutation(undoTransferPayment);
+  const { openDialog, dialogProps } = useConfirmation(() => undoPayment.mutate(transfer.id));
   const transferText = formatTransfer(transfer, language);
 
   return (
     <>
       <Pressable
         accessibilityLabel={t('groups.transfer.undoLabel', { transfer: transferText })}
-        onPress={() => setIsConfirming(true)}
+        onPress={openDialog}
         style={styles.target}
       >
         <Badge label={t('groups.transfer.paidBadge')} tone="positive" icon="checkmark-circle" />
       </Pressable>
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('groups.transfer.undoTitle')}
         message={t('groups.transfer.undoMessage', {
           transfer: transferText,
           amount: formatAmount(transfer.amount),
         })}
         confirmLabel={t('groups.transfer.undoConfirm')}
-        cancelLabel={t('common.cancel')}
-        onConfirm={() => {
-          setIsConfirming(false);
-          undoPayment.mutate(transfer.id);
-        }}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );
@@ -78,5 +73,5 @@ export function TransferAction(props: { transfer: SettlementDetail }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-start', justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
