@@ -8,6 +8,7 @@ import { Button } from '../../src/components/ui/Button';
 import { GradientHeader } from '../../src/components/ui/GradientHeader';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { Screen } from '../../src/components/ui/Screen';
+import { showToast } from '../../src/components/ui/toast';
 import { useGroupOverview } from '../../src/hooks/groups/useGroupOverview';
 import { useShareSettlement } from '../../src/hooks/groups/useShareSettlement';
 import { useFormatters } from '../../src/hooks/useFormatters';
@@ -24,6 +25,10 @@ export function GroupDetailScreen({ navigation, route }: RootScreenProps<'GroupD
     [navigation, groupId]
   );
 
+  function showShareError(): void {
+    showToast({ message: t('groups.share.failed'), type: 'error' });
+  }
+
   const group = query.data;
   if (!group || query.isError) return <UnavailableScreen title={t('groups.title')} query={query} subject="detail" />;
 
@@ -35,7 +40,7 @@ export function GroupDetailScreen({ navigation, route }: RootScreenProps<'GroupD
           title={group.name}
           subtitle={t('groups.detail.subtitle', {
             people: t('groups.memberCount', { count: listActiveMembers(group.members).length }),
-            amount: formatAmount(group.totalSpent),
+            amount: formatAmount(group.totalSpent, { symbol: 'short' }),
           })}
           onBack={navigation.goBack}
           action={
@@ -44,7 +49,7 @@ export function GroupDetailScreen({ navigation, route }: RootScreenProps<'GroupD
               variant="translucent"
               label={t('groups.share.action')}
               disabled={shareSettlement.isPending}
-              onPress={() => shareSettlement.mutate(group)}
+              onPress={() => shareSettlement.mutate(group, { onError: showShareError })}
             />
           }
         />

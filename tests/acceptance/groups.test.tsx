@@ -98,6 +98,38 @@ it('shares the settlement as plain text', async () => {
   );
 });
 
+it('shows an error when the share sheet fails to open', async () => {
+  const app = await renderSignedInApp({ seed: seedPizza });
+  jest.spyOn(app.dependencies.fileExchange, 'shareText').mockRejectedValue(new Error('shareText failed'));
+  await openTrip();
+
+  await pressButton('Share the settlement');
+
+  expect(await screen.findByText('I couldn’t open the share sheet. Please try again.')).toBeOnTheScreen();
+});
+
+it('returns to the group after deleting an expense', async () => {
+  await renderSignedInApp({ seed: seedPizza });
+  await openTrip();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Expenses' }));
+  await pressButton(/^Pizza, \$45\.00/);
+
+  await pressButton('Delete expense');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No expenses yet')).toBeOnTheScreen();
+});
+
+it('returns to the list after deleting a group', async () => {
+  await renderSignedInApp({ seed: seedPizza });
+  await openTrip();
+
+  await pressButton('Delete group');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Nobody owes you. Yet.')).toBeOnTheScreen();
+});
+
 it('keeps the typed names when creating a group fails, and succeeds on a second attempt', async () => {
   const app = await renderSignedInApp();
   await openTab('Groups');
