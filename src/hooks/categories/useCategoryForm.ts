@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { Category } from '../../../domain/category';
 import { findCategoryNameError, type CategoryNameError } from '../../services/categories/categoryRules';
 import { addCategory, updateCategory, type CategoryFields } from '../../services/categories/editCategories';
-import { useDatabaseMutation } from '../useDatabaseMutation';
+import { useSubmitMutation } from '../useSubmitMutation';
 
 export interface CategoryForm {
   fields: CategoryFields;
@@ -23,12 +23,10 @@ export function useCategoryForm(
 ): CategoryForm {
   const [fields, setFields] = useState(initialFields);
   const [nameError, setNameError] = useState<CategoryNameError | null>(null);
-  // A second tap can arrive before a render disables the button.
-  const isLocked = useRef(false);
-  const save = useDatabaseMutation<unknown>((session, executor) =>
+  const save = useSubmitMutation<unknown, CategoryFields>((session, executor, input) =>
     categoryId === null
-      ? addCategory(session, executor, fields)
-      : updateCategory(session, executor, { ...fields, id: categoryId })
+      ? addCategory(session, executor, input)
+      : updateCategory(session, executor, { ...input, id: categoryId })
   );
 
   function changeFields(changes: Partial<CategoryFields>): void {
@@ -37,14 +35,12 @@ export function useCategoryForm(
   }
 
   function submitForm(onSaved: () => void, onInvalid: () => void): void {
-    if (isLocked.current) return;
     const otherCategories = categories.filter(({ id }) => id !== categoryId);
     const error = findCategoryNameError(fields.name, otherCategories);
     setNameError(error);
     if (error !== null) return onInvalid();
 
-    isLocked.current = true;
-    save.mutate(undefined, { onSuccess: onSaved, onError: () => (isLocked.current = false) });
+    save.submitInput(fields, onSaved);
   }
 
   return {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import {
@@ -8,8 +7,8 @@ import {
   type TransactionFormValues,
 } from '../../../domain/transactionForm';
 import { saveTransactionForm } from '../../services/transaction/editTransaction';
-import { useDatabaseMutation } from '../useDatabaseMutation';
 import { useSettings } from '../useSettings';
+import { useSubmitMutation } from '../useSubmitMutation';
 
 export type TransactionFormApi = UseFormReturn<TransactionFormValues, unknown, TransactionFormOutput>;
 
@@ -27,9 +26,7 @@ export function useTransactionForm(
   initialValues: TransactionFormValues
 ): TransactionFormState {
   const currency = useSettings((settings) => settings.currency);
-  const save = useDatabaseMutation(saveTransactionForm);
-  // A second tap can arrive before a render disables the button.
-  const isLocked = useRef(false);
+  const save = useSubmitMutation(saveTransactionForm);
   const form = useForm({
     defaultValues: initialValues,
     values: initialValues,
@@ -38,19 +35,9 @@ export function useTransactionForm(
   });
 
   function saveOutput(output: TransactionFormOutput, onSaved: () => void): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    save.mutate(
-      { transactionId, initialValues, output },
-      {
-        onSuccess: (transaction) => {
-          if (transaction !== null) onSaved();
-        },
-        onError: () => {
-          isLocked.current = false;
-        },
-      }
-    );
+    save.submitInput({ transactionId, initialValues, output }, (transaction) => {
+      if (transaction !== null) onSaved();
+    });
   }
 
   return {
