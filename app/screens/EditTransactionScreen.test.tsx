@@ -14,8 +14,8 @@ async function openNewEntry(amountText, settings) {
   return app;
 }
 
-async function openStoredEntry() {
-  const app = await renderSignedInApp({ seed: (session) => addTransaction(session, { note: 'Taxi' }) });
+async function openStoredEntry(fields) {
+  const app = await renderSignedInApp({ seed: (session) => addTransaction(session, { note: 'Taxi', ...fields }) });
   await pressButton(/^Taxi,/);
   await screen.findByLabelText('Note');
   return app;
@@ -39,6 +39,20 @@ it('names the cause of an invalid amount and keeps the text', async () => {
 
   expect(await screen.findByText(/could be thousands or decimals/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.250');
+});
+
+it('opens a large amount with digit groups', async () => {
+  await openStoredEntry({ amount: createAmount(375_000_000) });
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('375,000,000');
+});
+
+it('removes the digit groups when the amount field is focused', async () => {
+  await openStoredEntry({ amount: createAmount(375_000) });
+
+  fireEvent(screen.getByLabelText('Amount'), 'focus');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('375000.00');
 });
 
 it('saves on the second attempt after a failed write', async () => {

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { parseDecimalText } from '../../domain/amountText';
 import { isCurrencyCode } from '../../domain/currency';
-import { createAmount, MAX_AMOUNT, roundAmount } from '../../domain/money';
+import { createAmount, formatDecimal, formatShortDecimal, MAX_AMOUNT, roundAmount } from '../../domain/money';
 import { getCurrencyName } from './currencyLabels';
 import { CURRENCY_NAMES } from './currencyNames';
-import { formatAmount } from './formatAmount';
+import { formatAmount, groupAmountText } from './formatAmount';
 
 function formatEnglish(majorUnits, format = {}) {
   return formatAmount(createAmount(majorUnits), { language: 'en', currency: 'USD', ...format });
@@ -74,6 +75,37 @@ describe('formatAmount', () => {
           const text = formatAmount(amount, { language, currency, symbol: 'never' });
 
           expect(createAmount(Number(text.replace(/[^\d.]/g, '')))).toBe(roundAmount(amount, currency));
+        }
+      )
+    );
+  });
+});
+
+describe('groupAmountText', () => {
+  it.each([
+    ['375000000.00', 'LBP', '375,000,000'],
+    ['1250.50', 'USD', '1,250.50'],
+    ['1250', 'JPY', '1,250'],
+    ['1250', 'KWD', '1,250.000'],
+  ])('groups %s in %s as %s', (text, currency, expected) => {
+    expect(groupAmountText(text, currency)).toBe(expected);
+  });
+
+  it.each(['', '14.00', '1.250', '1250,5', '٤٥٠٠'])('returns "%s" unchanged', (text) => {
+    expect(groupAmountText(text, 'USD')).toBe(text);
+  });
+
+  it('returns text that parses to the same amount in currencies with 0, 2 and 3 decimals', () => {
+    const wholeAmounts = fc.integer({ min: 0, max: 2_000_000 }).map(createAmount);
+    fc.assert(
+      fc.property(
+        fc.oneof(wholeAmounts, fc.integer({ min: 0, max: MAX_AMOUNT })),
+        fc.constantFrom('JPY', 'USD', 'KWD'),
+        fc.constantFrom(formatDecimal, formatShortDecimal),
+        (amount, currency, formatText) => {
+          const text = groupAmountText(formatText(amount, currency), currency);
+
+          expect(parseDecimalText(text, currency)).toEqual({ isValid: true, amount: roundAmount(amount, currency) });
         }
       )
     );

@@ -1,3 +1,4 @@
+import { parseDecimalText } from '../../domain/amountText';
 import { createAmount, formatDecimal, roundAmount, toMajorUnits, type Amount } from '../../domain/money';
 import type { Language } from '../../domain/text';
 import { isolateLtr, isolateRtl } from './bidi';
@@ -30,6 +31,7 @@ interface AmountParts {
 }
 
 const MIN_ALWAYS_TRIMMED_AMOUNT = createAmount(100_000);
+const UNGROUPED_THOUSANDS = /^\d{4,}(\.\d+)?$/;
 const NO_BREAK_SPACE = '\u00a0';
 const MAGNITUDE_SUFFIXES: Record<Language, readonly string[]> = {
   en: ['', 'k', 'M', 'B', 'T'],
@@ -87,6 +89,17 @@ export function formatAmount(amount: Amount, format: AmountFormat): string {
   }
   const separator = symbol === format.currency ? NO_BREAK_SPACE : '';
   return sign + symbol + separator + integer + fraction + suffix;
+}
+
+/** Adds digit groups to the text of an amount field, such as "375000000.00". The result parses to the same amount. */
+export function groupAmountText(text: string, currency: string): string {
+  const result = parseDecimalText(text, currency);
+  if (!result.isValid || !UNGROUPED_THOUSANDS.test(text)) return text;
+
+  const { integer, fraction } = formatAmountParts(result.amount, { language: 'en', currency, trimZeros: true });
+  const groupedText = integer + fraction;
+  // "1,250" is ambiguous in a currency with three decimals.
+  return parseDecimalText(groupedText, currency).isValid ? groupedText : `${groupedText}.000`;
 }
 
 /** `percent` is on a scale of 0 to 100. */

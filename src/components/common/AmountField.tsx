@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { groupAmountText } from '../../locales/formatAmount';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '../../theme/tokens';
@@ -27,7 +28,10 @@ interface AmountFieldProps {
   ref?: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
-/** A large, centred amount input with the currency symbol beside it. */
+/**
+ * A large, centred amount input with the currency symbol beside it. A prefilled `value` has digit groups until the
+ * first focus. They are not editable, because deleting a digit of "375,000" would leave a decimal comma.
+ */
 export function AmountField({
   label,
   value,
@@ -39,10 +43,12 @@ export function AmountField({
   ...inputProps
 }: AmountFieldProps): ReactNode {
   const { colors, isRtl } = useTheme();
-  const { currencySymbol } = useFormatters();
+  const { currency, currencySymbol } = useFormatters();
   const inputRef = useRef<NativeTextInput>(null);
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const text = hasBeenFocused ? value : groupAmountText(value, currency);
   const { fontSize, onLayout } = useFittedFontSize(
-    (value || placeholder).length + currencySymbol.length + 1,
+    (text || placeholder).length + currencySymbol.length + 1,
     TEXT_VARIANTS.hero.fontSize
   );
   const isCode = currencySymbol.length > 1;
@@ -76,13 +82,14 @@ export function AmountField({
             allowFontScaling={false}
             style={[styles.sizer, { fontSize, lineHeight: fontSize * 1.4 }]}
           >
-            {value || placeholder}
+            {text || placeholder}
           </Text>
           <TextInput
             {...inputProps}
             ref={inputRef}
             accessibilityLabel={label}
-            value={value}
+            value={text}
+            onFocus={() => setHasBeenFocused(true)}
             placeholder={placeholder}
             inputMode="decimal"
             allowFontScaling={false}
@@ -99,7 +106,7 @@ export function AmountField({
 const INPUT_OVERHANG = 40;
 
 const styles = StyleSheet.create({
-  field: { overflow: 'hidden' },
+  field: { gap: 2, overflow: 'hidden' },
   row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   reversedRow: { flexDirection: 'row-reverse' },
   spacedRow: { gap: SPACING.sm },
