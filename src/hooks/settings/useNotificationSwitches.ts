@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { requestNotificationPermission } from '../../services/notifications/permission';
+import { updateSettings } from '../../services/updateSettings';
 import { useSession } from '../useSession';
 import { useSettings } from '../useSettings';
 
@@ -32,7 +33,7 @@ export function useNotificationSwitches(): NotificationSwitches {
         await requestNotificationPermission(session);
         await refetch();
       }
-      await session.settingsStore.update({ [setting]: isEnabled });
+      await updateSettings(session, { [setting]: isEnabled });
     },
   });
 

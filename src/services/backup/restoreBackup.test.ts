@@ -7,6 +7,7 @@ import { addTransaction } from '../../../tests/support/builders';
 import { loadSchemaTables, readEveryTable, seedEveryTable } from '../../../tests/support/everyTable';
 import { createTestSession, openTestSession, restartSession } from '../../../tests/support/testSession';
 import { enqueueMessage } from '../chat/enqueueMessage';
+import { updateSettings } from '../updateSettings';
 import { loadGroupOverview } from '../groups/groupViews';
 import { createBackup, shareBackup } from './createBackup';
 import { pickBackup, restoreBackup } from './restoreBackup';
@@ -144,6 +145,18 @@ describe('restoreBackup', () => {
     setItem.mockRestore();
 
     await target.settingsStore.update({ currency: 'EUR' });
+
+    expect((await restartSession(target)).settingsStore.getState().currency).toBe('EUR');
+  });
+
+  it('keeps a setting that is changed after a restore could neither commit nor clear its undo log', async () => {
+    const { backup } = await createSource();
+    const target = await createTarget();
+    const unsubscribe = target.settingsStore.subscribe(() => target.dependencies.databaseFiles.failNextWrite());
+    await expect(restoreBackup(target, backup)).rejects.toThrow('disk is full');
+    unsubscribe();
+
+    await updateSettings(target, { currency: 'EUR' });
 
     expect((await restartSession(target)).settingsStore.getState().currency).toBe('EUR');
   });

@@ -6,7 +6,7 @@ import type { SettingsStore } from '../../store/settingsStore';
 export async function rollBackSettings(database: Database, settingsStore: SettingsStore): Promise<void> {
   const previousSettings = await database.read(findUndoSettings);
   if (previousSettings === null) return;
-  // A needless write can fail on a full disk, and the remaining log would then revert later changes at the next start.
+  // A needless write can fail on a full disk, which would leave the log in place.
   const hasChanged = JSON.stringify(previousSettings) !== JSON.stringify(settingsStore.getState());
   if (hasChanged) await settingsStore.update(previousSettings);
   await database.write(deleteUndoSettings);
