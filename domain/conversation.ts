@@ -39,6 +39,11 @@ function isAboutOwnMessage(attachment: ChatAttachment): boolean {
   return attachment.kind !== 'groupLink';
 }
 
+/** A message that was not understood counts only when it has a number. */
+function mayBePayment({ reason, text }: OpenQuestion): boolean {
+  return reason !== 'notUnderstood' || /\d/.test(normalizeText(text));
+}
+
 /**
  * Returns the attachments that "undo" or "make that 25" can refer to, the last one first. The list ends at an unlogged
  * message, because the user may mean that message.
@@ -46,7 +51,7 @@ function isAboutOwnMessage(attachment: ChatAttachment): boolean {
 export function listCorrectionTargets(rankedReplies: readonly SequencedReply[]): CorrectionTarget[] {
   const targets: CorrectionTarget[] = [];
   for (const { reply, turnSequence } of rankedReplies) {
-    if (reply.openQuestion !== null && reply.openQuestion.reason !== 'notUnderstood') break;
+    if (reply.openQuestion !== null && mayBePayment(reply.openQuestion)) break;
     const replyTargets = reply.attachments.map((attachment, attachmentIndex) => ({
       messageId: reply.id,
       attachmentIndex,
@@ -84,6 +89,10 @@ export function findAnswerableQuestion(reply: ChatMessage | undefined): OpenQues
 
 export function isCorrection(response: ParseResponse): boolean {
   return response.intent === 'chat' && (response.action.kind === 'undo' || response.action.kind === 'correction');
+}
+
+export function isRepayment(response: ParseResponse): boolean {
+  return response.intent === 'chat' && response.action.kind === 'repayment';
 }
 
 /** A message that names no item, such as "45", may be the answer to a question about the message before it. */

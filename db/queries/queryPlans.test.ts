@@ -3,7 +3,7 @@ import { loadBudgetStatus } from '../../src/services/budgetStatus';
 import { loadMonthReport } from '../../src/services/reports/monthReport';
 import { createSqlJsDatabaseFiles } from '../../tests/support/sqlJsDatabaseFiles';
 import { openDatabase } from '../database';
-import { listQueueStatusesBetween } from './queuedMessages';
+import { listQueueRowsBetween } from './queuedMessages';
 
 const REPORT_QUERY = {
   month: '2027-04',
@@ -41,8 +41,8 @@ it.each([
   ]);
 });
 
-it('listQueueStatusesBetween reads only the chat messages that are queued', async () => {
-  expect(await listPlanSteps('chat_messages', (executor) => listQueueStatusesBetween(executor, 0, 20_000))).toEqual([
+it('listQueueRowsBetween reads only the chat messages that are queued', async () => {
+  expect(await listPlanSteps('chat_messages', (executor) => listQueueRowsBetween(executor, 0, 20_000))).toEqual([
     expect.stringContaining('(id=?'),
   ]);
 });

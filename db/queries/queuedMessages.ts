@@ -27,16 +27,16 @@ export async function findNextPendingMessage(executor: Executor, afterSequence: 
   return row ?? null;
 }
 
-/** Returns the status of each queued message whose chat sequence lies strictly between the two bounds. */
-export async function listQueueStatusesBetween(
+/** Returns each queued message whose chat sequence lies strictly between the two bounds. */
+export function listQueueRowsBetween(
   executor: Executor,
   afterSequence: number,
   beforeSequence: number
-): Promise<QueueStatus[]> {
-  const rows = await executor
-    .select({ status: queuedMessages.status })
+): Promise<{ sequence: number; status: QueueStatus }[]> {
+  // SQLite keeps the table order of a cross join. It would otherwise scan the range, which can be the whole chat.
+  return executor
+    .select({ sequence: chatMessages.sequence, status: queuedMessages.status })
     .from(queuedMessages)
-    // SQLite keeps the table order of a cross join. It would otherwise scan the range, which can be the whole chat.
     .crossJoin(chatMessages)
     .where(
       and(
@@ -45,7 +45,6 @@ export async function listQueueStatusesBetween(
         lt(chatMessages.sequence, beforeSequence)
       )
     );
-  return rows.map(({ status }) => status);
 }
 
 export function countPendingMessages(executor: Executor): Promise<number> {

@@ -2,15 +2,21 @@ import type { Executor } from '../../../db/database';
 import { deleteQueuedMessage } from '../../../db/queries/queuedMessages';
 import type { ParseResponse } from '../../../domain/api/parseMessage';
 import type { QueuedMessage, ReplyDraft } from '../../../domain/chat';
-import { isCorrection, isShortAnswer } from '../../../domain/conversation';
+import { isCorrection, isRepayment, isShortAnswer } from '../../../domain/conversation';
 import type { Session } from '../session';
-import { loadConversationState } from './conversationState';
+import { loadConversationState, type ConversationState } from './conversationState';
 import { appendReply, createRetryReply } from './replies';
 import { createReplyContext, type MessageContext } from './replyContext';
 import { respondToMessage } from './respondToMessage';
 
 /** `blocked` leaves the message pending behind the one it refers to. `stale` means it had already left the queue. */
 export type ApplyResult = { kind: 'replied'; reply: ReplyDraft } | { kind: 'blocked' } | { kind: 'stale' };
+
+function isBlocked(response: ParseResponse, state: ConversationState): boolean {
+  if (isCorrection(response)) return state.isCorrectionBlocked;
+  if (isRepayment(response)) return state.isRepaymentBlocked;
+  return isShortAnswer(response) && state.isAnswerBlocked;
+}
 
 /** Continues only when it removed the queue row, so a repeated or late response changes nothing. */
 async function replyOnce(
@@ -35,10 +41,7 @@ export function applyParseResult(
 ): Promise<ApplyResult> {
   return session.database.write(async (executor) => {
     const state = await loadConversationState(executor, queued.message);
-    const isBlocked = isCorrection(response)
-      ? state.isCorrectionBlocked
-      : isShortAnswer(response) && state.isAnswerBlocked;
-    if (isBlocked) return { kind: 'blocked' };
+    if (isBlocked(response, state)) return { kind: 'blocked' };
     return replyOnce(session, executor, queued, (context) => respondToMessage(context, state, response));
   });
 }

@@ -126,7 +126,7 @@ describe('after a message is left pending by a 503', () => {
     expect((await chat.listRows()).map(({ quotedText }) => quotedText)).toEqual([null, null, null, 'gadget']);
   });
 
-  it('holds a correction and applies it to that message', async () => {
+  it('defers a correction and applies it to that message', async () => {
     const chat = await createTestChat();
     await chat.send('tea');
     await chat.send('gadget', respondWithOutage);
@@ -140,7 +140,7 @@ describe('after a message is left pending by a 503', () => {
     expect(await listAmountsByNote(chat)).toEqual({ tea: createAmount(10), gadget: createAmount(25) });
   });
 
-  it('keeps the earlier entry when that message is discarded behind a held undo', async () => {
+  it('keeps the earlier entry when that message is discarded behind a deferred undo', async () => {
     const chat = await createTestChat();
     await chat.send('tea');
     const message = await chat.send('gadget', respondWithOutage);
@@ -154,7 +154,7 @@ describe('after a message is left pending by a 503', () => {
     expect(await chat.listTransactions()).toMatchObject([{ note: 'tea' }]);
   });
 
-  it('holds a short answer and sends it again with that message', async () => {
+  it('defers a short answer and sends it again with that message', async () => {
     const chat = await createTestChat();
     await chat.send('bought a charger', respondWithOutage);
     await chat.send('45', respondWithEntries({ amount: 45, note: '', category: 'other' }));
@@ -166,6 +166,16 @@ describe('after a message is left pending by a 503', () => {
 
     expect(getPreviousMessage(chat).text).toBe('bought a charger');
     expect(await listAmountsByNote(chat)).toEqual({ charger: createAmount(45) });
+  });
+
+  it('defers a repayment, which may settle that message', async () => {
+    const chat = await createTestChat();
+    await chat.send('Sam paid 40 for pizza, split between everyone', respondWithOutage);
+    const repayment = { kind: 'repayment', fromName: 'Me', toName: 'Sam', amount: 20, date: null };
+
+    await chat.send('I paid Sam back 20', respondWithAction(repayment));
+
+    expect((await chat.listRows()).map(({ queueStatus }) => queueStatus)).toEqual(['pending', 'pending']);
   });
 
   it('corrects the entry that was on screen, not the one that is logged meanwhile', async () => {

@@ -1,6 +1,6 @@
 import type { Executor } from '../../../db/database';
 import { listEarlierReplies } from '../../../db/queries/chatMessages';
-import { listQueueStatusesBetween } from '../../../db/queries/queuedMessages';
+import { listQueueRowsBetween } from '../../../db/queries/queuedMessages';
 import type { ChatMessage, OpenQuestion } from '../../../domain/chat';
 import {
   findAnswerableQuestion,
@@ -21,6 +21,8 @@ export interface ConversationState {
   correctionTargets: CorrectionTarget[];
   isAnswerBlocked: boolean;
   isCorrectionBlocked: boolean;
+  /** Any pending message may be the split that a repayment settles. */
+  isRepaymentBlocked: boolean;
 }
 
 export async function loadConversationState(executor: Executor, { sequence }: ChatMessage): Promise<ConversationState> {
@@ -28,15 +30,18 @@ export async function loadConversationState(executor: Executor, { sequence }: Ch
   const [lastReply] = replies;
   const correctionTargets = listCorrectionTargets(replies);
   const [target] = correctionTargets;
-  const statusesSinceReply = await listQueueStatusesBetween(executor, lastReply?.turnSequence ?? 0, sequence);
-  const statusesSinceTarget = await listQueueStatusesBetween(executor, target?.turnSequence ?? 0, sequence);
-  const adjacentReply = statusesSinceReply.length === 0 ? lastReply?.reply : undefined;
+  const queueRows = await listQueueRowsBetween(executor, 0, sequence);
+  const lastReplyTurn = lastReply?.turnSequence ?? 0;
+  const adjacentReply = queueRows.some((row) => row.sequence > lastReplyTurn) ? undefined : lastReply?.reply;
+  const hasPendingMessageAfter = (afterSequence: number): boolean =>
+    queueRows.some((row) => row.status === 'pending' && row.sequence > afterSequence);
 
   return {
     previousReply: adjacentReply !== undefined && adjacentReply.sequence < sequence ? adjacentReply : null,
     openQuestion: findAnswerableQuestion(adjacentReply),
     correctionTargets,
-    isAnswerBlocked: statusesSinceReply.includes('pending'),
-    isCorrectionBlocked: statusesSinceTarget.includes('pending'),
+    isAnswerBlocked: hasPendingMessageAfter(lastReplyTurn),
+    isCorrectionBlocked: hasPendingMessageAfter(target?.turnSequence ?? 0),
+    isRepaymentBlocked: hasPendingMessageAfter(0),
   };
 }

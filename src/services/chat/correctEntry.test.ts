@@ -7,6 +7,7 @@ import {
   respondWithEntries,
 } from '../../../tests/support/parseResults';
 import { createTestChat } from '../../../tests/support/testChat';
+import { updateTransaction } from '../transaction/writeTransaction';
 import { restoreEntry } from './undoEntry';
 
 const respondWithUndo = respondWithAction({ kind: 'undo' });
@@ -77,6 +78,27 @@ describe('a correction', () => {
     await chat.send('make that 50', respondWithCorrection({ amount: 50 }));
 
     expect(await chat.listTransactions()).toMatchObject([{ amount: createAmount(20) }]);
+  });
+
+  it.each(['taxi 30', 'تاكسي ٣٠'])('keeps the earlier entry when "%s" was not understood', async (text) => {
+    const chat = await createChatWithEntries('rent');
+    await chat.send(text, respondUnclear('notUnderstood'));
+
+    await chat.send('make that 35', respondWithCorrection({ amount: 35 }));
+
+    expect(await chat.listTransactions()).toMatchObject([{ amount: createAmount(10) }]);
+  });
+
+  it('moves a recategorized share back to the category of its split', async () => {
+    const chat = await createChatWithSplit();
+    const [{ id }] = await chat.listTransactions();
+    await chat.session.database.write((executor) =>
+      updateTransaction(chat.session, executor, id, { categoryId: 'fun' })
+    );
+
+    await chat.send('that was dining', respondWithCorrection({ category: 'dining' }));
+
+    expect(await chat.listTransactions()).toMatchObject([{ categoryId: 'dining' }]);
   });
 
   it('changes nothing in an empty chat', async () => {

@@ -1,6 +1,6 @@
 import { replaceAttachment } from '../../../db/queries/chatMessages';
 import { findSettlement } from '../../../db/queries/settlements';
-import { findSplitExpense } from '../../../db/queries/splitExpenses';
+import { findShareTransaction, findSplitExpense } from '../../../db/queries/splitExpenses';
 import { findTransaction } from '../../../db/queries/transactions';
 import type { ChatAction } from '../../../domain/api/parseMessage';
 import { toInstant, toLocalTime } from '../../../domain/calendar';
@@ -77,6 +77,9 @@ async function correctSplit(context: ReplyContext, id: string, correction: Corre
     excluded: correction.excluded ?? undefined,
   };
   await updateSplitExpense(session, executor, { id, changes });
+  // The share can have its own category, which it keeps unless the category of the expense changes.
+  const share = category && (await findShareTransaction(executor, id));
+  if (share) await updateTransaction(session, executor, share.id, { categoryId: changes.categoryId });
   return {
     text: t('chat.reply.splitUpdated'),
     mood: 'neutral',

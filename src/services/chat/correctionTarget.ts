@@ -1,5 +1,5 @@
 import type { Executor } from '../../../db/database';
-import { listQueueStatusesBetween } from '../../../db/queries/queuedMessages';
+import { listQueueRowsBetween } from '../../../db/queries/queuedMessages';
 import { findSplitExpense } from '../../../db/queries/splitExpenses';
 import { findTransaction } from '../../../db/queries/transactions';
 import { toLocalDate } from '../../../domain/calendar';
@@ -41,10 +41,6 @@ export async function findCorrectionTarget(
 ): Promise<CorrectionTarget | null> {
   const target = itemName ? await findNamedTarget(context, targets, itemName) : targets[0];
   if (target === undefined) return null;
-  const statuses = await listQueueStatusesBetween(
-    context.executor,
-    target.turnSequence,
-    context.queued.message.sequence
-  );
-  return statuses.length === 0 ? target : null;
+  const queueRows = await listQueueRowsBetween(context.executor, target.turnSequence, context.queued.message.sequence);
+  return queueRows.length === 0 ? target : null;
 }

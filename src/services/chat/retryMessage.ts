@@ -3,7 +3,7 @@ import { deleteChatMessage, findChatMessage } from '../../../db/queries/chatMess
 import {
   deleteQueuedMessage,
   insertQueuedMessage,
-  listQueueStatusesBetween,
+  listQueueRowsBetween,
   updateQueueStatus,
 } from '../../../db/queries/queuedMessages';
 import { getTranslator } from '../../locales/i18n';
@@ -35,8 +35,8 @@ export async function discardMessage(session: Session, executor: Executor, messa
   const queueRow = await deleteQueuedMessage(executor, messageId);
   if (message === null || queueRow === null) return;
 
-  const laterStatuses = await listQueueStatusesBetween(executor, message.sequence, Number.MAX_SAFE_INTEGER);
-  if (!laterStatuses.includes('pending')) return deleteChatMessage(executor, messageId);
+  const laterRows = await listQueueRowsBetween(executor, message.sequence, Number.MAX_SAFE_INTEGER);
+  if (!laterRows.some(({ status }) => status === 'pending')) return deleteChatMessage(executor, messageId);
 
   const reply = createRetryReply(getTranslator(message.language)('chat.reply.discarded'), queueRow.tz);
   await appendReply(session, executor, reply, message.language, messageId);
