@@ -10,12 +10,15 @@ import {
 import { createTestSession } from '../../../tests/support/testSession';
 import { appendReply } from '../chat/replies';
 import { removeMember } from '../groups/members';
+import { updateTransaction } from '../transaction/writeTransaction';
 import { restoreSplit, undoSplit } from './undoSplit';
 
 let session, group, location;
 
-async function undoNewSplit(amount) {
+async function undoNewSplit(amount, shareChanges = {}) {
   const { id: splitExpenseId } = await addSplitExpense(session, group, { amount, excluded: true });
+  const [share] = await readTransactions(session);
+  await session.database.write((executor) => updateTransaction(session, executor, share.id, shareChanges));
   const reply = { text: 'Split', mood: 'happy', attachments: [{ kind: 'splitExpense', splitExpenseId }] };
   await session.database.write((executor) => appendReply(session, executor, reply, 'en'));
   const [{ message }] = await session.database.read((executor) => listChatHistory(executor, 1));
@@ -48,6 +51,14 @@ it('restores shares of 15.25 after a change to a currency without decimals', asy
   await runService(session, restoreSplit, location);
 
   expect(await readTransactions(session)).toMatchObject([{ amount: createAmount(15.25) }]);
+});
+
+it('restores the category that the user gave the share', async () => {
+  await undoNewSplit(30, { categoryId: 'fun' });
+
+  await runService(session, restoreSplit, location);
+
+  expect(await readTransactions(session)).toMatchObject([{ categoryId: 'fun' }]);
 });
 
 it('refuses to restore after a participant is deleted', async () => {

@@ -20,7 +20,11 @@ export async function undoSplit(
   if (expense === null) return null;
 
   const { id: _id, ...fields } = expense;
-  const undoneExpense = { ...fields, excluded: share?.excluded ?? false };
+  const undoneExpense = {
+    ...fields,
+    categoryId: share?.categoryId ?? fields.categoryId,
+    excluded: share?.excluded ?? false,
+  };
   await replaceAttachment(executor, messageId, attachmentIndex, {
     kind: 'splitExpense',
     splitExpenseId,
