@@ -26,6 +26,19 @@ describe('openDatabase', () => {
     await expect(openDatabase(connection)).rejects.toThrow('user_version=999');
   });
 
+  it('leaves the bytes of a database unchanged when it cannot be opened', async () => {
+    const { session } = await createTestSession();
+    const { databaseFiles } = session.dependencies;
+    await addTransaction(session);
+    const connection = await databaseFiles.open(session.user.uid);
+    await connection.executeScript('PRAGMA user_version = 999');
+    const expectedBytes = await databaseFiles.exportFile(session.user.uid);
+
+    await expect(restartSession(session)).rejects.toThrow();
+
+    expect(await databaseFiles.exportFile(session.user.uid)).toEqual(expectedBytes);
+  });
+
   it('enforces foreign keys', async () => {
     const { session } = await createTestSession();
 

@@ -24,7 +24,7 @@ async function loadStatus({ budget, entries = [], today = '2027-04-01', startDat
 }
 
 describe('daily allowance', () => {
-  it('rolls a leftover of 30 into the remaining 29 days', async () => {
+  it('carries a remainder of 30 forward to the remaining 29 days', async () => {
     const status = await loadStatus({
       budget: CAP_50,
       entries: [createExpense(20, '2027-04-01')],

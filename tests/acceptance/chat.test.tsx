@@ -36,7 +36,7 @@ it('check 1: logs 20 on groceries with a happy mascot and shows 30 left today', 
   expect(await findOnAllowanceCard(/^You can still spend today, \$30\.00/)).toBeOnTheScreen();
 });
 
-it('check 2: rolls the leftover into an allowance of 51.03 on day 2', async () => {
+it('check 2: carries the remainder forward to an allowance of 51.03 on day 2', async () => {
   const app = await renderSignedInApp({ settings: createDailyCapSettings(50) });
   await logByChat('spent 20 on groceries');
   await openTab('Home');

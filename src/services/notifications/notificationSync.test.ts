@@ -152,7 +152,7 @@ describe('overspend alert with a daily cap of 50', () => {
     expect(notifier.alerts).toHaveLength(1);
   });
 
-  it('is not used up while permission is denied', async () => {
+  it('stores no alert date while permission is denied', async () => {
     const { session, notifier } = await startSession(SETTINGS);
     notifier.isAllowed = false;
     await addExpense(session, 60);
