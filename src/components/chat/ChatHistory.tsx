@@ -62,8 +62,8 @@ function HistorySkeleton(): ReactNode {
 /** Memoized, so that typing in the composer renders no message row. */
 export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHistoryProps): ReactNode {
   const { query, loadOlderRows } = useChatPage();
-  const answeredMessageId = useReplyFeedback();
   const { isShort } = useWindowSizeClass();
+  useReplyFeedback();
 
   return (
     <QueryBoundary query={query} fallback={<HistorySkeleton />} isCompact={isShort}>
@@ -71,7 +71,7 @@ export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHi
         rows.length === 0 ? (
           <Welcome onSelectExample={onSelectExample} />
         ) : (
-          <MessageList rows={rows} answeredMessageId={answeredMessageId} onLoadOlderRows={loadOlderRows} />
+          <MessageList rows={rows} onLoadOlderRows={loadOlderRows} />
         )
       }
     </QueryBoundary>

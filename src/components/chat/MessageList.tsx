@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,9 +16,11 @@ const CONTENT_POSITION = { startRenderingFromBottom: true };
 interface MessageListProps {
   /** Oldest first. */
   rows: ChatRow[];
-  /** The user message whose reply plays the arrival animations. */
-  answeredMessageId: string | undefined;
   onLoadOlderRows: () => void;
+}
+
+function renderRow({ item }: { item: ChatRow }): ReactElement {
+  return <MessageRow row={item} />;
 }
 
 function getRowKey({ message }: ChatRow): string {
@@ -29,7 +31,7 @@ function getRowType({ message }: ChatRow): string {
   return `${message.role}.${message.attachments[0]?.kind ?? 'text'}`;
 }
 
-export function MessageList({ rows, answeredMessageId, onLoadOlderRows }: MessageListProps): ReactNode {
+export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
@@ -44,7 +46,7 @@ export function MessageList({ rows, answeredMessageId, onLoadOlderRows }: Messag
         ref={listRef}
         testID="chat-messages"
         data={rows}
-        renderItem={({ item }) => <MessageRow row={item} isNew={item.message.replyToId === answeredMessageId} />}
+        renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListFooterComponent={ThinkingBubble}

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useMessageQueueState } from '../../hooks/chat/useMessageQueueState';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ChatRow } from '../../services/chat/chatPage';
 import { SPACING } from '../../theme/tokens';
@@ -11,16 +12,16 @@ import { UserMessage } from './UserMessage';
 
 interface MessageRowProps {
   row: ChatRow;
-  isNew: boolean;
 }
 
-/** Every commit reloads the page into new objects, so rows are compared by value. */
+/** A row is a new object whenever its index in the page changes, so rows are compared by value. */
 function arePropsEqual(previous: MessageRowProps, next: MessageRowProps): boolean {
   return replaceEqualDeep(previous, next) === previous;
 }
 
-export const MessageRow = memo(function MessageRow({ row, isNew }: MessageRowProps): ReactNode {
+export const MessageRow = memo(function MessageRow({ row }: MessageRowProps): ReactNode {
   const { formatRelativeDay } = useFormatters();
+  const isNew = useMessageQueueState(({ answeredMessageId }) => answeredMessageId === row.message.replyToId);
 
   return (
     <View style={styles.row}>

@@ -9,8 +9,7 @@ import { DURATIONS_MS, SPACING } from '../../theme/tokens';
 import { MascotBubble } from '../ui/MascotBubble';
 import { MessageText } from './MessageText';
 
-/** The delay keeps the bubble from flashing before a fast reply. */
-const ENTERING = FadeIn.delay(DURATIONS_MS.short).duration(DURATIONS_MS.short);
+const ENTERING = FadeIn.duration(DURATIONS_MS.short);
 
 function ProcessingLine({ language }: { language: Language }): ReactNode {
   const text = useProcessingText(language);

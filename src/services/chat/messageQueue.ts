@@ -24,6 +24,8 @@ export interface MessageQueueState {
   processingLanguage: Language | null;
   /** Messages sent while online whose first attempt has not ended. They are not shown as pending. */
   liveMessageIds: readonly string[];
+  /** The user message that got the latest reply. */
+  answeredMessageId: string | undefined;
   /** Why the last flush left messages pending. */
   failure: 'server' | 'storage' | null;
 }
@@ -49,6 +51,7 @@ export function createMessageQueue(session: Session): MessageQueue {
   const { setState, ...store } = createStore<MessageQueueState>(() => ({
     processingLanguage: null,
     liveMessageIds: [],
+    answeredMessageId: undefined,
     failure: null,
   }));
   const replyListeners = new Set<(event: ReplyEvent) => void>();
@@ -63,6 +66,7 @@ export function createMessageQueue(session: Session): MessageQueue {
   function publishReply(message: ChatMessage, { text, mood }: ReplyDraft): void {
     const isVoice = message.audioDurationSec !== null;
     const event = { userMessageId: message.id, isVoice, text, language: message.language, mood };
+    setState({ answeredMessageId: message.id });
     replyListeners.forEach((listener) => listener(event));
   }
 
