@@ -90,6 +90,10 @@ export function isMoneyVerb(token: Token | undefined): boolean {
   return hasRole(token, ...MONEY_VERB_ROLES);
 }
 
+export function isPastVerb(token: Token | undefined): boolean {
+  return isMoneyVerb(token) && !hasRole(token, 'plan', 'baseVerb');
+}
+
 export function isSeparator(token: Token | undefined): boolean {
   return hasRole(token, 'separator', 'conjunction', 'sentenceBreak', 'questionMark');
 }

@@ -32,6 +32,13 @@ function readElapsedTime(tokens: Tokens, index: number, now: LocalDateTime): Tok
   return { endIndex, fields: { dateTime: subtractDuration(duration.minutes, now) } };
 }
 
+/** Reads "in 3 days" and "بعد اسبوعين". A shorter duration usually continues a story: "بعد ساعة". */
+function readFutureDuration(tokens: Tokens, index: number): TokenMatch | null {
+  const duration = hasRole(tokens[index], 'futurePrefix') ? readDuration(tokens, index + 1) : null;
+  if (!duration || duration.minutes <= MINUTES_PER_DAY) return null;
+  return { endIndex: duration.endIndex, fields: { dateTime: { problem: 'plan' } } };
+}
+
 function resolveWeekday(weekday: number, modifier: Token | undefined, today: LocalDate): DateReference {
   if (hasRole(modifier, 'next', 'future')) return { problem: 'plan' };
   const dayDifference = getWeekday(today) - weekday;
@@ -86,6 +93,7 @@ export function parseDates(tokens: Tokens, now: LocalDateTime): Token[] {
     tokens,
     (index) =>
       readElapsedTime(tokens, index, now) ??
+      readFutureDuration(tokens, index) ??
       readWeekday(tokens, index, now.date) ??
       readNumericDate(tokens, index, now.date) ??
       readHijriDate(tokens, index) ??

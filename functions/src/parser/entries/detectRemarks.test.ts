@@ -11,6 +11,26 @@ describe('remarks that hold an amount', () => {
     ['a balance after "got"', 'got 20 dollars to last the week'],
     ['an unknown auxiliary', 'itching to buy a couch for 300'],
     ['an unknown sentence', 'zorba blorp snarf quux frobs the taxi 20'],
+    ['a hedge', 'new tires probably 600'],
+    ['an Arabic hedge', 'غالبا 200 للدكتور'],
+    ['a reported price', 'سمعت ان الايفون ب 5000'],
+    ['a wish', 'wishlist airpods 180'],
+    ['an unpaid bill', 'water bill overdue 60'],
+    ['a bill that is owed', 'عليا فاتورة 400'],
+    ['a bound before the amount', 'short 200 on rent'],
+    ['a bound after the amount', '50 short for the electric bill'],
+    ['a recurring price', 'rent 1200 a month'],
+    ['an Arabic recurring price', 'النادي 250 بالشهر'],
+    ['a contrasting clause', 'the shoes were 55 but they pinched'],
+    ['an unknown predicate', 'المكيف خربان 250'],
+    ['a comment on the price of a definite item', 'الجاكيت ب 400 زوربا'],
+    ['an unknown present-tense verb', 'يحسبون التذكرة ب 500'],
+    ['an unknown future verb', 'سأزور الطبيب 200'],
+    ['a future verb before a hedge', 'بصلح المضخه الاسبوع الجاي يمكن 30'],
+    ['a duration from now', 'dentist in two weeks 150'],
+    ['an Arabic duration from now', 'الدكتور بعد اسبوعين 300'],
+    ['a postponed payment', 'paying rent later 1200'],
+    ['a hedged amount beside an entry', 'coffee 4, zorba maybe 9'],
   ])('logs nothing for %s', (_, text) => {
     expect(parseEntryAmounts(text)).toEqual([]);
   });
@@ -21,6 +41,14 @@ describe('remarks that hold an amount', () => {
     ['zorba top up 20 for the bus', 20],
     ['2 كيلو لحم الكيلو ب 60', 120],
     ['صار بنشر ب 20', 20],
+    ['spent maybe 30 on dinner', 30],
+    ['paid the overdue water bill 60', 60],
+    ['short taxi ride 8', 8],
+    ['spent 200 in 3 days', 200],
+    ['later lunch 12', 12],
+    ['اشتريت جاكيت ب 400 غالي', 400],
+    ['على الكهرباء 400', 400],
+    ['غدا مع ياسر 50', 50],
   ])('still reads "%s" as %d', (text, amount) => {
     expect(parseEntryAmounts(text)).toEqual([amount]);
   });

@@ -1,8 +1,30 @@
-import { containsRole, findClauseBounds, hasRole, isMoneyVerb, isNoun, isUnknownWord, type Tokens } from '../token';
+import {
+  containsRole,
+  findClauseBounds,
+  hasRole,
+  isArabic,
+  isMoneyVerb,
+  isNoun,
+  isPastVerb,
+  isUnknownWord,
+  type Token,
+  type Tokens,
+} from '../token';
+import { ARABIC_ARTICLE } from '../words/wordForms';
 import type { Segment } from './splitSegments';
 
 /** With no money verb, more unknown words than this are a sentence and not the name of an item. */
 const MAX_UNKNOWN_WORD_COUNT = 4;
+/** A third-person present verb, or "I will": "يحتاج", "بيقولوا", "سأزور". Few nouns have these forms. */
+const ARABIC_NON_PAST_VERB = /^(ي.{3,}|بي.{2,}وا|سأ[^ل].+)$/;
+
+function isDefinite(token: Token | undefined): boolean {
+  return isNoun(token) && token?.key.startsWith(ARABIC_ARTICLE) === true;
+}
+
+function hasQuantity(tokens: Tokens): boolean {
+  return tokens.some((token) => token.number && !token.money);
+}
 
 /** True for "7 for a pint is robbery" and "bus 42 was late", whose amount is part of the subject. */
 function isAmountInSubject({ tokens, amountIndex }: Segment): boolean {
@@ -13,14 +35,59 @@ function isAmountInSubject({ tokens, amountIndex }: Segment): boolean {
 
 /** True for a unit price with no quantity: "الطماطم ب 12 للكيلو". */
 function isUnitPrice({ tokens }: Segment): boolean {
-  return containsRole(tokens, 'rate') && !tokens.some((token) => token.number && !token.money);
+  return containsRole(tokens, 'rate') && !hasQuantity(tokens);
 }
 
-/** True for "علي 500 لأحمد". */
+/** True for "rent 1200 a month" and "النادي 250 بالشهر". */
+function isRecurringPrice({ tokens, amountIndex }: Segment): boolean {
+  if (hasQuantity(tokens)) return false;
+  const [marker, period] = tokens.slice(amountIndex + 1);
+  if (isArabic(marker))
+    return hasRole(marker, 'pricePrefix', 'purposeMarker') && period?.term?.period !== undefined && !period.dateTime;
+  return hasRole(marker, 'article') && (hasRole(period, 'unit') || period?.term?.durationMinutes !== undefined);
+}
+
+/** True for "علي 500 لأحمد" and "عليا فاتورة 400", but not for "على الكهرباء 400". */
 function isDebt({ tokens, amountIndex }: Segment): boolean {
-  return (
-    hasRole(tokens[amountIndex - 1], 'debtPrefix') && findClauseBounds(tokens, amountIndex).start === amountIndex - 1
-  );
+  const [prefix, debt] = tokens.slice(findClauseBounds(tokens, amountIndex).start);
+  const isBill = debt?.term?.category === 'bills' && !isDefinite(debt);
+  return hasRole(prefix, 'debtPrefix') && (debt === tokens[amountIndex] || isBill);
+}
+
+/** True for "flights under 300" and "200 short on rent". */
+function isBound({ tokens, amountIndex }: Segment): boolean {
+  return hasRole(tokens[amountIndex - 1], 'bound') || hasRole(tokens[amountIndex + 1], 'boundSuffix');
+}
+
+/** True for "the shoes were 55 but they pinched", whose last clause may take back the purchase. */
+function endsInContrast({ tokens, amountIndex }: Segment): boolean {
+  const contrastIndex = tokens.findIndex((token, index) => index > amountIndex && hasRole(token, 'contrast'));
+  const clause = contrastIndex === -1 ? [] : tokens.slice(contrastIndex + 1);
+  const isAboutMember = clause[0]?.term?.memberName !== undefined;
+  return !isAboutMember && clause.some((token) => isUnknownWord(token) || hasRole(token, 'negator'));
+}
+
+/**
+ * True for "المكيف خربان 250". An Arabic adjective repeats the article of its noun, so an unknown word without one is
+ * a predicate, unless it starts with the preposition ل.
+ */
+function hasUnknownPredicate({ tokens, amountIndex }: Segment): boolean {
+  const isPredicate = (token: Token, index: number): boolean =>
+    isUnknownWord(token) && !isDefinite(token) && !token.key.startsWith('ل') && isDefinite(tokens[index - 1]);
+  return isDefinite(tokens[0]) && tokens.slice(0, amountIndex).some(isPredicate);
+}
+
+/** True for "الجاكيت ب 400 نار": the price of a definite item, with a comment that the rules cannot read. */
+function isCommentedPrice({ tokens, amountIndex }: Segment): boolean {
+  const isPriced = isDefinite(tokens[0]) && hasRole(tokens[amountIndex - 1], 'pricePrefix');
+  return isPriced && tokens.slice(amountIndex).some(isUnknownWord);
+}
+
+/** True for "الحلاق ياخذ 50". A word after a preposition is a name: "غدا مع ياسر 50". */
+function hasUnknownNonPastVerb({ tokens, amountIndex }: Segment): boolean {
+  const isVerb = (token: Token, index: number): boolean =>
+    isUnknownWord(token) && ARABIC_NON_PAST_VERB.test(token.text) && (index === 0 || isDefinite(tokens[index - 1]));
+  return tokens.slice(0, amountIndex).some(isVerb);
 }
 
 function isUnknownSentence({ tokens, amountIndex }: Segment): boolean {
@@ -37,12 +104,25 @@ function hasUnknownAuxiliary(tokens: Tokens, verbIndex: number): boolean {
   return hasObject && (isUnknownWord(auxiliary) || hasRole(auxiliary, 'copula'));
 }
 
-const VERBLESS_REMARK_TESTS = [isAmountInSubject, isUnitPrice, isDebt, isUnknownSentence];
+const VERBLESS_REMARK_TESTS = [
+  isAmountInSubject,
+  isUnitPrice,
+  isRecurringPrice,
+  isDebt,
+  isBound,
+  endsInContrast,
+  hasUnknownPredicate,
+  isCommentedPrice,
+  hasUnknownNonPastVerb,
+  isUnknownSentence,
+];
 
-/** True when the segment has no restraint marker, but its structure is that of a remark and not of an entry. */
+/** True when the words or the structure of the segment leave open whether money moved. */
 export function isRemark(segment: Segment): boolean {
   const { tokens, amountIndex } = segment;
   if (containsRole(tokens, 'logCommand', 'workCost', 'reimbursement', 'split', 'halves')) return false;
+  // The "maybe" of "20 maybe 25" joins a range, which has its own question.
+  if (containsRole(tokens, 'remark') && !tokens.some(isPastVerb) && !segment.money.problem) return true;
   if (!tokens.some(isMoneyVerb)) return VERBLESS_REMARK_TESTS.some((test) => test(segment));
   const verbIndex = tokens.findIndex(isMoneyVerb);
   return verbIndex < amountIndex && hasUnknownAuxiliary(tokens, verbIndex);

@@ -1,5 +1,14 @@
 import type { UnclearReason } from '../../../../domain/api/parseMessage';
-import { containsRole, findClauseBounds, hasRole, isMoneyVerb, isNoun, type Token, type Tokens } from '../token';
+import {
+  containsRole,
+  findClauseBounds,
+  hasRole,
+  isMoneyVerb,
+  isNoun,
+  isPastVerb,
+  type Token,
+  type Tokens,
+} from '../token';
 import { isRemark } from './detectRemarks';
 import type { Segment } from './splitSegments';
 
@@ -12,6 +21,10 @@ export function isNegation(tokens: Tokens, index: number): boolean {
   const next = tokens[index + 1];
   const object = hasRole(next, 'stopword', 'hesitation', 'recipientMarker') ? tokens[index + 2] : next;
   return isMoneyVerb(object) || (object?.money !== undefined && !hasRole(tokens[index], 'approximator'));
+}
+
+function isPastPayment(token: Token): boolean {
+  return hasRole(token, 'payVerb', 'buyVerb') && !hasRole(token, 'plan');
 }
 
 function isPlan(tokens: Tokens, index: number): boolean {
@@ -32,7 +45,7 @@ function governsAmount(segment: Segment, isMarker: (token: Token, index: number)
   if (markerIndex === -1 || isOverridden(segment, markerIndex)) return false;
   // In "paid for the course I want to take, 50", the marker describes the item.
   const clauseStart = findClauseBounds(segment.tokens, markerIndex).start;
-  return !containsRole(segment.tokens.slice(clauseStart, markerIndex), 'payVerb', 'buyVerb');
+  return !segment.tokens.slice(clauseStart, markerIndex).some(isPastPayment);
 }
 
 function isQuestion({ tokens, amountIndex }: Segment): boolean {
@@ -61,12 +74,19 @@ function isNegated(segment: Segment): boolean {
   });
 }
 
+/** "later" is in the future in "paying rent later", but not in "coffee 4, later lunch 12". */
+function isFutureDate(tokens: Tokens, index: number): boolean {
+  const isPostponed =
+    hasRole(tokens[index], 'postponement') && (isNoun(tokens[index - 1]) || index === tokens.length - 1);
+  return isPostponed || tokens[index]?.dateTime?.problem === 'plan';
+}
+
 /** "tomorrow" dates the payment unless the verb is in the past: "booked a hotel, arriving tomorrow". */
 function isDatedInFuture({ tokens, amountIndex }: Segment): boolean {
-  const futureIndex = tokens.findIndex((token) => token.dateTime?.problem === 'plan');
+  const futureIndex = tokens.findIndex((_, index) => isFutureDate(tokens, index));
   if (futureIndex === -1 || containsRole(tokens, 'completedVerb', 'reimbursement', 'repayment')) return false;
   const verbIndex = tokens.slice(0, amountIndex).findIndex(isMoneyVerb);
-  return verbIndex === -1 || futureIndex < verbIndex || hasRole(tokens[verbIndex], 'baseVerb');
+  return verbIndex === -1 || futureIndex < verbIndex || !isPastVerb(tokens[verbIndex]);
 }
 
 /** True for "rent 1200 is due" and "shoes 80, will buy them". In "taxi 40, work will repay it", the taxi is paid. */

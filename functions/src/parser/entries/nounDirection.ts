@@ -35,7 +35,10 @@ function isFromOtherParty({ tokens, amountIndex }: Segment): boolean {
 /** "refund from Amazon" is income, but an income noun can also describe a cost: "commission fee", "maid's salary". */
 function classifyIncomeNoun(tokens: Tokens): Direction {
   if (hasPersonAfter(tokens, 'recipientMarker') || containsRole(tokens, 'employee')) return 'expense';
-  const next = tokens[tokens.findIndex((token) => hasRole(token, 'incomeNoun')) + 1];
+  const index = tokens.findIndex((token) => hasRole(token, 'incomeNoun'));
+  const [previous, noun, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  // "my brother's salary" and "راتب اخوي" are someone else's.
+  if (noun?.term?.category === 'salary' && hasRole(isArabic(noun) ? next : previous, 'person')) return 'unclear';
   return hasRole(next, 'charge') && !isArabic(next) ? 'expense' : 'income';
 }
 

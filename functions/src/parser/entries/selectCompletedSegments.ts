@@ -1,5 +1,6 @@
 import { isItem } from '../amounts/candidate';
 import { isMoneyVerb, isSeparator } from '../token';
+import { isRemark } from './detectRemarks';
 import { findRestraint, type Restraint } from './findRestraint';
 import { createRejection, type Rejection } from './rejection';
 import type { Segment } from './splitSegments';
@@ -19,7 +20,9 @@ export function selectCompletedSegments(segments: readonly Segment[]): Segment[]
     const isContinuation: boolean = restraint !== 'notUnderstood' && !segment.tokens.some(isMoneyVerb);
     restraint = findRestraint(segment) ?? (isContinuation ? restraint : null);
     // The coffee of "coffee is 5 and lunch 12" may be an entry, so it cannot be dropped silently.
-    if (restraint === 'notUnderstood' && segment.tokens.some(isItem)) return rejectSegment(restraint, segment);
+    if (restraint === 'notUnderstood' && (segment.tokens.some(isItem) || isRemark(segment))) {
+      return rejectSegment(restraint, segment);
+    }
     if (restraint === null) completed.push(segment);
     else firstRejection ??= rejectSegment(restraint, segment);
   }

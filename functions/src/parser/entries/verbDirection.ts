@@ -3,6 +3,7 @@ import {
   findClauseBounds,
   hasCategory,
   hasRole,
+  isArabic,
   isMoneyVerb,
   isNoun,
   isUnknownWord,
@@ -18,6 +19,7 @@ import {
   type Direction,
 } from './nounDirection';
 import type { Segment } from './splitSegments';
+import { findSubject, isThirdPartyTransaction } from './verbSubject';
 
 /** A transfer verb with more tokens than this before the amount may have another object: "sent me to the store…". */
 const MAX_TRANSFER_DISTANCE = 8;
@@ -52,23 +54,6 @@ function classifyGetVerb(segment: Segment, verbIndex: number): Direction {
   return containsRole(between, 'article') ? 'unclear' : 'income';
 }
 
-/** Returns the word before the verb when its phrase opens the clause, unlike that of "after work paid 20". */
-function findSubject(tokens: Tokens, verbIndex: number): Token | undefined {
-  // An Arabic subject can follow a verb that is only third-person: "دفع العميل 1500".
-  const [verb, next] = [tokens[verbIndex], tokens[verbIndex + 1]];
-  if (hasRole(verb, 'thirdPerson') && !hasRole(verb, 'firstPerson') && isPerson(next)) return next;
-
-  const before = tokens.slice(findClauseBounds(tokens, verbIndex).start, verbIndex).filter((token) => !token.dateTime);
-  const determinerIndex = before.findLastIndex((token) => hasRole(token, 'determiner', 'article'));
-  const phraseStart = determinerIndex === -1 ? before.length - 1 : determinerIndex;
-  const governor = before[phraseStart - 1];
-  const isGoverned =
-    determinerIndex === -1
-      ? governor !== undefined
-      : hasRole(governor, 'stopword', 'withMarker', 'purposeMarker', 'recipientMarker', 'sourceMarker');
-  return isGoverned ? undefined : before.at(-1);
-}
-
 /** True for "paid me" and "sent it to me". */
 function isToSelf(tokens: Tokens, verbIndex: number): boolean {
   const clause = tokens.slice(verbIndex, findClauseBounds(tokens, verbIndex).end);
@@ -84,6 +69,13 @@ function hasUnknownSubject({ tokens, amountIndex }: Segment, verbIndex: number):
   return (
     hasRole(verb, 'transferVerb') && (!hasRole(verb, 'payVerb') || hasRole(tokens[amountIndex + 1], 'purposeMarker'))
   );
+}
+
+/** True for "mom sent my brother 200" and "he gave her 50". */
+function hasOtherRecipient(tokens: Tokens, verbIndex: number): boolean {
+  const isRecipientNext = hasRole(findNextContent(tokens, verbIndex), 'person') && !isArabic(tokens[verbIndex]);
+  const isPronounNext = hasRole(tokens[verbIndex + 1], 'payerPronoun') && tokens[verbIndex + 2]?.money !== undefined;
+  return isRecipientNext || isPronounNext || hasPersonAfter(tokens, 'recipientMarker');
 }
 
 /** Decides "paid", "sent" and "bought" by their subject and object. */
@@ -105,9 +97,13 @@ function classifyOutgoingVerb(segment: Segment, verbIndex: number): Direction {
   const isPurchase = (token: Token): boolean => isExpenseItem(token) && token.term?.category !== 'bills';
   if (hasRole(verb, 'payVerb') && isTransfer && tokens.slice(verbIndex, segment.amountIndex).some(isPurchase))
     return 'unclear';
-  if (isTransfer && (hasRole(subject, 'incomeSource') || !hasRole(verb, 'payVerb'))) return 'income';
+  if (isTransfer && (hasRole(subject, 'incomeSource') || !hasRole(verb, 'payVerb'))) {
+    return hasOtherRecipient(tokens, verbIndex) ? 'unclear' : 'income';
+  }
   // Someone else's purchase is unclear, but "the landlord charged 50" is the user's expense.
-  return isTransfer || hasRole(verb, 'buyVerb', 'completedVerb') ? 'unclear' : 'expense';
+  return hasRole(verb, 'chargeVerb') && !tokens.slice(verbIndex, segment.amountIndex).some(isPurchase)
+    ? 'expense'
+    : 'unclear';
 }
 
 /** "returned" and the Egyptian "بعت" are income when their object is goods, and a transfer when it is money. */
@@ -136,6 +132,7 @@ export function classifyByVerb(segment: Segment): Direction | null {
   const verbIndex = findVerbIndex(segment);
   const verb = segment.tokens[verbIndex];
   if (!verb) return null;
+  if (isThirdPartyTransaction(segment, verbIndex)) return 'unclear';
   if (hasRole(verb, 'sellVerb')) return classifySellVerb(segment, verbIndex);
   if (hasRole(verb, 'incomeVerb')) return classifyIncomeVerb(segment, verbIndex);
   return hasRole(verb, 'getVerb') ? classifyGetVerb(segment, verbIndex) : classifyOutgoingVerb(segment, verbIndex);

@@ -56,6 +56,7 @@ type TimeRole =
   | 'hijriMonth'
   | 'agoPrefix'
   | 'agoSuffix'
+  | 'futurePrefix' // Before a duration, gives a future date: "in".
   | 'previous' // "last".
   | 'next'
   | 'future' // "tomorrow".
@@ -64,6 +65,7 @@ type TimeRole =
 type DirectionRole =
   | 'payVerb' // Its object is money: "spent".
   | 'buyVerb' // Its object is goods: "ordered".
+  | 'chargeVerb' // A `payVerb` whose subject takes the user's money: "charged".
   | 'getVerb' // Income when its object is money, else an expense: "got".
   | 'findVerb' // A `getVerb` whose priced object may not have been bought: "found".
   | 'transferVerb' // Its direction depends on its subject and object: "sent".
@@ -99,6 +101,11 @@ type RestraintRole =
   | 'approximator' // Negates a verb, but only rounds an amount: "almost".
   | 'cancellation' // Negates the entry on its own: "waived".
   | 'statement' // Introduces a figure that is not a transaction: "budget".
+  | 'remark' // Without a past-tense verb, leaves open whether money moved: "probably", "overdue".
+  | 'bound' // A `remark` only directly before the amount: "under".
+  | 'boundSuffix' // A `remark` only directly after the amount: "short".
+  | 'contrast' // The clause after it may take back the entry: "but".
+  | 'postponement' // A future date, except at the start of a clause: "later".
   | 'instruction' // A `statement`, except as the last noun of a compound: "set", "Lego set".
   | 'balance' // A `statement`, even after "got": "to last".
   | 'debtPrefix' // Opens a debt when an amount follows: "عليا".

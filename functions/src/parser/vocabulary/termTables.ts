@@ -9,6 +9,7 @@ import { ARABIC_DISHES } from './ar/regional/dishes';
 import { ARABIC_GOODS } from './ar/regional/goods';
 import { ARABIC_GROCERIES } from './ar/regional/groceries';
 import { ARABIC_SERVICES } from './ar/regional/services';
+import { ARABIC_REMARKS } from './ar/remarks';
 import { ARABIC_TIME } from './ar/time';
 import { CURRENCIES } from './currencies';
 import { ENGLISH_CONVERSATION } from './en/conversation';
@@ -26,6 +27,7 @@ import { ENGLISH_INGREDIENTS } from './en/regional/ingredients';
 import { ENGLISH_PASTIMES } from './en/regional/pastimes';
 import { ENGLISH_TRANSPORT } from './en/regional/transport';
 import { ENGLISH_UTILITIES } from './en/regional/utilities';
+import { ENGLISH_REMARKS } from './en/remarks';
 import { ENGLISH_TIME } from './en/time';
 import { SYMBOLS } from './symbols';
 import type { TermTable } from './termTable';
@@ -51,6 +53,7 @@ export const TERM_TABLES: readonly TermTable[] = [
   SYMBOLS,
   CURRENCIES,
   ENGLISH_GRAMMAR,
+  ENGLISH_REMARKS,
   ENGLISH_NUMBERS,
   ENGLISH_TIME,
   ENGLISH_DIRECTION,
@@ -59,6 +62,7 @@ export const TERM_TABLES: readonly TermTable[] = [
   ENGLISH_LIVING,
   ENGLISH_LEISURE,
   ARABIC_GRAMMAR,
+  ARABIC_REMARKS,
   ARABIC_NUMBERS,
   ARABIC_TIME,
   ARABIC_DIRECTION,

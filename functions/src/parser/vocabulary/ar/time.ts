@@ -92,6 +92,7 @@ export const ARABIC_TIME: TermTable = [
   { durationMinutes: 2880, terms: `يومين` },
   { durationMinutes: 10_080, terms: `اسبوع, اسابيع, جمعة, سيمانة` },
   { durationMinutes: 20_160, terms: `اسبوعين, جمعتين` },
+  { roles: ['futurePrefix'], terms: `بعد, كمان` },
   { roles: ['agoPrefix'], terms: `قبل, منذ, من, هادي` },
   {
     roles: ['previous'],
@@ -100,8 +101,8 @@ export const ARABIC_TIME: TermTable = [
   { roles: ['next'], terms: NEXT },
   {
     roles: ['future'],
-    terms: `بكرة, بكرا, باكر, باجر, بعد بكرة, الغد, يوم غد, بعد غد, غدوة, بعد اسبوع, بعد يومين, بعد شهر, بعد العيد,
-      الويكند الجاي`,
+    terms: `بكرة, بكرا, باكر, باجر, بعد بكرة, الغد, يوم غد, بعد غد, غدوة, بعد شهر, بعد شهرين, بعد العيد, الويكند الجاي,
+      بعد الراتب, بعد المرتب, بعد القبض, بعد المعاش, اخر الشهر, نهاية الشهر, بعد كم يوم, بعد كام يوم`,
   },
   { roles: ['future'], terms: addModifiers(['الاسبوع', 'السيمانة', 'الشهر', 'السنة', 'العام', 'الصيف'], NEXT) },
   { period: 'week', terms: `الاسبوع, هالاسبوع, هذا الاسبوع, الاسبوع ده` },

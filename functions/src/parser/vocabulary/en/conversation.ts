@@ -16,7 +16,7 @@ export const ENGLISH_CONVERSATION: TermTable = [
     roles: ['unequalShare'],
     terms: `unevenly, unequally, pays more, pays less, pays double, owes more, the rest is, two thirds, had more`,
   },
-  { roles: ['self'], terms: `i, me, myself, i've, mine` },
+  { roles: ['self'], terms: `i, me, myself, i've, ive, mine` },
   { roles: ['payerPronoun'], terms: `he, she, him, her, himself, herself` },
   { roles: ['us'], terms: `us` },
   {

@@ -13,7 +13,7 @@ export const ENGLISH_DIRECTION: TermTable = [
   },
   {
     roles: ['buyVerb'],
-    terms: `bought, buy, buying, bougth, bougt, brought, purchased, purchase, ordered, grabbed, picked up, booked,
+    terms: `bought, buy, buying, bougth, bougt, brought, purchased, purchase, ordered, pre ordered, preordered, grabbed, picked up, booked,
       rented, hired, renewed, subscribed, signed up, filled, refilled, snagged, copped, had to buy, had to get,
       treated myself, got myself, eshtareet, ishtareet, eshtaret, gebt, jebt`,
   },
@@ -32,6 +32,11 @@ export const ENGLISH_DIRECTION: TermTable = [
       raked in, banked, pocketed, cashed, recovered, reclaimed, was given, got given, hit my account, paid me back,
       paid out, netted, paid you, sent you, posted to your account, deposited to your account,
       deposited into your account`,
+  },
+  {
+    roles: ['chargeVerb'],
+    terms: `cost, cost me, cost us, set me back, ran me, charged, charged me, charged us, billed, billed me, fined,
+      fined me, debited, deducted, took out, came to, came out, came out to`,
   },
   { roles: ['findVerb'], terms: `found` },
   { roles: ['earnVerb'], terms: `collected, earned, earnt, won, inherited, pocketed` },

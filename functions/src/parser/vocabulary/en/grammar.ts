@@ -11,7 +11,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
       apparently, tho, though, can you believe it, can you believe, don't judge me, don't judge, what a day, another,
       sadly, unfortunately, accidentally, by the way, of course, sure, la, lah, abeg, yaar, oh yeah, oh right,
       oh well, no big deal, ouch, oya, omo, sha, eish, yoh, ja, ag, aiyo, aiyah, arre, bruh, bruv, innit, lowkey,
-      tbh, ngl, smh, welp, whew, yikes, geez, jeez, lmfao, fr`,
+      tbh, ngl, smh, welp, whew, yikes, geez, jeez, lmfao, fr, impulse, panic`,
   },
   {
     roles: ['stopword'],
@@ -46,7 +46,8 @@ export const ENGLISH_GRAMMAR: TermTable = [
       yet to, pending, scheduled, soon, someday, promised, waiting for, waiting on, still need, i need, getting paid,
       plans to, plan is, is ready, please pay, finna, fixing to, fixin to, bout to, boutta, tryna, trying to, imma,
       ima, need, needs, shall, have to pay, got to pay, wan, i go pay, i go buy, lemme, looking for, shopping for,
-      might as well, debating, keen to, meant to`,
+      might as well, debating, keen to, meant to, let me, let's, lets, can get, can buy, could get, could buy,
+      could pay, could spend, may buy, may get, may pay, may spend, put aside`,
   },
   {
     roles: ['negator'],
@@ -76,7 +77,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
       is charging, are charging, asks, is asking, start at, starts at, starting at, starts from, valued at, listed at,
       listed for, was marked, retails, these days, nowadays, short by, i'm short, im short, short on, down to my last,
       don reach, don cost, has become, jumped to, rose to, shot up, hiked, back in my day, overdrawn, in debt,
-      is outstanding, is overdue`,
+      is outstanding, is overdue, in my pocket, sent the quote, invoice sent, billed the client, billed a client`,
   },
   {
     roles: ['question'],
@@ -87,7 +88,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
   { roles: ['question', 'amountQuestion'], terms: `how much, how many` },
   {
     roles: ['logCommand'],
-    terms: `add, log, record, note, note down, track, enter, put down, put me down for, write down, can you add,
+    terms: `add, log, record, note, note down, track, enter, put down, put it down, put me down for, write down, can you add,
       can you log, could you add, could you log, forgot to log, forgot to add, forgot to mention, forgot to say,
       forgot to tell you, need to log, want to log, want to add, need to add, didn't log`,
   },

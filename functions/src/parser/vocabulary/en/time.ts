@@ -68,12 +68,14 @@ export const ENGLISH_TIME: TermTable = [
   { durationMinutes: 10_080, terms: `week, weeks, wk, wks` },
   { durationMinutes: 20_160, terms: `fortnight` },
   { roles: ['agoSuffix'], terms: `ago, back` },
+  { roles: ['futurePrefix'], terms: `in` },
   { roles: ['previous'], terms: `last, past, this past` },
   { roles: ['next'], terms: `next, this coming, coming` },
   {
     roles: ['future'],
     terms: `tomorrow, tmrw, 2moro, 2morrow, tomoz, tmr, tomorow, next week, next month, next year, next weekend,
-      later today, later this week`,
+      later today, later this week, later this month, later tonight, next summer, next payday, after payday,
+      end of the month, end of month, in a month, in a few days, in a few weeks`,
   },
   { period: 'week', terms: `this week, the week, last 7 days, past week, last seven days` },
   { period: 'month', terms: `this month, the month, last 30 days` },
@@ -82,7 +84,8 @@ export const ENGLISH_TIME: TermTable = [
   {
     roles: ['vaguePast'],
     terms: `the other day, few days ago, few days back, few weeks ago, a while ago, a while back, last year,
-      month ago, months ago, year ago, years ago, last weekend, over the weekend, earlier this week,
+      month ago, months ago, year ago, years ago, last weekend, this weekend, over the weekend,
+      earlier this week,
       earlier this month, ago, on eid, on thanksgiving, on easter`,
   },
 ];
