@@ -49,3 +49,28 @@ describe('numbers that are not amounts', () => {
     }
   );
 });
+
+describe('a count before a plural', () => {
+  it.each([
+    'paid 2 bills today',
+    'paid 2 electricity bills',
+    'got 3 refunds',
+    '6 eggs',
+    'bought 24 eggs',
+    'دفعت ثلاث فواتير',
+    'سددت 4 مخالفات',
+  ])('is not the amount of "%s"', (text) => {
+    expect(parseEntryAmounts(text)).toEqual([]);
+  });
+
+  it.each([
+    ['paid 3 bills 240', 240],
+    ['دفعت 3 اقساط 4500', 4500],
+  ])('is skipped for the amount of "%s"', (text, amount) => {
+    expect(parseEntryAmounts(text)).toEqual([amount]);
+  });
+
+  it.each(['spent 5 groceries', 'دفعت 5 مواصلات'])('is the amount of "%s", whose plural is collective', (text) => {
+    expect(parseEntryAmounts(text)).toEqual([5]);
+  });
+});

@@ -24,11 +24,19 @@ import { MAX_COUNT, readInteger } from './parseNumbers';
 /** Up to this, a number before an item is a count even with little other evidence. */
 const MAX_SMALL_COUNT = 4;
 const MAX_DURATION_COUNT = 120;
-const PLURAL_ENDING = /[^s']s$/;
+/** Up to this, a number before a countable plural is a count unless money is expected. */
+export const MAX_UNMARKED_COUNT = 12;
+const PLURAL_ENDING = /([^s']s|..ات)$/;
 
 export function isPlural(token: Token | undefined): boolean {
   const isCountable = isNoun(token) || hasRole(token, 'unit') || token?.term?.durationMinutes !== undefined;
-  return isCountable && token?.term?.evidence !== 'venue' && PLURAL_ENDING.test(token?.key ?? '');
+  const hasPluralForm = hasRole(token, 'plural') || PLURAL_ENDING.test(token?.key ?? '');
+  return isCountable && token?.term?.evidence !== 'venue' && hasPluralForm;
+}
+
+/** True for "tickets" and "فواتير", and false for "groceries". */
+export function isCountablePlural(token: Token | undefined): boolean {
+  return isPlural(token) && !hasRole(token, 'collective');
 }
 
 /** "2 kg", "20%" and "3 nights". */
@@ -99,10 +107,16 @@ export function isItemCount(candidate: Candidate): boolean {
   const { tokens, index, nextIndex } = candidate;
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   const count = readInteger(tokens[index], 1, Infinity);
-  const isMoneyExpected =
-    hasRole(previous, 'pricePrefix', 'payVerb', 'incomeVerb') || hasRole(next, 'incomeNoun', 'surcharge');
-  if (count === null || !isNoun(next) || isMoneyExpected) return false;
-  if (count <= MAX_COUNT && isInGoodsPosition(candidate)) return true;
+  const isMoneyExpected = hasRole(previous, 'payVerb', 'incomeVerb') || hasRole(next, 'incomeNoun', 'surcharge');
+  if (count === null || !isNoun(next) || hasRole(previous, 'pricePrefix')) return false;
+  const countsPlural = count <= MAX_UNMARKED_COUNT && isCountablePlural(next);
+  // "got 3 refunds" and "paid 2 phone bills".
+  const countsCompound = count <= MAX_SMALL_COUNT && !isArabic(next) && isCountablePlural(tokens[index + 2]);
+  if (isMoneyExpected) return (countsPlural || countsCompound) && isMoneyVerb(previous);
+  if (isInGoodsPosition(candidate) && (count <= MAX_COUNT || (isCountablePlural(next) && hasRole(previous, 'buyVerb'))))
+    return true;
   if (nextIndex !== undefined) return isPricedByNext(candidate, count, nextIndex);
-  return count <= MAX_SMALL_COUNT && isPlural(next) && !isItem(previous);
+  // The 8 of "5 coffee 8 donuts" continues a list of prices.
+  const isCount = candidate.previousIndex === undefined ? countsPlural : count <= MAX_SMALL_COUNT && isPlural(next);
+  return isCount && !isItem(previous);
 }

@@ -5,6 +5,8 @@ describe('two numbers that may be one entry', () => {
     ['a venue name', 'cafe 21 coffee 4'],
     ['a year', 'netflix 2026 subscription 120'],
     ['the object of a service', 'dry cleaning 5 shirts 55'],
+    ['a count of plural items', 'car wash 2 cars 30'],
+    ['a count before an Arabic broken plural', 'سينما 3 تذاكر 150'],
     ['an unknown unit', 'milk 2 zorbs 14'],
     ['an implausible ratio', 'milk 5 rice 60000'],
     ['an implausible count', 'zorba 17 boots 6.49'],

@@ -1,6 +1,6 @@
 import { OTHER_CATEGORY_ID } from '../../../../domain/category';
 import { toMajorUnits } from '../../../../domain/money';
-import { isPlural } from '../amounts/quantities';
+import { isCountablePlural, isPlural, MAX_UNMARKED_COUNT } from '../amounts/quantities';
 import { hasAttachedConjunction } from '../splits/nameLists';
 import {
   containsRole,
@@ -17,7 +17,6 @@ import type { Direction } from './nounDirection';
 import type { Segment } from './splitSegments';
 
 const YEAR = /^20[1-3]\d$/;
-const MAX_UNMARKED_COUNT = 12;
 /** A number is more likely a count than a price when the next amount is this many times larger. */
 const MIN_PRICE_TO_COUNT_RATIO = 5;
 /** Two prices of one list rarely differ by this factor. */
@@ -42,14 +41,14 @@ function canBePartOfName({ tokens, amountIndex, money }: Segment, next: Segment)
   return hasOnlyUnknownItem || isVenueOfNext || isYear || hasRole(previous, 'recipientMarker');
 }
 
-/** True for the 5 of "dry cleaning 5 shirts 55", and of "gas 5 zorbs 60", whose unit is unknown. */
+/** True for the 5 of "dry cleaning 5 shirts 55", of "cinema 5 tickets 60", and of "gas 5 zorbs 60", whose unit is unknown. */
 function canBeCount(count: number, { tokens, amountIndex }: Segment, next: Segment): boolean {
   const ratio = toMajorUnits(next.money.amount) / count;
   if (ratio >= IMPLAUSIBLE_PRICE_RATIO) return true;
   const [item, counted] = [tokens[amountIndex - 1]?.term, next.tokens[0]];
   const isServiceObject = item?.category === OTHER_CATEGORY_ID && isPlural(counted);
-  const isUnknownUnit = isUnknownWord(counted) && ratio >= MIN_PRICE_TO_COUNT_RATIO;
-  return count <= MAX_UNMARKED_COUNT && (isServiceObject || isUnknownUnit);
+  const isCountedNoun = isUnknownWord(counted) || isCountablePlural(counted) || counted?.term?.evidence === 'hint';
+  return count <= MAX_UNMARKED_COUNT && (isServiceObject || (isCountedNoun && ratio >= MIN_PRICE_TO_COUNT_RATIO));
 }
 
 /** True when the number of `segment` may be part of the entry of `next`. */

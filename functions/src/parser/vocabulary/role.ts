@@ -26,6 +26,8 @@ type NumberRole =
   | 'rangeMarker' // Joins two figures of which neither is the amount: "or".
   | 'percent'
   | 'unit' // The number before it is a quantity: "kg".
+  | 'plural' // An Arabic plural with no plural ending: "فواتير".
+  | 'collective' // Names a kind of purchase, and is not counted: "groceries".
   | 'label' // The number after it is an identifier: "size".
   | 'account' // Four digits after it identify a card: "card".
   | 'modelName' // A small number after it is a model: "iphone".

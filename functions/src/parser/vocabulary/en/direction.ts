@@ -69,7 +69,10 @@ export const ENGLISH_DIRECTION: TermTable = [
     terms: `expense, spending, money out, interest charge, card interest, loan interest, income tax, late fee,
       sales tax, contribution, tips for`,
   },
-  { roles: ['charge'], terms: `bill, fine, ticket, invoice, charge, fee, order, penalty, parking ticket, package` },
+  {
+    roles: ['charge'],
+    terms: `bill, bills, fine, ticket, invoice, charge, fee, order, penalty, parking ticket, package`,
+  },
   {
     roles: ['ownTransfer'],
     terms: `withdrew, withdraw, withdrawal, borrowed, lent, loaned, moved, deposited, deposit, exchanged, invested,

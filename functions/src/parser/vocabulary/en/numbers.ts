@@ -51,6 +51,13 @@ export const ENGLISH_NUMBERS: TermTable = [
     terms: `iphone, galaxy, pixel, ipad, playstation, ps, windows, fifa, fc, gta, series, jordan, redmi, oneplus,
       formula`,
   },
+  {
+    roles: ['collective'],
+    terms: `groceries, shopping, food, sweets, chips, fries, noodles, veggies, toiletries,
+      essentials, supplies, clothes, meds, nails, utilities, taxes, tips, savings, wages`,
+  },
+  { roles: ['collective'], category: 'dining', terms: `snacks` },
+  { roles: ['collective'], category: 'groceries', terms: `vegetables` },
   { roles: ['venueType'], terms: `cafe, restaurant, bar` },
   { roles: ['numberedName'], terms: `bus, tram, train, flight, petrol, gas, fuel, unleaded, premium, order, invoice` },
   {
