@@ -43,6 +43,13 @@ describe('short answers', () => {
     expect(listEntries(response).map(({ amount }) => amount)).toEqual([5, 2, 80]);
   });
 
+  it.each([
+    ['coffee 4, lunch, taxi 9', '12'],
+    ['قهوة 4، غدا، تاكسي 9', 'ب 12'],
+  ])('gives the unpriced item of "%s" the amount of "%s"', (previousText, text) => {
+    expect(listEntries(parseAnswer(previousText, text)).map(({ amount }) => amount)).toEqual([4, 12, 9]);
+  });
+
   it('dates the entry by the previous message', () => {
     const response = parseAnswer('bought a charger yesterday', '45', '2027-01-14T09:00:00+03:00');
     expect(response.occurredAt).toBe('2027-01-12T14:30:00+03:00');

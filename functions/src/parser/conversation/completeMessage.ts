@@ -71,9 +71,9 @@ function completeAmount(previous: AnalyzedText, answer: AnalyzedText): string | 
     hasRole(previous.tokens[index + 1], 'percent') ||
     (hasRole(token, 'dash', 'rangeMarker') && isAmountPart(previous.tokens[index + 1]));
   const faultyTokens = previous.tokens.filter((token, index) => isAmountPart(token) || leadsIntoAmount(token, index));
-  return faultyTokens.length > 0
-    ? replaceTokens(previous.text, faultyTokens, amountText)
-    : `${previous.text} ${amountText}`;
+  if (faultyTokens.length > 0) return replaceTokens(previous.text, faultyTokens, amountText);
+  const itemEnd = previous.tokens.at(-1)?.end ?? previous.text.length;
+  return `${previous.text.slice(0, itemEnd)} ${amountText} ${previous.text.slice(itemEnd)}`;
 }
 
 function completeDate(previous: AnalyzedText, answer: AnalyzedText): string | null {

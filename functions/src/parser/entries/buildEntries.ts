@@ -16,6 +16,7 @@ import type { Direction } from './nounDirection';
 import { createRejection, type Rejection } from './rejection';
 import { selectCompletedSegments } from './selectCompletedSegments';
 import { splitSegments, type Segment } from './splitSegments';
+import { rejectUnpricedItem } from './unpricedItems';
 import { isExcluded, isWholeMessageWorkCost } from './workCosts';
 
 export interface EntryDraft {
@@ -97,6 +98,8 @@ export function buildEntries(tokens: Tokens, request: ParseRequest, now: LocalDa
   if (statesPartOfExpense(segments, directions)) return createRejection('unequalSplit', segments[0]?.tokens ?? []);
   const ambiguousTokens = findAmbiguousPair(segments, directions);
   if (ambiguousTokens) return createRejection('multipleAmounts', ambiguousTokens);
+  const unpricedRejection = rejectUnpricedItem(segments);
+  if (unpricedRejection) return unpricedRejection;
 
   const drafts: EntryDraft[] = [];
   const isWorkCost = segments.length > 1 && isWholeMessageWorkCost(tokens);
