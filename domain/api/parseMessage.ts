@@ -73,6 +73,9 @@ export type UnclearReason = (typeof UNCLEAR_REASONS)[number];
 /** The words that name the entry to change: "coffee" in "undo the coffee". Null means the last entry. */
 const targetNoteSchema = z.string().max(MAX_NOTE_LENGTH).nullable();
 
+export const TOTAL_PERIODS = ['today', 'yesterday', 'week', 'lastWeek', 'month', 'lastMonth'] as const;
+const totalPeriodSchema = z.enum(TOTAL_PERIODS);
+
 /** What a message with the `chat` intent asks the app to do. The app answers from on-device data. */
 export const chatActionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('undo'), note: targetNoteSchema }),
@@ -86,15 +89,18 @@ export const chatActionSchema = z.discriminatedUnion('kind', [
     category: z.string().nullable(),
     excluded: z.boolean().nullable(),
   }),
-  z.object({ kind: z.literal('remainingQuery'), period: z.enum(['today', 'month']) }),
+  z.object({ kind: z.literal('remainingQuery'), period: z.enum(['today', 'tomorrow', 'month']) }),
   z.object({
     kind: z.literal('totalQuery'),
     type: z.enum(TRANSACTION_TYPES),
     category: z.string().nullable(),
-    period: z.enum(['today', 'yesterday', 'week', 'lastWeek', 'month', 'lastMonth']),
+    period: totalPeriodSchema,
   }),
+  z.object({ kind: z.literal('savingsQuery'), period: totalPeriodSchema }),
   z.object({ kind: z.literal('affordabilityQuery'), amount: majorUnitsSchema }),
   z.object({ kind: z.literal('debtQuery') }),
+  /** A request to set the budget. Chat changes no setting, so the app says where to do it. */
+  z.object({ kind: z.literal('budgetChange') }),
   /** Money returned between two of the request's `memberNames`. */
   z.object({
     kind: z.literal('repayment'),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   chatActionSchema,
   parsedEntrySchema,
+  TOTAL_PERIODS,
   UNCLEAR_REASONS,
   type ChatAction,
 } from '../../../domain/api/parseMessage';
@@ -83,7 +84,7 @@ export const ANSWER_JSON_SCHEMA = describeObject({
       category: allowNull(STRING),
       excluded: allowNull(BOOLEAN),
       type: allowNull(describeEnum(TRANSACTION_TYPES)),
-      period: allowNull(describeEnum(['today', 'yesterday', 'week', 'lastWeek', 'month', 'lastMonth'])),
+      period: allowNull(describeEnum([...TOTAL_PERIODS, 'tomorrow'])),
       fromName: allowNull(STRING),
       toName: allowNull(STRING),
       topic: allowNull(describeEnum(['greeting', 'thanks', 'help'])),

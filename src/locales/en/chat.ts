@@ -81,6 +81,7 @@ export default {
     entryNotFound:
       'I found no “{{item}}” among today’s latest entries, so nothing changed. Use the buttons on its card.',
     nothingToCorrect: 'I’m not sure which entry you mean, so nothing changed. Tap Edit on its card.',
+    budgetChange: 'I can’t change your budget from chat, so I logged nothing. Set it in Settings, under Budget.',
     greeting: 'Hello! I’m all ears, wherever sharks keep those. What did you spend or earn?',
     thanks: 'Any time. I work for compliments and the odd sardine.',
     help: 'Try “coffee 4”, “got paid 3000” or “what’s left today?”. To fix an entry, say “make that 5” or “undo”.',
@@ -109,6 +110,12 @@ export default {
     overspentToday: 'Stop spending for today: you’re {{amount}} over. The month still has {{remainingMonth}}.',
     remainingToday: 'You have {{amount}} left today, out of {{allowance}}.',
     remainingMonth: 'You have {{amount}} left this month, out of {{monthBudget}}.',
+    allowanceTomorrow: 'Spend nothing more today and you’ll have {{amount}} tomorrow.',
+    newMonthTomorrow: 'Today is the last day of the month. Tomorrow you get a fresh budget.',
+    savedPortion: '{{amount}} of your income went to savings {{period}}.',
+    unspentIncome: 'You received {{amount}} more than you spent {{period}}.',
+    noSavings: 'Nothing saved {{period}}: your spending used up all that came in.',
+    noIncomeToSave: 'No income logged {{period}}, so I have no savings to count. Tell me what came in.',
     affordableToday: 'Yes. After {{amount}} you’d still have {{remainder}} today.',
     affordableThisMonth:
       'Not from today’s allowance: it’s {{excess}} too much. The month would have {{remainder}} left.',

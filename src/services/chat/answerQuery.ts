@@ -6,16 +6,26 @@ import { OTHER_CATEGORY_ID } from '../../../domain/category';
 import type { ReplyDraft } from '../../../domain/chat';
 import { createAmount, sumAmounts, type Amount } from '../../../domain/money';
 import { getPeriodRange } from '../../../domain/queryPeriod';
+import type { Transaction } from '../../../domain/transaction';
 import { getCategoryName } from '../../locales/categoryName';
 import { loadTodayStatus } from './budgetSentences';
 import { findCategoryByKey } from './entryCategory';
 import { createNeutralReply } from './replies';
 import type { MessageContext, ReplyContext } from './replyContext';
 
-function describeRemaining(context: ReplyContext, status: ActiveBudgetStatus, period: 'today' | 'month'): string {
+type RemainingQuery = Extract<ChatAction, { kind: 'remainingQuery' }>;
+type TotalQuery = Extract<ChatAction, { kind: 'totalQuery' }>;
+
+function describeRemaining(
+  context: ReplyContext,
+  status: ActiveBudgetStatus,
+  period: RemainingQuery['period']
+): string {
   const { t, formatMoney } = context;
-  const { level, remainingToday, remainingMonth, allowance, monthBudget } = status;
+  const { level, remainingToday, remainingMonth, allowance, monthBudget, tomorrowAllowance } = status;
+  if (period === 'tomorrow' && tomorrowAllowance === null) return t('chat.answer.newMonthTomorrow');
   if (level === 'overBudget') return t('chat.answer.overBudget', { amount: formatMoney(-remainingMonth) });
+  if (period === 'tomorrow') return t('chat.answer.allowanceTomorrow', { amount: formatMoney(tomorrowAllowance ?? 0) });
   if (period === 'month') {
     return t('chat.answer.remainingMonth', {
       amount: formatMoney(remainingMonth),
@@ -59,22 +69,27 @@ export async function answerBudgetQuery(
   return { text: describeRemaining(context, status, query.period), mood, attachments: [] };
 }
 
-/** Counts excluded entries, as reports do. The period is relative to the day on which the question was typed. */
+/** Includes excluded entries, as reports do. `period` is relative to the day on which the question was typed. */
+function listPeriodTransactions(
+  { session, executor, queued }: MessageContext,
+  period: TotalQuery['period']
+): Promise<Transaction[]> {
+  const { firstWeekday } = session.dependencies.device.getLocale();
+  return listTransactions(executor, getPeriodRange(period, toLocalDate(new Date(queued.nowIso)), firstWeekday));
+}
+
 export async function answerTotalQuery(
   context: MessageContext,
-  { type, period, category: categoryKey }: Extract<ChatAction, { kind: 'totalQuery' }>
+  { type, period, category: categoryKey }: TotalQuery
 ): Promise<ReplyDraft> {
-  const { session, executor, queued, language, t } = context;
-  const { firstWeekday } = session.dependencies.device.getLocale();
-  const range = getPeriodRange(period, toLocalDate(new Date(queued.nowIso)), firstWeekday);
-  const { categories } = context;
+  const { categories, language, t } = context;
   // The entries of a removed category are in "other".
   const category =
     categoryKey === null
       ? undefined
       : (findCategoryByKey(categories, categoryKey) ?? categories.find(({ id }) => id === OTHER_CATEGORY_ID));
 
-  const amounts = (await listTransactions(executor, range))
+  const amounts = (await listPeriodTransactions(context, period))
     .filter((entry) => entry.type === type && (category === undefined || entry.categoryId === category.id))
     .map(({ amount }) => amount);
   const values = { amount: context.formatMoney(sumAmounts(amounts)), period: t(`chat.answer.periods.${period}`) };
@@ -83,4 +98,26 @@ export async function answerTotalQuery(
       ? t(`chat.answer.${type}Total`, values)
       : t(`chat.answer.${type}CategoryTotal`, { ...values, category: getCategoryName(category, language) })
   );
+}
+
+/** Gives the saved portion of the period's income, or, when there is none, the income that is not spent. */
+export async function answerSavingsQuery(
+  context: MessageContext,
+  { period }: Extract<ChatAction, { kind: 'savingsQuery' }>
+): Promise<ReplyDraft> {
+  const { t, formatMoney } = context;
+  const transactions = await listPeriodTransactions(context, period);
+  const createAnswer = (
+    key: 'savedPortion' | 'unspentIncome' | 'noSavings' | 'noIncomeToSave',
+    amount: Amount
+  ): ReplyDraft =>
+    createNeutralReply(
+      t(`chat.answer.${key}`, { amount: formatMoney(amount), period: t(`chat.answer.periods.${period}`) })
+    );
+
+  const savedIncome = sumAmounts(transactions.map(({ savedPortion }) => savedPortion));
+  if (savedIncome > 0) return createAnswer('savedPortion', savedIncome);
+  if (!transactions.some(({ type }) => type === 'income')) return createAnswer('noIncomeToSave', 0);
+  const net = sumAmounts(transactions.map(({ type, amount }) => (type === 'income' ? amount : -amount)));
+  return createAnswer(net > 0 ? 'unspentIncome' : 'noSavings', net);
 }

@@ -16,7 +16,7 @@ import { isolateName } from '../../locales/formatMembers';
 import { answerDebtQuery } from '../groupChat/answerDebtQuery';
 import { applyButtonAnswer } from '../groupChat/applyButtonAnswer';
 import { applyRepayment } from '../groupChat/applyRepayment';
-import { answerBudgetQuery, answerTotalQuery } from './answerQuery';
+import { answerBudgetQuery, answerSavingsQuery, answerTotalQuery } from './answerQuery';
 import { formatClarification } from './clarification';
 import type { ConversationState } from './conversationState';
 import { applyCorrection, applyUndo } from './correctEntry';
@@ -35,6 +35,11 @@ function askForClarification(
   const text = formatClarification(context, reason, note);
   const unclear = { text: queued.message.text, nowIso: queued.nowIso, reason, note };
   return { ...createNeutralReply(text), openQuestion: createOpenQuestion(unclear, state.openQuestion) };
+}
+
+/** A following "make that 50" then means this message, and leaves the entry before it unchanged. */
+function markAsNotLogged({ queued: { message, nowIso } }: MessageContext, reply: ReplyDraft): ReplyDraft {
+  return { ...reply, openQuestion: { text: message.text, nowIso, reason: 'notLogged' } };
 }
 
 /** Without an open transfer between the two people, a repayment is ordinary income or an ordinary expense. */
@@ -93,6 +98,10 @@ async function respondToAction(
       return answerBudgetQuery(context, action);
     case 'totalQuery':
       return answerTotalQuery(context, action);
+    case 'savingsQuery':
+      return answerSavingsQuery(context, action);
+    case 'budgetChange':
+      return markAsNotLogged(context, createNeutralReply(t('chat.reply.budgetChange')));
     case 'debtQuery':
       return answerDebtQuery(session, executor, language);
     case 'repayment':
@@ -133,9 +142,7 @@ export async function respondToMessage(
   response: ParseResponse
 ): Promise<ReplyDraft> {
   const reply = await applyResponse(context, state, response);
-  if (reply.openQuestion !== undefined || !isUnloggedPayment(response, reply)) return reply;
-
-  // A following "make that 50" then means this message, and leaves the entry before it unchanged.
-  const { message, nowIso } = context.queued;
-  return { ...reply, openQuestion: { text: message.text, nowIso, reason: 'notLogged' } };
+  return reply.openQuestion === undefined && isUnloggedPayment(response, reply)
+    ? markAsNotLogged(context, reply)
+    : reply;
 }

@@ -9,6 +9,10 @@ describe('questions', () => {
     ["What's left today?", 'today'],
     ['how much can I spend', 'today'],
     ['كم باقي من ميزانية الشهر', 'month'],
+    ['whats my budget tomorrow', 'tomorrow'],
+    ['how much can I spend tomorrow', 'tomorrow'],
+    ['كم أقدر أصرف غدًا؟', 'tomorrow'],
+    ['اصرف كام بكرة', 'tomorrow'],
   ])('reads "%s" as the amount remaining for %s', (text, period) => {
     expect(parseAction(text)).toEqual({ kind: 'remainingQuery', period });
   });
@@ -31,8 +35,33 @@ describe('questions', () => {
     expect(parseAction(text)).toEqual({ kind: 'affordabilityQuery', amount: 80 });
   });
 
+  it.each([
+    ['how much have I saved', 'month'],
+    ['how much did I save last month?', 'lastMonth'],
+    ['حوشت كام', 'month'],
+    ['قديش وفرت هالأسبوع', 'week'],
+  ])('reads "%s" as a savings query for %s', (text, period) => {
+    expect(parseAction(text)).toEqual({ kind: 'savingsQuery', period });
+  });
+
   it.each(['Who owes me?', 'مين عليه فلوس'])('reads "%s" as a debt query', (text) => {
     expect(parseAction(text)).toEqual({ kind: 'debtQuery' });
+  });
+});
+
+describe('budget changes', () => {
+  it.each([
+    'set my budget to 60',
+    'change my budget to 60',
+    'how do I change my budget',
+    'خلي ميزانيتي 60',
+    'ميزانيتي 3000',
+  ])('reads "%s" as a budget change', (text) => {
+    expect(parseAction(text)).toEqual({ kind: 'budgetChange' });
+  });
+
+  it('logs an entry that mentions the budget', () => {
+    expect(parseText('spent 80 on a budget hotel').amount).toBe(80);
   });
 });
 

@@ -7,10 +7,13 @@ import {
   hasCategory,
   hasRole,
   isMoneyVerb,
+  isPastVerb,
   isUnknownWord,
   listAmounts,
+  type Token,
   type Tokens,
 } from '../token';
+import type { Definition } from '../vocabulary/termTable';
 import { readCorrection, readUndo } from './readEntryChange';
 import { readRepayment } from './readRepayment';
 
@@ -35,17 +38,57 @@ function hasUnsupportedFilter(tokens: Tokens, category: string | null): boolean 
   });
 }
 
+/** Reads "set my budget to 60", "my budget is 60" and "how do I change my budget". */
+function readBudgetChange(tokens: Tokens): ChatAction | null {
+  const isOtherSubject = (token: Token): boolean =>
+    !hasRole(token, 'budget', 'budgetChange') &&
+    (hasCategory(token) ||
+      isPastVerb(token) ||
+      hasRole(token, 'remaining', 'affordability', 'account', 'workCost', 'negator'));
+  if (!containsRole(tokens, 'budget') || tokens.some(isOtherSubject)) return null;
+  const statesBudget = containsAmount(tokens) && !isAsked(tokens) && !tokens.some(isUnknownWord);
+  return statesBudget || containsRole(tokens, 'budgetChange') ? { kind: 'budgetChange' } : null;
+}
+
+function findPeriod(tokens: Tokens): Definition['period'] {
+  return tokens.find((token) => token.term?.period)?.term?.period;
+}
+
+function readRemainingQuery(tokens: Tokens): ChatAction | null {
+  if (containsRole(tokens, 'tomorrow')) return { kind: 'remainingQuery', period: 'tomorrow' };
+  const isAboutOtherDay = tokens.some((token) => token.dateTime && token.term?.period !== 'today');
+  return isAboutOtherDay
+    ? null
+    : { kind: 'remainingQuery', period: findPeriod(tokens) === 'month' ? 'month' : 'today' };
+}
+
+/** True for "what's left", "budget tomorrow" and "كم اصرف بكرة". */
+function asksForRemaining(tokens: Tokens): boolean {
+  if (containsRole(tokens, 'remaining', 'affordability')) return true;
+  const isOtherSubject = (token: Token): boolean =>
+    isPastVerb(token) || (hasCategory(token) && !hasRole(token, 'tomorrow'));
+  return (
+    containsRole(tokens, 'tomorrow') && containsRole(tokens, 'budget', 'amountQuestion') && !tokens.some(isOtherSubject)
+  );
+}
+
+/** Reads "how much have I saved". Savings have no category, so "how much did I save on shoes" is not one. */
+function readSavingsQuery(tokens: Tokens): ChatAction | null {
+  const isAnswerable =
+    !tokens.some(hasCategory) && !containsRole(tokens, 'help', 'plan') && !hasUnsupportedFilter(tokens, null);
+  return isAnswerable ? { kind: 'savingsQuery', period: findPeriod(tokens) ?? 'month' } : null;
+}
+
 /** Reads the questions that hold no amount. */
 function readQuery(tokens: Tokens): ChatAction | null {
   if (containsAmount(tokens)) return null;
-  const period = tokens.find((token) => token.term?.period)?.term?.period;
-  const isTerse = !tokens.some(isUnknownWord);
-  if (containsRole(tokens, 'debt') && (isAsked(tokens) || isTerse)) return { kind: 'debtQuery' };
-  if (containsRole(tokens, 'remaining', 'affordability') && (isAsked(tokens) || isTerse)) {
-    const isAboutOtherDay = tokens.some((token) => token.dateTime && token.term?.period !== 'today');
-    return isAboutOtherDay ? null : { kind: 'remainingQuery', period: period === 'month' ? 'month' : 'today' };
+  if (isAsked(tokens) || !tokens.some(isUnknownWord)) {
+    if (containsRole(tokens, 'debt')) return { kind: 'debtQuery' };
+    if (asksForRemaining(tokens)) return readRemainingQuery(tokens);
   }
+  if (isAsked(tokens) && containsRole(tokens, 'savings')) return readSavingsQuery(tokens);
 
+  const period = findPeriod(tokens);
   const isIncome = containsRole(tokens, 'incomeVerb', 'incomeNoun', 'getVerb');
   const category = findNamedCategory(tokens);
   const asksAboutMoney = isIncome || containsRole(tokens, 'payVerb', 'expenseNoun', 'report', 'total');
@@ -71,6 +114,7 @@ function readSmallTalk(tokens: Tokens): ChatAction | null {
 export function classifyChatAction(tokens: Tokens, now: LocalDateTime): ChatAction | null {
   if (tokens.some((token) => token.money?.problem)) return null;
   const action =
+    readBudgetChange(tokens) ??
     readUndo(tokens) ??
     readRepayment(tokens, now) ??
     readAffordabilityQuery(tokens) ??

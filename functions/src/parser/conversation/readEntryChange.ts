@@ -49,7 +49,7 @@ function findNamedItem(tokens: Tokens): NamedItem | null {
 /** An object that is not an entry makes it another request: "cancel Netflix", "remove Sam", "delete all". */
 function isOtherObject(token: Token): boolean {
   const hasValue = Boolean(token.money ?? token.dateTime ?? token.term?.memberName);
-  return isNoun(token) || hasValue || hasRole(token, 'ownAccount', 'everyone', 'plan');
+  return isNoun(token) || hasValue || hasRole(token, 'ownAccount', 'everyone', 'plan', 'budget');
 }
 
 /** Reads "undo", "delete the last one" and "undo the coffee". */

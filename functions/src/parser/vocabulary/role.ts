@@ -62,6 +62,7 @@ type TimeRole =
   | 'previous' // "last".
   | 'next'
   | 'future' // "tomorrow".
+  | 'tomorrow' // The day that a question about the budget can name besides today.
   | 'vaguePast'; // "last week".
 
 type DirectionRole =
@@ -150,6 +151,9 @@ type ChatRole =
   | 'backReference' // "that was".
   | 'presentReference' // "it's".
   | 'remaining'
+  | 'budget' // "daily limit".
+  | 'budgetChange' // "raise".
+  | 'savings' // "saved".
   | 'affordability'
   | 'debt'
   | 'report' // "summary".

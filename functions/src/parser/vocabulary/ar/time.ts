@@ -99,9 +99,12 @@ export const ARABIC_TIME: TermTable = [
     terms: PREVIOUS,
   },
   { roles: ['next'], terms: NEXT },
+  { roles: ['future', 'tomorrow'], terms: `بكرة, بكرا, باكر, باجر, الغد, يوم غد, غدوة` },
+  // It is also "lunch", so it dates no entry.
+  { roles: ['tomorrow'], terms: `غدا` },
   {
     roles: ['future'],
-    terms: `بكرة, بكرا, باكر, باجر, بعد بكرة, الغد, يوم غد, بعد غد, غدوة, بعد شهر, بعد شهرين, بعد العيد, الويكند الجاي,
+    terms: `بعد بكرة, بعد بكرا, بعد باكر, بعد غد, بعد شهر, بعد شهرين, بعد العيد, الويكند الجاي,
       بعد الراتب, بعد المرتب, بعد القبض, بعد المعاش, اخر الشهر, نهاية الشهر, بعد كم يوم, بعد كام يوم`,
   },
   { roles: ['future'], terms: addModifiers(['الاسبوع', 'السيمانة', 'الشهر', 'السنة', 'العام', 'الصيف'], NEXT) },

@@ -64,13 +64,24 @@ export const ENGLISH_CONVERSATION: TermTable = [
   { roles: ['copula'], terms: `that was, it was, that is, that one was, last one was, this was` },
   {
     roles: ['remaining'],
-    terms: `left, remaining, remain, remains, balance, bal, allowance, my budget, over budget, on track, how am i doing`,
+    terms: `left, remaining, remain, remains, balance, bal, allowance, over budget, on track, how am i doing`,
   },
   {
     roles: ['affordability'],
     terms: `afford, can i spend, could i spend, can i buy, can i get, do i have enough, enough for, ok to spend,
       okay to spend, room for, can i still spend`,
   },
+  {
+    roles: ['budget', 'statement'],
+    terms: `budget, limit, daily cap, spending cap, spending limit, savings goal, saving goal`,
+  },
+  { roles: ['budget', 'remaining'], terms: `my budget, daily budget, daily limit, daily allowance` },
+  {
+    roles: ['budgetChange'],
+    terms: `set, reset, adjust, raise, increase, lower, reduce, decrease, create, make, change, update, edit`,
+  },
+  { roles: ['savings'], terms: `saved, savings, saving, put away` },
+  { roles: ['savings', 'question'], terms: `did i save` },
   { roles: ['debt'], terms: `owe, owes, owed, owing, debts, who pays, settle up, balances` },
   { roles: ['report'], terms: `show, show me, summary, report, breakdown, overview, stats` },
   {

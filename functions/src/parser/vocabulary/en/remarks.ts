@@ -27,7 +27,7 @@ export const ENGLISH_REMARKS: TermTable = [
   {
     roles: ['remark'],
     terms: `wishlist, wish list, dream, in my cart, in the cart, in my basket, craving, budgeting, budgeted, allocate,
-      allocated, earmarked, set aside, setting aside, putting aside, spending cap`,
+      allocated, earmarked, set aside, setting aside, putting aside`,
   },
   // Money that has yet to move.
   {

@@ -71,9 +71,10 @@ export const ENGLISH_TIME: TermTable = [
   { roles: ['futurePrefix'], terms: `in` },
   { roles: ['previous'], terms: `last, past, this past` },
   { roles: ['next'], terms: `next, this coming, coming` },
+  { roles: ['future', 'tomorrow'], terms: `tomorrow, tmrw, 2moro, 2morrow, tomoz, tmr, tomorow` },
   {
     roles: ['future'],
-    terms: `tomorrow, tmrw, 2moro, 2morrow, tomoz, tmr, tomorow, next week, next month, next year, next weekend,
+    terms: `day after tomorrow, next week, next month, next year, next weekend,
       later today, later this week, later this month, later tonight, next summer, next payday, after payday,
       end of the month, end of month, in a month, in a few days, in a few weeks`,
   },
