@@ -97,3 +97,13 @@ describe('"غير"', () => {
     expect(parseText('ما صرفت غير 20 على القهوة')).toMatchObject({ intent: 'expense', amount: 20 });
   });
 });
+
+describe('a change that names both an item and an amount', () => {
+  it.each(['delete coffee 4', 'احذف القهوة 15'])('does not log "%s" as a new entry', (text) => {
+    expect(parseText(text).intent).toBe('unclear');
+  });
+
+  it('reads a definite item with a rejected amount as a correction', () => {
+    expect(parseText('القهوة 20 مو 15').action).toMatchObject({ kind: 'correction', note: 'القهوة', amount: 20 });
+  });
+});

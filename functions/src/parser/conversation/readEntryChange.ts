@@ -4,6 +4,7 @@ import { resolveOccurrence } from '../dates/resolveOccurrence';
 import { findNamedCategory } from '../entries/classifyCategory';
 import type { LocalDateTime } from '../timeZone';
 import {
+  containsAmount,
   containsRole,
   hasCategory,
   hasRole,
@@ -103,6 +104,8 @@ function isCorrectedItem({ isDefinite, before, after }: NamedItem): boolean {
     return false;
   if (hasRole(before[0], 'editOpener')) return isDefinite && hasRole(after[0], 'recipientMarker');
   if (containsRole(before, 'edit')) return isDefinite || hasRole(after[0], 'recipientMarker', 'copula');
+  // Arabic has no copula in the present: "القهوة 20 مو 15".
+  if (isDefinite && after[0]?.money && rejectsValue(after)) return true;
   const isRestated =
     containsRole(before, 'hesitation', 'correction') || hasRole(after[0], 'edit') || rejectsValue(after);
   return hasRole(after[0], 'copula') && isRestated && !containsRole(before, 'newEntry');
@@ -118,8 +121,8 @@ export function readCorrection(tokens: Tokens, now: LocalDateTime): ChatAction |
 
 /** True for a correction that `readCorrection` cannot read, and that must not log a second entry. */
 export function resemblesCorrection(tokens: Tokens): boolean {
-  // Logging the taxi of "undo that, taxi 12" would ignore the undo.
-  if (hasRole(tokens[0], 'undo') && tokens.slice(1, 3).some(isSeparator)) return true;
+  // "delete coffee 4" would log the coffee again, and "undo that, taxi 12" would ignore the undo.
+  if (hasRole(tokens[0], 'undo') && (containsAmount(tokens) || tokens.slice(1, 3).some(isSeparator))) return true;
   const opener = tokens.find((token) => !hasRole(token, 'hesitation') && !isSeparator(token));
   const isRestated =
     hasRole(tokens[0], 'hesitation') && containsRole(tokens, 'copula') && !containsRole(tokens, 'newEntry');

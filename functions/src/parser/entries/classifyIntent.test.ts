@@ -57,3 +57,11 @@ describe('direction', () => {
     expect(parseText(text)).toMatchObject({ unclearReason: 'unclearDirection' });
   });
 });
+
+it.each(['add money 200', 'رجعت الجزمة 300'])('asks for the direction of "%s"', (text) => {
+  expect(parseText(text).unclearReason).toBe('unclearDirection');
+});
+
+it.each(['Spent 5 on Tips', 'صرفت 5 على عيدية'])('reads "%s" as an expense despite its income noun', (text) => {
+  expect(parseText(text)).toMatchObject({ intent: 'expense', amount: 5 });
+});

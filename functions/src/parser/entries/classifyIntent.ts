@@ -44,7 +44,8 @@ function hasUndirectedVerb({ tokens, amountIndex }: Segment): boolean {
 
 /** True for "zorba 45"; false for "my cat is 12" and a bare "45". */
 function isTerseEntry({ tokens, amountIndex, money }: Segment): boolean {
-  if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand');
+  // "add money 200" may be either direction.
+  if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand') && !containsRole(tokens, 'payment');
   if (hasUnknownVerb(tokens)) return false;
   if (containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
   // Only the nouns count in a list such as "zorbs and glue for Maya 48".

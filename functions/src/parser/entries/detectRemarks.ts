@@ -38,20 +38,23 @@ function isUnitPrice({ tokens }: Segment): boolean {
   return containsRole(tokens, 'rate') && !hasQuantity(tokens);
 }
 
-/** True for "rent 1200 a month" and "النادي 250 بالشهر". */
+/** True for "rent 1200 a month", "netflix 15 monthly" and "النادي 250 بالشهر". */
 function isRecurringPrice({ tokens, amountIndex }: Segment): boolean {
   if (hasQuantity(tokens)) return false;
+  if (containsRole(tokens.slice(amountIndex), 'frequency')) return true;
   const [marker, period] = tokens.slice(amountIndex + 1);
   if (isArabic(marker))
     return hasRole(marker, 'pricePrefix', 'purposeMarker') && period?.term?.period !== undefined && !period.dateTime;
   return hasRole(marker, 'article') && (hasRole(period, 'unit') || period?.term?.durationMinutes !== undefined);
 }
 
-/** True for "علي 500 لأحمد" and "عليا فاتورة 400", but not for "على الكهرباء 400". */
+/** True for "علي 500 لأحمد", "خالد عليه 100" and "عليا فاتورة 400", but not for "على الكهرباء 400". */
 function isDebt({ tokens, amountIndex }: Segment): boolean {
   const [prefix, debt] = tokens.slice(findClauseBounds(tokens, amountIndex).start);
   const isBill = debt?.term?.category === 'bills' && !isDefinite(debt);
-  return hasRole(prefix, 'debtPrefix') && (debt === tokens[amountIndex] || isBill);
+  const isOwedByOther =
+    hasRole(tokens[amountIndex - 1], 'debtPrefix') && hasRole(tokens[amountIndex - 1], 'payerPronoun');
+  return isOwedByOther || (hasRole(prefix, 'debtPrefix') && (debt === tokens[amountIndex] || isBill));
 }
 
 /** True for "flights under 300" and "200 short on rent". */
@@ -67,6 +70,14 @@ function endsInContrast({ tokens, amountIndex }: Segment): boolean {
   return !isAboutMember && clause.some((token) => isUnknownWord(token) || hasRole(token, 'negator'));
 }
 
+/** True for "sofa 600 can't decide", "الكهربا 90 ما اندفعت" and "trainers 90 should I". */
+function endsInDoubt({ tokens, amountIndex }: Segment): boolean {
+  const following = tokens.slice(amountIndex + 1);
+  const negatesUnknownWord = (token: Token, index: number): boolean =>
+    hasRole(token, 'negator') && !hasRole(token, 'exceptMarker', 'approximator') && isUnknownWord(following[index + 1]);
+  return following.some(negatesUnknownWord) || hasRole(following.at(-1), 'question');
+}
+
 /**
  * True for "المكيف خربان 250". An Arabic adjective repeats the article of its noun, so an unknown word without one is
  * a predicate, unless it starts with the preposition ل.
@@ -79,6 +90,8 @@ function hasUnknownPredicate({ tokens, amountIndex }: Segment): boolean {
 
 /** True for "الجاكيت ب 400 نار": the price of a definite item, with a comment that the rules cannot read. */
 function isCommentedPrice({ tokens, amountIndex }: Segment): boolean {
+  // A meal that has a price has been eaten.
+  if (tokens[0]?.term?.typicalHour !== undefined) return false;
   const isPriced = isDefinite(tokens[0]) && hasRole(tokens[amountIndex - 1], 'pricePrefix');
   return isPriced && tokens.slice(amountIndex).some(isUnknownWord);
 }
@@ -104,13 +117,31 @@ function hasUnknownAuxiliary(tokens: Tokens, verbIndex: number): boolean {
   return hasObject && (isUnknownWord(auxiliary) || hasRole(auxiliary, 'copula'));
 }
 
+/** The "maybe" of "20 maybe 25" joins a range, which has its own question. */
+function hasRemarkWord({ tokens, money }: Segment): boolean {
+  return containsRole(tokens, 'remark') && !money.problem;
+}
+
+/** True for "search coffee 4" and "show the last 5", but not for "show tickets 40". */
+function isAppCommand({ tokens: [first, second] }: Segment): boolean {
+  return hasRole(first, 'appCommand') || (hasRole(first, 'report') && hasRole(second, 'stopword'));
+}
+
+/** True for "spent 500 this month", a sum that would count against today alone. */
+function isPeriodTotal({ tokens }: Segment): boolean {
+  const namesPeriod = tokens.some((token) => token.term?.period !== undefined && !token.dateTime);
+  return (
+    namesPeriod && containsRole(tokens, 'payVerb') && !tokens.some((token) => isNoun(token) || token.dateTime?.date)
+  );
+}
+
 const VERBLESS_REMARK_TESTS = [
   isAmountInSubject,
   isUnitPrice,
-  isRecurringPrice,
   isDebt,
   isBound,
   endsInContrast,
+  endsInDoubt,
   hasUnknownPredicate,
   isCommentedPrice,
   hasUnknownNonPastVerb,
@@ -121,8 +152,8 @@ const VERBLESS_REMARK_TESTS = [
 export function isRemark(segment: Segment): boolean {
   const { tokens, amountIndex } = segment;
   if (containsRole(tokens, 'logCommand', 'workCost', 'reimbursement', 'split', 'halves')) return false;
-  // The "maybe" of "20 maybe 25" joins a range, which has its own question.
-  if (containsRole(tokens, 'remark') && !tokens.some(isPastVerb) && !segment.money.problem) return true;
+  if (isAppCommand(segment) || isPeriodTotal(segment)) return true;
+  if (!tokens.some(isPastVerb) && (hasRemarkWord(segment) || isRecurringPrice(segment))) return true;
   if (!tokens.some(isMoneyVerb)) return VERBLESS_REMARK_TESTS.some((test) => test(segment));
   const verbIndex = tokens.findIndex(isMoneyVerb);
   return verbIndex < amountIndex && hasUnknownAuxiliary(tokens, verbIndex);

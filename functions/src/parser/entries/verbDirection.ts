@@ -89,7 +89,10 @@ function classifyOutgoingVerb(segment: Segment, verbIndex: number): Direction {
     return segment.amountIndex - verbIndex > MAX_TRANSFER_DISTANCE ? 'unclear' : 'income';
   }
   if (isIncomePaid && !containsRole(tokens, 'employee')) return 'income';
-  if (hasUnknownSubject(segment, verbIndex)) return 'unclear';
+  // "رجعت الجزمة 300" may be a refund.
+  const isReturn =
+    hasRole(verb, 'repayment') && !hasRole(verb, 'payVerb') && tokens[verbIndex + 1]?.term?.category === 'shopping';
+  if (isReturn || hasUnknownSubject(segment, verbIndex)) return 'unclear';
 
   const isByOther = isPerson(subject) || hasRole(subject, 'thirdPartyPronoun');
   if (!isByOther || hasRole(tokens[verbIndex + 1], 'recipientMarker')) return 'expense';

@@ -4,15 +4,17 @@ import {
   hasRole,
   isArabic,
   isNoun,
+  isSeparator,
   isUnknownWord,
   type Token,
   type Tokens,
 } from '../token';
 import { ARABIC_ARTICLE } from '../words/wordForms';
-import { isPerson } from './nounDirection';
+import { findNextContent, isPerson } from './nounDirection';
 import type { Segment } from './splitSegments';
 
 const ENGLISH_ADVERB = /.{4}ly$/;
+const ENGLISH_PARTICIPLE = /.{3}ed$/;
 const ARABIC_FEMININE_NAME = /(ة|ى|اء)$/;
 
 /** Returns the word before the verb when its phrase opens the clause, unlike that of "after work paid 20". */
@@ -49,11 +51,24 @@ function isThirdPersonOnly(tokens: Tokens, verbIndex: number): boolean {
   return hasRole(verb, 'buyVerb', 'sellVerb') && hasRole(verb, 'thirdPerson') && !canBeFirstPerson;
 }
 
+/** True for the verb after the amount in "lunch 15 paid by my boss", "lunch 12 sara paid" and "غدا 60 حاسب صاحبي". */
+function isPaidByOther(tokens: Tokens, verbIndex: number): boolean {
+  const verb = tokens[verbIndex];
+  if (!hasRole(verb, 'payVerb') || hasRole(verb, 'firstPerson')) return false;
+  if (hasRole(verb, 'payerPrefix', 'thirdPerson') && isPerson(findNextContent(tokens, verbIndex))) return true;
+  const subject = tokens[verbIndex - 1];
+  const followsAmount = tokens[verbIndex - 2]?.money !== undefined || isSeparator(tokens[verbIndex - 2]);
+  return followsAmount && verbIndex === tokens.length - 1 && (isPerson(subject) || canBeSubjectName(subject, verb));
+}
+
 /** True when someone else buys, sells, spends or gets: "dave bought a bike for 900", "اختي جابت فستان ب 300". */
 export function isThirdPartyTransaction({ tokens, amountIndex }: Segment, verbIndex: number): boolean {
   const verb = tokens[verbIndex];
-  if (verbIndex > amountIndex || hasRole(verb, 'chargeVerb', 'incomeVerb', 'verbalNoun')) return false;
+  if (hasRole(verb, 'chargeVerb', 'incomeVerb', 'verbalNoun')) return false;
+  if (verbIndex > amountIndex) return isPaidByOther(tokens, verbIndex);
   if (isThirdPersonOnly(tokens, verbIndex)) return true;
+  // "boiler got fixed" is passive.
+  if (hasRole(verb, 'getVerb') && ENGLISH_PARTICIPLE.test(tokens[verbIndex + 1]?.key ?? '')) return false;
   // The subject of "me and dave bought pizza" includes the user.
   if (containsRole(tokens.slice(0, verbIndex), 'self')) return false;
 

@@ -107,6 +107,7 @@ type RestraintRole =
   | 'remark' // Without a past-tense verb, leaves open whether money moved: "probably", "overdue".
   | 'bound' // A `remark` only directly before the amount: "under".
   | 'boundSuffix' // A `remark` only directly after the amount: "short".
+  | 'frequency' // A `remark` only after the amount: "monthly".
   | 'contrast' // The clause after it may take back the entry: "but".
   | 'postponement' // A future date, except at the start of a clause: "later".
   | 'instruction' // A `statement`, except as the last noun of a compound: "set", "Lego set".
@@ -145,6 +146,7 @@ type SplitRole =
 
 type ChatRole =
   | 'undo'
+  | 'appCommand' // As the first word, asks for something other than an entry: "search".
   | 'edit' // "make that".
   | 'editOpener' // An `edit` only as the first word: "غير".
   | 'newEntry' // Makes "sorry, lunch was 12" an entry instead of a correction: "forgot".

@@ -100,6 +100,7 @@ export const ARABIC_NUMBERS: TermTable = [
     terms: `مقاضي, اغراض, مشتريات, تسوق, اكل, خضار, خضروات, حلويات, مكسرات, معجنات, بهارات, منظفات, ملابس, مواصلات,
       اتصالات`,
   },
+  { roles: ['collective'], category: 'dining', terms: `مشروبات` },
   { roles: ['venueType'], terms: `كافيه, مطعم, مقهى` },
   { roles: ['numberedName'], terms: `بنزين, بانزين, بترول, وقود, باص, اتوبيس, حافلة, رحلة, شقة, طلب, سوني` },
   {

@@ -83,6 +83,10 @@ export const ENGLISH_CONVERSATION: TermTable = [
   { roles: ['savings'], terms: `saved, savings, saving, put away` },
   { roles: ['savings', 'question'], terms: `did i save` },
   { roles: ['debt'], terms: `owe, owes, owed, owing, debts, who pays, settle up, balances` },
+  {
+    roles: ['appCommand'],
+    terms: `search, find, list, export, show me, alert me, notify me, warn me`,
+  },
   { roles: ['report'], terms: `show, show me, summary, report, breakdown, overview, stats` },
   {
     roles: ['greeting'],

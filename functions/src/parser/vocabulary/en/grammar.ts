@@ -90,7 +90,8 @@ export const ENGLISH_GRAMMAR: TermTable = [
     roles: ['logCommand'],
     terms: `add, log, record, note, note down, track, enter, put down, put it down, put me down for, write down, can you add,
       can you log, could you add, could you log, forgot to log, forgot to add, forgot to mention, forgot to say,
-      forgot to tell you, need to log, want to log, want to add, need to add, didn't log`,
+      forgot to tell you, need to log, want to log, want to add, need to add, didn't log, let me add,
+      let me log, let's add, let's log, lets add, lets log`,
   },
   { roles: ['approximator'], terms: `almost, nearly` },
   {
@@ -107,7 +108,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
     terms: `to last, to my name, to live on, til payday, till payday, until payday, imagine paying, imagine spending,
       to get me through`,
   },
-  { roles: ['instruction'], terms: `set, plan, plans` },
+  { roles: ['instruction'], terms: `set, plan, plans, test` },
   { roles: ['genitive'], terms: `of` },
   {
     roles: ['baseVerb'],

@@ -56,7 +56,7 @@ export const ENGLISH_NUMBERS: TermTable = [
     terms: `groceries, shopping, food, sweets, chips, fries, noodles, veggies, toiletries,
       essentials, supplies, clothes, meds, nails, utilities, taxes, tips, savings, wages`,
   },
-  { roles: ['collective'], category: 'dining', terms: `snacks` },
+  { roles: ['collective'], category: 'dining', terms: `snacks, drinks` },
   { roles: ['collective'], category: 'groceries', terms: `vegetables` },
   { roles: ['venueType'], terms: `cafe, restaurant, bar` },
   { roles: ['numberedName'], terms: `bus, tram, train, flight, petrol, gas, fuel, unleaded, premium, order, invoice` },

@@ -75,8 +75,7 @@ export const ENGLISH_TIME: TermTable = [
   {
     roles: ['future'],
     terms: `day after tomorrow, next week, next month, next year, next weekend,
-      later today, later this week, later this month, later tonight, next summer, next payday, after payday,
-      end of the month, end of month, in a month, in a few days, in a few weeks`,
+      later today, later this week, later this month, later tonight, next summer, next payday, after payday, in a month, in a few days, in a few weeks`,
   },
   { period: 'week', terms: `this week, the week, last 7 days, past week, last seven days` },
   { period: 'month', terms: `this month, the month, last 30 days` },
