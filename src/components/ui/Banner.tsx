@@ -29,16 +29,18 @@ export function Banner({ message, icon, tone = 'warning', action, isFullWidth }:
   return (
     <View style={[styles.banner, isFullWidth && styles.fullWidth, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Text variant="caption" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Pressable accessibilityLabel={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="caption" weight="semibold" color={foreground}>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      <View style={styles.content}>
+        <Text variant="caption" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Pressable accessibilityLabel={action.label} onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="caption" weight="semibold" color={foreground}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }
@@ -46,6 +48,8 @@ export function Banner({ message, icon, tone = 'warning', action, isFullWidth }:
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, borderRadius: RADII.tile },
   fullWidth: { paddingHorizontal: SPACING.gutter, borderRadius: 0 },
-  message: { flex: 1, paddingVertical: 10 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  // An action that needs more than the remaining width wraps to a line of its own.
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: 10 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -49,7 +49,7 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACING.xs },
   pill: {
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,

@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Mascot } from './Mascot';
 import type { MascotMood } from './MascotArt';
 import { Text } from './Text';
+import { useWindowSizeClass } from './useWindowSizeClass';
 
 interface EmptyStateProps {
   title: string;
@@ -28,11 +29,12 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const hasSmallMascot = useWindowSizeClass().isShort || isCompact;
 
   return (
     <View style={[styles.container, !isCompact && styles.fullContainer]}>
-      <View style={[styles.disc, { padding: isCompact ? SPACING.md : SPACING.xl }]}>
-        <Mascot mood={mood} size={isCompact ? 64 : 120} isAnimated />
+      <View style={[styles.disc, { padding: hasSmallMascot ? SPACING.md : SPACING.xl }]}>
+        <Mascot mood={mood} size={hasSmallMascot ? 64 : 120} isAnimated />
       </View>
       <Text role="heading" variant={isCompact ? 'section' : 'heading'} align="center">
         {title}
@@ -57,7 +59,7 @@ export function EmptyState({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
-  fullContainer: { flexGrow: 1, paddingVertical: SPACING.xl, paddingHorizontal: SPACING.gutter },
+  fullContainer: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
   disc: {
     alignSelf: 'center',
     marginBottom: SPACING.xs,

@@ -6,6 +6,9 @@ import { TEXT_VARIANTS } from '../../theme/tokens';
 import { Text, type TextProps } from './Text';
 import { useFittedFontSize } from './useFittedFontSize';
 
+/** A short amount has no narrow separator, so its characters are wider than the mean. */
+const EXTRA_CHARACTER_COUNT = 0.4;
+
 interface FittedTextProps extends Pick<TextProps, 'variant' | 'color' | 'weight' | 'align'> {
   children: string;
   /** Texts that must share this one's font size, such as the figures of sibling cards. */
@@ -23,7 +26,10 @@ export function FittedText({
   ...textProps
 }: FittedTextProps): ReactNode {
   const characterCount = Math.max(...[children, ...siblingTexts].map((text) => removeInvisibleCharacters(text).length));
-  const { fontSize, onLayout } = useFittedFontSize(characterCount, TEXT_VARIANTS[variant].fontSize);
+  const { fontSize, onLayout } = useFittedFontSize(
+    characterCount + EXTRA_CHARACTER_COUNT,
+    TEXT_VARIANTS[variant].fontSize
+  );
   const lineHeight = Math.max(TEXT_VARIANTS[variant].lineHeight, fontSize * 1.3);
 
   return (

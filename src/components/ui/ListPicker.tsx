@@ -5,11 +5,11 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { normalizeText } from '../../../domain/text';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { RADII } from '../../theme/tokens';
+import { EmptyState } from './EmptyState';
 import { LIST_ROW_INSET, ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 export interface PickerOption {
   value: string;
@@ -43,12 +43,7 @@ function matchesQuery({ label, detail, keywords }: PickerOption, query: string):
 
 function NoMatches(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Text color="textSecondary" align="center" style={styles.noMatches}>
-      {t('common.noMatches')}
-    </Text>
-  );
+  return <EmptyState isCompact title={t('common.noMatches.title')} message={t('common.noMatches.message')} />;
 }
 
 /** The list is always open and its rows report the selection, so the dropdown's own state setters are unused. */
@@ -122,8 +117,15 @@ export function ListPicker({ isVisible, title, onClose, onHidden, ...listProps }
 
 const useStyles = createStyles(({ colors }) => ({
   trigger: { display: 'none' },
-  container: { flex: 1, zIndex: 0, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.card },
+  container: {
+    flex: 1,
+    zIndex: 0,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   list: { top: 0, bottom: 0, maxHeight: '100%', borderWidth: 0, backgroundColor: colors.card },
   separator: { marginHorizontal: LIST_ROW_INSET, backgroundColor: colors.border },
-  noMatches: { padding: SPACING.xxl },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export const LIST_ROW_INSET = 14;
 
@@ -17,6 +17,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** The current setting, shown after the title. */
   value?: string;
+  valueProps?: Pick<TextProps, 'variant' | 'color' | 'style'>;
   /** Replaces the chevron. Screen readers cannot reach a control inside a pressable row, so omit `onPress` with one. */
   trailing?: ReactNode;
   /** Makes the row a radio button. */
@@ -46,21 +47,23 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'negative' : 'primary'} />}
       {leading}
-      <View style={styles.labels}>
-        <Text variant={leading ? 'label' : 'body'} color={isDestructive ? 'negative' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text variant={leading === undefined ? 'body' : 'label'} color={isDestructive ? 'negative' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="textSecondary" numberOfLines={2} {...props.valueProps}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {isRadio && <RadioMark isSelected={isSelected} />}
       {hasChevron && <Icon name="chevron-forward" size={16} color="textSecondary" />}
@@ -90,6 +93,14 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: LIST_ROW_INSET,
   },
-  labels: { flex: 1, paddingVertical: 11 },
-  value: { maxWidth: '50%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: 11,
+  },
+  // A value that needs more than the other half wraps to a line of its own.
+  labels: { flexGrow: 1, flexBasis: '50%' },
 });

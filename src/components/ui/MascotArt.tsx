@@ -81,6 +81,8 @@ export function MascotArt({ mood, size }: { mood: MascotMood; size: number }): R
       <Path d={mood === 'celebrate' ? RAISED_FINS : LOWERED_FINS} fill={FIN} />
       <Path d="M64 28c29 0 46 22 46 49 0 27-19 43-46 43S18 104 18 77c0-27 17-49 46-49z" fill="#6C86FF" />
       <Path d="M21 93q13-20 43-20t43 20c-6 17-22 27-43 27s-37-10-43-27z" fill="#F1F4FF" />
+      {/* Outlines the chin, which has almost the colour of the light background. */}
+      <Path d="M107 93c-6 17-22 27-43 27s-37-10-43-27" fill="none" stroke="#B9C5FF" strokeWidth={2} />
       <Ellipse cx={33} cy={76} rx={6} ry={3.6} fill={PINK} opacity={0.55} />
       <Ellipse cx={95} cy={76} rx={6} ry={3.6} fill={PINK} opacity={0.55} />
       {FACES[mood]}

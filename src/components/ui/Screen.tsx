@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
+import { ScrollFade } from './ScrollFade';
 
 interface ScreenProps {
   /** Fixed above the content. It covers the top inset, as `ScreenHeader` and `GradientHeader` do. */
@@ -51,6 +52,7 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
             style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
           >
+            <ScrollFade />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -65,7 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   footer: {
     gap: SPACING.sm,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.xs,
     paddingHorizontal: SPACING.gutter,
     backgroundColor: colors.background,
   },

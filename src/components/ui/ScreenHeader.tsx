@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useChromeFontScaleLimit } from './useChromeFontScaleLimit';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -28,6 +29,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const captionColor = isOnGradient ? 'onFill' : 'textSecondary';
 
   return (
@@ -42,7 +44,7 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {overline ? (
-          <Text variant="caption" color={captionColor} numberOfLines={1}>
+          <Text variant="caption" color={captionColor} numberOfLines={1} maxFontSizeMultiplier={fontScaleLimit}>
             {overline}
           </Text>
         ) : null}
@@ -52,12 +54,12 @@ export function ScreenHeader({
           color={isOnGradient ? 'onFill' : 'text'}
           numberOfLines={onBack ? 2 : 1}
           adjustsFontSizeToFit={!onBack}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScaleLimit}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={captionColor} numberOfLines={2}>
+          <Text variant="caption" color={captionColor} numberOfLines={2} maxFontSizeMultiplier={fontScaleLimit}>
             {subtitle}
           </Text>
         ) : null}

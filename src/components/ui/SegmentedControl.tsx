@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { TabList } from './TabList';
 import { Text } from './Text';
+import { useChromeFontScaleLimit } from './useChromeFontScaleLimit';
 
 interface SegmentedControlProps<Value extends string> {
   /** An option with an icon shows only the icon; its label is read by screen readers. */
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const fontScaleLimit = useChromeFontScaleLimit();
 
   return (
     <TabList style={styles.track}>
@@ -38,7 +40,13 @@ export function SegmentedControl<Value extends string>({
             {option.icon ? (
               <Icon name={option.icon} size={19} color={color} />
             ) : (
-              <Text weight={isSelected ? 'medium' : 'regular'} color={color} align="center" style={styles.label}>
+              <Text
+                weight={isSelected ? 'medium' : 'regular'}
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={fontScaleLimit}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             )}

@@ -7,7 +7,9 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { SCROLL_FADE_HEIGHT, ScrollFade } from './ScrollFade';
 import { Text } from './Text';
+import { useChromeFontScaleLimit } from './useChromeFontScaleLimit';
 
 interface SheetProps extends Omit<OverlayProps, 'position'> {
   title: string;
@@ -19,25 +21,34 @@ interface SheetProps extends Omit<OverlayProps, 'position'> {
 export function Sheet({ title, footer, isScrollable = true, children, ...overlayProps }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const insets = useSafeAreaInsets();
 
   return (
     <Overlay {...overlayProps} position="bottom">
       <View style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom + SPACING.md }]}>
         <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.fill}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={fontScaleLimit} style={styles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={overlayProps.onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <ScrollFade />
+            {footer}
+          </View>
+        ) : null}
       </View>
     </Overlay>
   );
@@ -62,5 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: SPACING.md,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+  contentAboveFooter: { paddingBottom: SCROLL_FADE_HEIGHT },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
 }));

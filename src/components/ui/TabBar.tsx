@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { TabList } from './TabList';
 import { Text } from './Text';
+import { useChromeFontScaleLimit } from './useChromeFontScaleLimit';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -21,6 +22,7 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
@@ -57,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={fontScaleLimit}
             >
               {label}
             </Text>

@@ -54,7 +54,7 @@ export function TextField({ label, error, hint, suffix, isPassword, ...inputProp
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
         {suffix ? (
           <Text color="textSecondary" style={styles.suffix}>
@@ -95,5 +95,6 @@ const useStyles = createStyles(({ colors }) => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.negative },
   input: { flex: 1, minHeight: 50, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  multilineInput: { paddingTop: 14, paddingBottom: 14, lineHeight: 22, textAlignVertical: 'top' },
   suffix: { paddingEnd: SPACING.lg },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
@@ -15,8 +15,8 @@ interface ToastOptions {
   type?: 'success' | 'error' | 'info';
 }
 
-/** Keeps a toast off the header's back button. */
-const HEADER_CLEARANCE = 66;
+/** Keeps a toast below the header, whose height grows with the font scale. */
+const HEADER_CLEARANCE = 72;
 const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
 
@@ -42,13 +42,14 @@ const TOAST_RENDERERS = { default: ({ props }: { props: ToastOptions }) => <Toas
 /** Rendered once, after the navigator. An open sheet or dialog covers it. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   return (
     <ToastManager
       config={TOAST_RENDERERS}
       useModal={false}
       showProgressBar={false}
       position="top"
-      topOffset={insets.top + HEADER_CLEARANCE}
+      topOffset={insets.top + HEADER_CLEARANCE * Math.max(fontScale, 1)}
     />
   );
 }

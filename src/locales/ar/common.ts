@@ -17,7 +17,7 @@ export default {
   undo: 'تراجع',
   loading: 'جارٍ التحميل',
   clearSearch: 'مسح البحث',
-  noMatches: 'لا توجد نتائج. جرّب كلمة أخرى.',
+  noMatches: { title: 'لا توجد نتائج', message: 'جرّب كلمة أخرى.' },
   showPassword: 'إظهار كلمة المرور',
   hidePassword: 'إخفاء كلمة المرور',
   today: 'اليوم',

@@ -17,7 +17,7 @@ export default {
   undo: 'Undo',
   loading: 'Loading',
   clearSearch: 'Clear search',
-  noMatches: 'Nothing matches that. Try another spelling.',
+  noMatches: { title: 'Nothing matches that', message: 'Try another spelling.' },
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   today: 'Today',
