@@ -43,6 +43,15 @@ describe('HomeScreen', () => {
     expect(await screen.findByText(/Tomorrow’s allowance is \$44\.83/)).toBeOnTheScreen();
   });
 
+  it('omits "Spent before today" from the explanation when no earlier expense exists', async () => {
+    await renderHome(20);
+
+    await pressButton(/^You can still spend today/);
+
+    expect(await screen.findByText('Spent today')).toBeOnTheScreen();
+    expect(screen.queryByText('Spent before today')).toBeNull();
+  });
+
   it('ends the explanation in the amount over budget when the month is exceeded', async () => {
     await renderHome(1600);
 

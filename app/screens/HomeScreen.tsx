@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getMonth } from '../../domain/calendar';
 import { BudgetCard } from '../../src/components/home/BudgetCard';
-import { CHAT_BUTTON_CLEARANCE, ChatButton } from '../../src/components/home/ChatButton';
+import { ChatButton } from '../../src/components/home/ChatButton';
 import { LatestEntries } from '../../src/components/home/LatestEntries';
-import { PeriodCards } from '../../src/components/home/PeriodCards';
+import { PeriodCards, PeriodCardsSkeleton } from '../../src/components/home/PeriodCards';
 import { Banner } from '../../src/components/ui/Banner';
 import { Card } from '../../src/components/ui/Card';
 import { ErrorState } from '../../src/components/ui/ErrorState';
 import { GradientHeader, GradientOverlap } from '../../src/components/ui/GradientHeader';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { Screen } from '../../src/components/ui/Screen';
-import { SkeletonList } from '../../src/components/ui/Skeleton';
+import { Skeleton, SkeletonList } from '../../src/components/ui/Skeleton';
 import { usePendingMessageCount } from '../../src/hooks/chat/usePendingMessageCount';
 import { useDayPeriod } from '../../src/hooks/home/useDayPeriod';
 import { useHomeSummary } from '../../src/hooks/home/useHomeSummary';
 import { useBudgetStatus } from '../../src/hooks/useBudgetStatus';
 import { useFormatters } from '../../src/hooks/useFormatters';
+import { SPACING } from '../../src/theme/tokens';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
@@ -63,7 +64,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     return (
       <Screen header={header}>
         <GradientOverlap>
-          <Card variant="raised">
+          <Card variant="raised" style={styles.errorCard}>
             <ErrorState onRetry={refetchQueries} />
           </Card>
         </GradientOverlap>
@@ -72,42 +73,40 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   }
 
   return (
-    <View style={styles.screen}>
-      <Screen header={header} contentStyle={styles.content}>
-        <GradientOverlap>
-          <BudgetCard
-            status={statusQuery.data}
-            onEditBudget={() => navigation.navigate('BudgetSettings')}
-            onAddIncome={() => navigation.navigate('EditTransaction', { type: 'income' })}
-          />
-        </GradientOverlap>
-        {pendingCount > 0 && (
-          <Banner
-            icon="time-outline"
-            message={t('home.pending', { count: pendingCount })}
-            action={{ label: t('home.viewPending'), onPress: openChat }}
-          />
-        )}
-        {summaryQuery.isPending ? (
+    <Screen header={header} footer={<ChatButton onPress={openChat} />}>
+      <GradientOverlap>
+        <BudgetCard
+          status={statusQuery.data}
+          onEditBudget={() => navigation.navigate('BudgetSettings')}
+          onAddIncome={() => navigation.navigate('EditTransaction', { type: 'income' })}
+        />
+      </GradientOverlap>
+      {pendingCount > 0 && (
+        <Banner
+          icon="time-outline"
+          message={t('home.pending', { count: pendingCount })}
+          action={{ label: t('home.viewPending'), onPress: openChat }}
+        />
+      )}
+      {summaryQuery.isPending ? (
+        <>
+          <PeriodCardsSkeleton />
+          <Skeleton width="25%" height={25} />
           <SkeletonList />
-        ) : (
-          <>
-            <PeriodCards cashFlows={summaryQuery.data.cashFlows} />
-            <LatestEntries
-              entries={summaryQuery.data.latestEntries}
-              onOpenEntry={({ id }) => navigation.navigate('EditTransaction', { transactionId: id })}
-              onSeeAll={openLatestMonth}
-              onRestore={() => navigation.navigate('Backup')}
-            />
-          </>
-        )}
-      </Screen>
-      <ChatButton onPress={openChat} />
-    </View>
+        </>
+      ) : (
+        <>
+          <PeriodCards cashFlows={summaryQuery.data.cashFlows} />
+          <LatestEntries
+            entries={summaryQuery.data.latestEntries}
+            onOpenEntry={({ id }) => navigation.navigate('EditTransaction', { transactionId: id })}
+            onSeeAll={openLatestMonth}
+            onRestore={() => navigation.navigate('Backup')}
+          />
+        </>
+      )}
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { paddingBottom: CHAT_BUTTON_CLEARANCE },
-});
+const styles = StyleSheet.create({ errorCard: { paddingHorizontal: 0, paddingVertical: SPACING.sm } });

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ActiveBudgetStatus } from '../../../domain/budget';
 import type { Amount } from '../../../domain/money';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
+import { isolateLtr } from '../../locales/bidi';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { Text, type TextProps } from '../ui/Text';
+import type { TextProps } from '../ui/Text';
 import { LEVEL_COLORS } from './allowanceView';
 
 interface FigureRowProps extends Pick<TextProps, 'color'> {
@@ -16,15 +18,12 @@ interface FigureRowProps extends Pick<TextProps, 'color'> {
   value: string;
 }
 
-function FigureRow({ value, color, ...rowProps }: FigureRowProps): ReactNode {
+/** A row with a `color` is the result of the calculation. */
+function FigureRow({ color, ...rowProps }: FigureRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
-      trailing={
-        <Text variant="label" color={color}>
-          {value}
-        </Text>
-      }
+      valueProps={{ variant: color ? 'section' : 'label', color: color ?? 'text', style: styles.figure }}
     />
   );
 }
@@ -35,6 +34,7 @@ export function AllowanceCalculation({ status }: { status: ActiveBudgetStatus })
   const { formatAmount } = useFormatters();
   const budget = useSettings((settings) => settings.budget);
   const isOverBudget = status.level === 'overBudget';
+  const loggedBeforeToday = status.spentBeforeToday - status.openingSpend;
   const hasSavings = budget.mode === 'savingsGoal' || (budget.mode === 'auto' && budget.spendablePct < 100);
   const source = t(`home.explanation.sources.${status.source}`, {
     amount: formatAmount(budget.dailyCap ?? 0, { trimZeros: true }),
@@ -61,10 +61,9 @@ export function AllowanceCalculation({ status }: { status: ActiveBudgetStatus })
             value={formatFigure(-status.openingSpend)}
           />
         )}
-        <FigureRow
-          title={t('home.explanation.spentBeforeToday')}
-          value={formatFigure(status.openingSpend - status.spentBeforeToday)}
-        />
+        {loggedBeforeToday !== 0 && (
+          <FigureRow title={t('home.explanation.spentBeforeToday')} value={formatFigure(-loggedBeforeToday)} />
+        )}
         {isOverBudget && spentTodayRow}
         {isOverBudget && (
           <FigureRow
@@ -75,7 +74,7 @@ export function AllowanceCalculation({ status }: { status: ActiveBudgetStatus })
         )}
         <FigureRow
           title={t('home.explanation.remainingDays')}
-          value={isOverBudget ? String(status.remainingDayCount) : `÷ ${status.remainingDayCount}`}
+          value={isOverBudget ? String(status.remainingDayCount) : isolateLtr(`÷ ${status.remainingDayCount}`)}
         />
       </ListGroup>
       {!isOverBudget && (
@@ -92,3 +91,8 @@ export function AllowanceCalculation({ status }: { status: ActiveBudgetStatus })
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a figure that wraps to its own line in the column of figures.
+  figure: { marginStart: 'auto' },
+});

@@ -27,6 +27,24 @@ export function AllowanceFigure({ status, onPress }: AllowanceFigureProps): Reac
   const color = LEVEL_COLORS[status.level];
   const isExceeded = color === 'negative';
 
+  const headline = (
+    <View style={styles.headlineRow}>
+      <Text
+        variant={isExceeded ? 'label' : 'caption'}
+        color={isExceeded ? 'negative' : 'textSecondary'}
+        style={styles.headline}
+      >
+        {view.headline}
+      </Text>
+      {view.qualifier ? (
+        <Text variant="caption" color="textSecondary">
+          {view.qualifier}
+        </Text>
+      ) : null}
+      <Icon name="information-circle-outline" size={15} color="textSecondary" />
+    </View>
+  );
+
   return (
     <Pressable
       accessibilityLabel={[view.headline, formatAmount(view.amount), view.caption, view.monthCaption].join(', ')}
@@ -35,26 +53,15 @@ export function AllowanceFigure({ status, onPress }: AllowanceFigureProps): Reac
       onPress={onPress}
       style={styles.content}
     >
-      <View style={styles.figureRow}>
-        <View style={styles.figure}>
-          <View style={styles.headlineRow}>
-            <Text
-              variant={isExceeded ? 'label' : 'caption'}
-              color={isExceeded ? 'negative' : 'textSecondary'}
-              style={styles.headline}
-            >
-              {view.headline}
-            </Text>
-            {view.qualifier ? (
-              <Text variant="caption" color="textSecondary">
-                {view.qualifier}
-              </Text>
-            ) : null}
-            {!isNarrow && <Icon name="information-circle-outline" size={15} color="textSecondary" />}
+      <View>
+        {isNarrow && headline}
+        <View style={styles.figureRow}>
+          <View style={styles.figure}>
+            {!isNarrow && headline}
+            <HeroAmount amount={view.amount} color={isExceeded ? 'negative' : 'text'} />
           </View>
-          <HeroAmount amount={view.amount} color={isExceeded ? 'negative' : 'text'} />
+          <Mascot mood={view.mood} size={isNarrow ? 54 : 66} isAnimated />
         </View>
-        <Mascot mood={view.mood} size={isNarrow ? 54 : 66} isAnimated />
       </View>
       <ProgressBar progress={view.progress} color={color} label={t('home.allowance.bar')} />
       <View style={styles.captions}>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BudgetStatus } from '../../../domain/budget';
-import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Skeleton } from '../ui/Skeleton';
@@ -42,8 +41,14 @@ function BudgetContent({ status, onEditBudget, onAddIncome }: BudgetCardProps): 
   if (status.kind === 'noIncome') {
     return (
       <BudgetPrompt title={t('home.noIncome.title')} message={t('home.noIncome.message')}>
-        <Button label={t('home.noIncome.action')} size="small" onPress={onAddIncome} />
-        <Button label={t('home.noIncome.expectAction')} variant="secondary" size="small" onPress={onEditBudget} />
+        <Button label={t('home.noIncome.action')} size="small" onPress={onAddIncome} style={styles.pairedAction} />
+        <Button
+          label={t('home.noIncome.expectAction')}
+          variant="secondary"
+          size="small"
+          onPress={onEditBudget}
+          style={styles.pairedAction}
+        />
       </BudgetPrompt>
     );
   }
@@ -68,4 +73,7 @@ export function BudgetCard(props: BudgetCardProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  skeleton: { gap: 14 },
+  pairedAction: { flexGrow: 1 },
+});

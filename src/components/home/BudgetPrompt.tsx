@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { Mascot } from '../ui/Mascot';
 import { Text } from '../ui/Text';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 interface BudgetPromptProps {
   title: string;
@@ -14,6 +15,8 @@ interface BudgetPromptProps {
 
 /** Replaces the allowance figure while there is nothing to calculate it from. */
 export function BudgetPrompt({ title, message, children }: BudgetPromptProps): ReactNode {
+  const { isNarrow } = useWindowSizeClass();
+
   return (
     <View style={styles.prompt}>
       <View style={styles.row}>
@@ -23,7 +26,7 @@ export function BudgetPrompt({ title, message, children }: BudgetPromptProps): R
             {message}
           </Text>
         </View>
-        <Mascot mood="neutral" size={66} isAnimated />
+        <Mascot mood="neutral" size={isNarrow ? 54 : 66} isAnimated />
       </View>
       <View style={styles.actions}>{children}</View>
     </View>
@@ -32,7 +35,7 @@ export function BudgetPrompt({ title, message, children }: BudgetPromptProps): R
 
 const styles = StyleSheet.create({
   prompt: { gap: SPACING.sm, marginBottom: -SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -10,7 +10,9 @@ import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { FittedText } from '../ui/FittedText';
 import { Icon } from '../ui/Icon';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
 
 const PERIODS = ['today', 'yesterday', 'week'] as const;
 const FLOWS = [
@@ -23,6 +25,7 @@ const MAX_FULL_LENGTH = 8;
 export function PeriodCards({ cashFlows }: Pick<HomeSummary, 'cashFlows'>): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, language, currency } = useFormatters();
+  const fontScaleLimit = useChromeFontScaleLimit();
 
   function formatFigure(amount: Amount): string {
     const { integer, fraction } = formatAmountParts(amount, { language, currency, trimZeros: true });
@@ -39,7 +42,7 @@ export function PeriodCards({ cashFlows }: Pick<HomeSummary, 'cashFlows'>): Reac
         const summary = { period: title, income: formatAmount(income), expense: formatAmount(expense) };
         return (
           <Card key={period} accessible accessibilityLabel={t('home.periodSummary', summary)} style={styles.card}>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={fontScaleLimit}>
               {title}
             </Text>
             {FLOWS.map(({ type, icon, color }) => (
@@ -57,9 +60,24 @@ export function PeriodCards({ cashFlows }: Pick<HomeSummary, 'cashFlows'>): Reac
   );
 }
 
+export function PeriodCardsSkeleton(): ReactNode {
+  return (
+    <View style={styles.row}>
+      {PERIODS.map((period) => (
+        <Card key={period} style={[styles.card, styles.skeleton]}>
+          <Skeleton width="55%" height={13} />
+          <Skeleton width="75%" height={13} />
+          <Skeleton width="75%" height={13} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   card: { flex: 1, paddingVertical: 10, paddingStart: 11, paddingEnd: SPACING.xs, borderRadius: 18 },
+  skeleton: { gap: SPACING.sm, paddingVertical: 14 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   fill: { flex: 1 },
 });
