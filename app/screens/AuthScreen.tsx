@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { AuthOutcomeBanner } from '../../src/components/auth/AuthOutcomeBanner';
 import { CredentialFields } from '../../src/components/auth/CredentialFields';
 import { PrivacyNotice } from '../../src/components/auth/PrivacyNotice';
 import { Button } from '../../src/components/ui/Button';
+import { Gradient } from '../../src/components/ui/Gradient';
 import { SegmentedControl } from '../../src/components/ui/SegmentedControl';
 import { Text } from '../../src/components/ui/Text';
 import { useAuthForm } from '../../src/hooks/auth/useAuthForm';
@@ -28,6 +29,7 @@ export function AuthScreen({ language, onChangeLanguage }: AuthScreenProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [heroHeight, setHeroHeight] = useState(0);
   const { control, mode, changeMode, focusPassword, submitForm, isSubmitting, outcome } = useAuthForm(language);
 
   // The reset form is not a route, so Android's back button would otherwise close the app.
@@ -41,68 +43,76 @@ export function AuthScreen({ language, onChangeLanguage }: AuthScreenProps): Rea
   }, [mode, changeMode]);
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      style={styles.screen}
-    >
-      <AuthHero
-        mood={outcome?.kind === 'failed' ? 'concerned' : 'happy'}
-        language={language}
-        onChangeLanguage={onChangeLanguage}
-      />
-      <View style={[styles.form, { paddingBottom: insets.bottom + SPACING.gutter }]}>
-        {mode === 'reset' ? (
-          <View>
-            <Text role="heading" variant="heading">
-              {t('auth.reset.title')}
-            </Text>
-            <Text color="textSecondary">{t('auth.reset.message')}</Text>
-          </View>
-        ) : (
-          <SegmentedControl
-            options={[
-              { value: 'signIn', label: t('auth.signIn') },
-              { value: 'signUp', label: t('auth.signUp') },
-            ]}
-            value={mode}
-            onChange={changeMode}
-          />
-        )}
-        <CredentialFields control={control} mode={mode} focusPassword={focusPassword} submitForm={submitForm} />
-        {mode === 'signIn' && (
-          <Button
-            label={t('auth.forgotPassword')}
-            variant="text"
-            size="small"
-            onPress={() => changeMode('reset')}
-            style={styles.forgotPassword}
-          />
-        )}
-        {outcome && <AuthOutcomeBanner outcome={outcome} />}
-        <Button
-          label={t(mode === 'reset' ? 'auth.reset.submit' : `auth.${mode}`)}
-          isLoading={isSubmitting}
-          onPress={submitForm}
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+      >
+        <AuthHero
+          mood={outcome?.kind === 'failed' ? 'concerned' : 'happy'}
+          language={language}
+          onChangeLanguage={onChangeLanguage}
+          onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
         />
-        {mode === 'signIn' && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('auth.signInNote')}
-          </Text>
-        )}
-        {mode === 'signUp' && <PrivacyNotice />}
-        {mode === 'reset' && (
-          <Button label={t('auth.reset.back')} variant="text" onPress={() => changeMode('signIn')} />
-        )}
+        <View style={[styles.form, { paddingBottom: insets.bottom + SPACING.gutter }]}>
+          {mode === 'reset' ? (
+            <View style={styles.resetIntro}>
+              <Text role="heading" variant="heading">
+                {t('auth.reset.title')}
+              </Text>
+              <Text color="textSecondary">{t('auth.reset.message')}</Text>
+            </View>
+          ) : (
+            <SegmentedControl
+              options={[
+                { value: 'signIn', label: t('auth.signIn') },
+                { value: 'signUp', label: t('auth.signUp') },
+              ]}
+              value={mode}
+              onChange={changeMode}
+            />
+          )}
+          <CredentialFields control={control} mode={mode} focusPassword={focusPassword} submitForm={submitForm} />
+          {mode === 'signIn' && (
+            <Button
+              label={t('auth.forgotPassword')}
+              variant="text"
+              size="small"
+              onPress={() => changeMode('reset')}
+              style={styles.forgotPassword}
+            />
+          )}
+          {outcome && <AuthOutcomeBanner outcome={outcome} />}
+          <Button
+            label={t(mode === 'reset' ? 'auth.reset.submit' : `auth.${mode}`)}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+          {mode === 'signIn' && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('auth.signInNote')}
+            </Text>
+          )}
+          {mode === 'signUp' && <PrivacyNotice />}
+          {mode === 'reset' && (
+            <Button label={t('auth.reset.back')} variant="text" onPress={() => changeMode('signIn')} />
+          )}
+        </View>
+      </KeyboardAwareScrollView>
+      {/* Repeats the top of the hero, so that the form never scrolls under the light status bar. */}
+      <View style={[styles.statusBarBackground, { height: insets.top }]}>
+        <Gradient style={{ height: heroHeight }} />
       </View>
-    </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarBackground: { position: 'absolute', top: 0, start: 0, end: 0, overflow: 'hidden' },
+  resetIntro: { gap: SPACING.xs },
   form: {
     gap: 14,
     marginTop: -RADII.raised,

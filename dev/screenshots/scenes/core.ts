@@ -24,6 +24,12 @@ const authScene: Scene = {
     await page.getByText(t('auth.errors.wrongCredentials')).waitFor();
     await capture('auth-wrong-credentials');
 
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: t('auth.signIn') }).click();
+    await page.getByText(t('auth.errors.noNetwork')).waitFor();
+    await capture('auth-offline');
+    await page.context().setOffline(false);
+
     await page.getByRole('button', { name: t('auth.forgotPassword') }).click();
     await page.getByRole('button', { name: t('auth.reset.submit') }).click();
     await page.getByText('unknown@qirsh.test').waitFor();

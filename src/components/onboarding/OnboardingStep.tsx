@@ -10,6 +10,8 @@ import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 export interface StepProps {
   /** Starts at 1. */
@@ -31,6 +33,8 @@ export function OnboardingStep(props: OnboardingStepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isShort } = useWindowSizeClass();
+  const fontScaleLimit = useChromeFontScaleLimit();
 
   const header = (
     <View style={[styles.header, { marginTop: insets.top + SPACING.md }]}>
@@ -50,7 +54,7 @@ export function OnboardingStep(props: OnboardingStepProps): ReactNode {
   return (
     <Screen header={header} footer={<Button label={continueLabel} isLoading={isSaving} onPress={onContinue} />}>
       {title ? (
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant={isShort ? 'heading' : 'title'} maxFontSizeMultiplier={fontScaleLimit}>
           {title}
         </Text>
       ) : null}

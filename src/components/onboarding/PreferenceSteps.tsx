@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { MascotBubble } from '../ui/MascotBubble';
 import { OptionCard } from '../ui/OptionCard';
 import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
@@ -23,15 +24,16 @@ export function LanguageStep(stepProps: StepProps): ReactNode {
   const { isShort } = useWindowSizeClass();
   const selectedLanguage = useSettings((settings) => settings.language);
   const { mutate: updateSettings } = useUpdateSettings();
+  const title = t('onboarding.language.title');
+  const message = t('onboarding.language.message');
 
   return (
-    <OnboardingStep {...stepProps}>
-      <EmptyState
-        isCompact={isShort}
-        mood="happy"
-        title={t('onboarding.language.title')}
-        message={t('onboarding.language.message')}
-      />
+    <OnboardingStep {...stepProps} title={isShort ? title : undefined}>
+      {isShort ? (
+        <MascotBubble mood="happy">{message}</MascotBubble>
+      ) : (
+        <EmptyState mood="happy" title={title} message={message} />
+      )}
       {LANGUAGES.map((language) => (
         <OptionCard
           key={language}

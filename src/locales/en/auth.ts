@@ -24,7 +24,7 @@ export default {
     invalidEmail: 'That doesn’t look like an email address.',
     passwordRequired: 'Enter your password.',
     passwordTooShort: 'Use at least {{length}} characters.',
-    wrongCredentials: 'That email and password don’t match. Try again, or reset your password.',
+    wrongCredentials: 'That email and password don’t match. Try again.',
     emailInUse: 'That email already has an account. Sign in instead.',
     weakPassword: 'That password is too easy to guess. Choose a stronger one.',
     noNetwork: 'No connection. Check your internet and try again.',

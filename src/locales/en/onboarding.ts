@@ -2,8 +2,8 @@ export default {
   progress: 'Step {{step}} of {{total}}',
   language: {
     title: 'Hi, I’m Qirsh',
-    message: 'Tell me what you spend and I’ll tell you what’s left. Which language shall we use?',
-    note: 'Whichever you pick, you can write or talk to me in both.',
+    message: 'Tell me what you spend and I’ll tell you what’s left.',
+    note: 'Whichever you pick, I understand both.',
     examples: { en: '“Spent 20 on groceries”', ar: '«صرفت 20 على البقالة»' },
   },
   currency: { title: 'Which currency do you spend in?', searchAll: 'Search all currencies' },
@@ -14,7 +14,7 @@ export default {
   },
   spokenReplies: {
     title: 'Shall I talk back?',
-    message: 'When you send a voice note, I can answer out loud. You can mute me any time from the chat.',
+    message: 'I can answer your voice notes out loud. Mute me any time from the chat.',
     toggle: 'Spoken replies',
   },
   finish: 'Let’s go',
