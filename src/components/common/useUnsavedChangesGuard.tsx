@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface UnsavedChangesGuard {
@@ -15,7 +16,10 @@ interface UnsavedChangesGuard {
 export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   const navigation = useNavigation();
   const isLeaving = useRef(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const blockedAction = useRef<NavigationAction>(null);
+  const { openDialog, dialogProps } = useConfirmation(() => {
+    if (blockedAction.current) navigation.dispatch(blockedAction.current);
+  });
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeaving.current) {
@@ -23,7 +27,8 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
       return;
     }
     Keyboard.dismiss();
-    setBlockedAction(data.action);
+    blockedAction.current = data.action;
+    openDialog();
   });
 
   function leaveScreen(): void {
@@ -32,17 +37,5 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
     navigation.goBack();
   }
 
-  function discardChanges(): void {
-    setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
-
-  const discardDialog = (
-    <DiscardChangesDialog
-      isVisible={blockedAction !== null}
-      onConfirm={discardChanges}
-      onCancel={() => setBlockedAction(null)}
-    />
-  );
-  return { discardDialog, leaveScreen };
+  return { discardDialog: <DiscardChangesDialog {...dialogProps} />, leaveScreen };
 }

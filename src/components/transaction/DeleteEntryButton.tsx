@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { Transaction } from '../../../domain/transaction';
 import { useDeleteTransaction } from '../../hooks/transaction/useDeleteTransaction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
@@ -18,12 +19,9 @@ export function DeleteEntryButton({ transaction, onDeleted }: DeleteEntryButtonP
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const deletion = useDeleteTransaction();
-  const [dialogState, setDialogState] = useState<'closed' | 'open' | 'confirmed'>('closed');
+  const { openDialog, dialogProps } = useConfirmation(deleteEntry);
 
-  /** Runs after the dialog has closed, because iOS cannot remove a screen that presents a modal. */
-  function deleteIfConfirmed(): void {
-    if (dialogState !== 'confirmed') return;
-    setDialogState('closed');
+  function deleteEntry(): void {
     deletion.mutate(transaction.id, {
       onSuccess: () => {
         showToast({ message: t('transaction.delete.done') });
@@ -40,18 +38,15 @@ export function DeleteEntryButton({ transaction, onDeleted }: DeleteEntryButtonP
         label={t('transaction.delete.button')}
         onPress={() => {
           Keyboard.dismiss();
-          setDialogState('open');
+          openDialog();
         }}
       />
       <ConfirmDialog
-        isVisible={dialogState === 'open'}
+        {...dialogProps}
         title={t('transaction.delete.title')}
         message={t('transaction.delete.message', { amount: formatAmount(transaction.amount) })}
         confirmLabel={t('common.delete')}
         isDestructive
-        onConfirm={() => setDialogState('confirmed')}
-        onCancel={() => setDialogState('closed')}
-        onHidden={deleteIfConfirmed}
       />
     </>
   );
