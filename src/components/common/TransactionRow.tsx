@@ -16,6 +16,8 @@ import { AmountText, toSignedAmount } from './AmountText';
 import { CategoryTile } from './CategoryTile';
 
 const SOURCE_ICONS = { voice: 'mic', split: 'people' } as const;
+/** An amount that would leave the title less than this wraps under it. */
+const MIN_TITLE_WIDTH = 104;
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -57,22 +59,24 @@ export const TransactionRow = memo(function TransactionRow({
     <>
       <CategoryTile category={category} />
       <View style={styles.labels}>
-        <Text variant="label" numberOfLines={1}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="label" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <AmountText amount={amount} maxFontSizeMultiplier={1.3} />
+        </View>
         <View style={styles.line}>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+          <Text variant="caption" color="textSecondary" style={styles.subtitle}>
             {subtitle}
           </Text>
           {markedSource && <Icon name={SOURCE_ICONS[markedSource]} size={13} color="textSecondary" />}
         </View>
         {excluded && (
-          <View style={styles.line}>
+          <View style={styles.badgeLine}>
             <Badge size="small" icon="briefcase-outline" label={t('common.marks.excluded')} />
           </View>
         )}
       </View>
-      <AmountText amount={amount} maxFontSizeMultiplier={1.3} />
     </>
   );
 
@@ -99,6 +103,9 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  badgeLine: { flexDirection: 'row', marginTop: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   subtitle: { flexShrink: 1 },
 });
