@@ -8,6 +8,7 @@ import { CategoryTile } from '../common/CategoryTile';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
 
 /** A longer label is truncated. Both platforms ignore `minimumFontScale`, and would shrink it as far as 4 pt. */
 const MAX_FITTED_LABEL_LENGTH = 12;
@@ -23,6 +24,7 @@ interface CategoryOptionProps {
 
 export function CategoryOption({ tile, label, pickerLabel, isSelected, onPress }: CategoryOptionProps): ReactNode {
   const styles = useStyles();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const isRadio = pickerLabel === undefined;
   return (
     <Pressable
@@ -46,6 +48,7 @@ export function CategoryOption({ tile, label, pickerLabel, isSelected, onPress }
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit={label.length <= MAX_FITTED_LABEL_LENGTH}
+        maxFontSizeMultiplier={fontScaleLimit}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
 import type { TransactionFormApi } from '../../hooks/transaction/useTransactionForm';
@@ -11,9 +11,13 @@ import { Icon } from '../ui/Icon';
 import { LIST_ROW_INSET } from '../ui/ListRow';
 import { TextInput } from '../ui/TextInput';
 
+const LINE_HEIGHT = 22;
+const INPUT_PADDING = 15;
+
 /** The input has no `maxLength`, which would silently cut a pasted note. */
 export function NoteRow({ form }: { form: TransactionFormApi }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange },
     fieldState: { invalid },
@@ -21,7 +25,7 @@ export function NoteRow({ form }: { form: TransactionFormApi }): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: LINE_HEIGHT * fontScale }]}>
         <Icon name="create-outline" color="primary" />
       </View>
       <View style={styles.content}>
@@ -48,8 +52,14 @@ export function NoteRow({ form }: { form: TransactionFormApi }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: LIST_ROW_INSET },
-  icon: { height: 52, justifyContent: 'center' },
+  icon: { marginTop: INPUT_PADDING, justifyContent: 'center' },
   content: { flex: 1 },
-  input: { minHeight: 52, paddingTop: 15, paddingBottom: 15, lineHeight: 22, textAlignVertical: 'top' },
+  input: {
+    minHeight: 52,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
+    lineHeight: LINE_HEIGHT,
+    textAlignVertical: 'top',
+  },
   error: { paddingBottom: SPACING.md },
 });

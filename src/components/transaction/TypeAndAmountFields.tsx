@@ -11,6 +11,7 @@ import { useCategories } from '../../hooks/useCategories';
 import { SPACING } from '../../theme/tokens';
 import { AmountField } from '../common/AmountField';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 interface TypeAndAmountFieldsProps {
   form: TransactionFormApi;
@@ -19,6 +20,7 @@ interface TypeAndAmountFieldsProps {
 
 export function TypeAndAmountFields({ form, initialValues }: TypeAndAmountFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowSizeClass();
   const { data: categories = [] } = useCategories();
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   const {
@@ -40,7 +42,7 @@ export function TypeAndAmountFields({ form, initialValues }: TypeAndAmountFields
         value={typeField.value}
         onChange={changeType}
       />
-      <View style={styles.amount}>
+      <View style={!isShort && styles.amount}>
         <AmountField
           ref={ref}
           label={t('transaction.amount')}
