@@ -2,10 +2,9 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListSkeleton } from '../../src/components/activity/ListSkeleton';
+import { EntriesBoundary } from '../../src/components/activity/EntriesBoundary';
 import { MonthActivity } from '../../src/components/activity/MonthActivity';
 import { MonthPicker } from '../../src/components/common/MonthPicker';
-import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { SearchField } from '../../src/components/ui/SearchField';
@@ -52,7 +51,9 @@ export function ActivityScreen({ route }: TabScreenProps<'Activity'>): ReactNode
         <SearchField
           value={searchText}
           onChangeText={setSearchText}
-          placeholder={t('activity.search', { month: formatMonth(month, isNarrow ? 'shortName' : 'name') })}
+          placeholder={
+            isNarrow ? t('activity.shortSearch') : t('activity.search', { month: formatMonth(month, 'name') })
+          }
           style={styles.search}
         />
         <SegmentedControl
@@ -64,7 +65,7 @@ export function ActivityScreen({ route }: TabScreenProps<'Activity'>): ReactNode
           onChange={selectView}
         />
       </View>
-      <QueryBoundary query={entriesQuery} fallback={<ListSkeleton />}>
+      <EntriesBoundary query={entriesQuery}>
         {(entries) => (
           <MonthActivity
             entries={entries}
@@ -74,12 +75,12 @@ export function ActivityScreen({ route }: TabScreenProps<'Activity'>): ReactNode
             onAddEntry={addEntry}
           />
         )}
-      </QueryBoundary>
+      </EntriesBoundary>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  toolbar: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
   search: { flex: 1 },
 });

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { calculateCashFlow, groupByDay } from '../../domain/dayGroups';
+import { EntriesBoundary } from '../../src/components/activity/EntriesBoundary';
 import { EntryList } from '../../src/components/activity/EntryList';
-import { ListSkeleton } from '../../src/components/activity/ListSkeleton';
+import { ScrollContent } from '../../src/components/activity/ScrollContent';
 import { CategoryTile } from '../../src/components/common/CategoryTile';
 import { HeroAmount } from '../../src/components/common/HeroAmount';
-import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Card } from '../../src/components/ui/Card';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { Screen } from '../../src/components/ui/Screen';
@@ -51,18 +51,20 @@ export function CategoryEntriesScreen({ navigation, route }: RootScreenProps<'Ca
         />
       }
     >
-      <QueryBoundary query={entriesQuery} fallback={<ListSkeleton />}>
+      <EntriesBoundary query={entriesQuery}>
         {(entries) =>
           entries.transactions.length > 0 ? (
             <CategoryEntryList {...entries} />
           ) : (
-            <EmptyState
-              title={t('activity.emptyCategory.title')}
-              action={{ label: t('activity.emptyCategory.action'), onPress: navigation.goBack }}
-            />
+            <ScrollContent>
+              <EmptyState
+                title={t('activity.emptyCategory.title')}
+                action={{ label: t('activity.emptyCategory.action'), onPress: navigation.goBack }}
+              />
+            </ScrollContent>
           )
         }
-      </QueryBoundary>
+      </EntriesBoundary>
     </Screen>
   );
 }

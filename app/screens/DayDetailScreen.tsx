@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getWeekday } from '../../domain/calendar';
 import { calculateCashFlow, groupByDay } from '../../domain/dayGroups';
+import { EntriesBoundary } from '../../src/components/activity/EntriesBoundary';
 import { EntryList } from '../../src/components/activity/EntryList';
-import { ListSkeleton } from '../../src/components/activity/ListSkeleton';
+import { ScrollContent } from '../../src/components/activity/ScrollContent';
 import { FigureCards } from '../../src/components/common/FigureCards';
-import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { Screen } from '../../src/components/ui/Screen';
@@ -28,12 +28,12 @@ function DayEntryList({ transactions, categoriesById }: Entries): ReactNode {
         figures={[
           {
             label: t('activity.moneyIn'),
-            value: formatAmount(income, { sign: 'always' }),
+            value: formatAmount(income, { sign: 'always', symbol: 'short' }),
             color: income > 0 ? 'positive' : 'textSecondary',
           },
           {
             label: t('activity.moneyOut'),
-            value: formatAmount(-expense),
+            value: formatAmount(-expense, { symbol: 'short' }),
             color: expense > 0 ? 'negative' : 'textSecondary',
           },
         ]}
@@ -66,19 +66,21 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
         />
       }
     >
-      <QueryBoundary query={entriesQuery} fallback={<ListSkeleton />}>
+      <EntriesBoundary query={entriesQuery}>
         {(entries) =>
           entries.transactions.length > 0 ? (
             <DayEntryList {...entries} />
           ) : (
-            <EmptyState
-              title={t(isFuture ? 'activity.futureDay.title' : 'activity.emptyDay.title')}
-              message={t(isFuture ? 'activity.futureDay.message' : 'activity.emptyDay.message')}
-              action={isFuture ? { label: t('activity.futureDay.action'), onPress: navigation.goBack } : addAction}
-            />
+            <ScrollContent>
+              <EmptyState
+                title={t(isFuture ? 'activity.futureDay.title' : 'activity.emptyDay.title')}
+                message={t(isFuture ? 'activity.futureDay.message' : 'activity.emptyDay.message')}
+                action={isFuture ? { label: t('activity.futureDay.action'), onPress: navigation.goBack } : addAction}
+              />
+            </ScrollContent>
           )
         }
-      </QueryBoundary>
+      </EntriesBoundary>
     </Screen>
   );
 }

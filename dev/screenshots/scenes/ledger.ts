@@ -54,6 +54,12 @@ async function runActivityScene(context: SceneContext): Promise<void> {
   await capture('ledger-search');
   await page.getByRole('searchbox').fill('zzz');
   await capture('ledger-search-no-matches', { keyboard: true });
+  await page.getByRole('searchbox').fill('');
+  await findButton(context, /[,،] 20 /).click();
+  await capture('ledger-day-future');
+  await pressBack(context);
+  await findButton(context, /2027$/).click();
+  await capture('ledger-month-picker');
 }
 
 async function runReportsScene(context: SceneContext): Promise<void> {

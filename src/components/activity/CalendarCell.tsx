@@ -8,35 +8,37 @@ import type { Amount } from '../../../domain/money';
 import { useDaySummary } from '../../hooks/activity/useDaySummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isolateLtr } from '../../locales/bidi';
-import { formatAmountParts } from '../../locales/formatAmount';
+import { formatAmount } from '../../locales/formatAmount';
 import { applyOpacity } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
 import { Pressable } from '../ui/Pressable';
-import { Text, type TextProps } from '../ui/Text';
+import { Text } from '../ui/Text';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 const MIN_TINT_OPACITY = 0.03;
 const TINT_OPACITY_RANGE = 0.11;
-const NARROW_WINDOW_WIDTH = 360;
+/** The height of a day number and two amounts, which grow by at most MAX_CELL_SCALE together. */
+const CELL_HEIGHT = 59;
+const MAX_CELL_SCALE = 1.15;
 
-/** An Arabic magnitude suffix is a whole word, so it wraps under the number in a narrow cell. */
+/** Both languages abbreviate with k, M and B, because an Arabic magnitude is a whole word that is as wide as a cell. */
 function CellAmount({ amount }: { amount: Amount }): ReactNode {
-  const { language, currency } = useFormatters();
+  const { currency } = useFormatters();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const parts = formatAmountParts(amount, { language, currency, sign: 'always', compact: true });
-  const textProps: TextProps = {
-    variant: 'tab',
-    color: amount < 0 ? 'onNegativeTint' : 'onPositiveTint',
-    maxFontSizeMultiplier: 1.1,
-    style: [styles.amountText, isNarrow && styles.narrowAmountText],
-  };
+  const { isNarrow } = useWindowSizeClass();
 
   return (
-    <View style={styles.amount}>
-      <Text {...textProps}>{isolateLtr(parts.sign + parts.integer + parts.fraction)}</Text>
-      {parts.suffix !== '' && <Text {...textProps}>{parts.suffix}</Text>}
-    </View>
+    <Text
+      variant="tab"
+      color={amount < 0 ? 'onNegativeTint' : 'onPositiveTint'}
+      align="center"
+      maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
+      style={[styles.amount, isNarrow && styles.narrowAmount]}
+    >
+      {isolateLtr(formatAmount(amount, { language: 'en', currency, sign: 'always', symbol: 'never', compact: true }))}
+    </Text>
   );
 }
 
@@ -45,17 +47,19 @@ export function CalendarCell({ day }: { day: CalendarDay }): ReactNode {
   const { colors } = useTheme();
   const { today } = useFormatters();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const summary = useDaySummary(day);
   const { date, income, expense, expenseRatio } = day;
   if (!day.isInMonth) return <View style={styles.cell} />;
 
   const isEmptyFutureDay = date > today && income === 0 && expense === 0;
+  const minHeight = CELL_HEIGHT * Math.min(fontScale, MAX_CELL_SCALE);
   const tint = applyOpacity(colors.negative, MIN_TINT_OPACITY + TINT_OPACITY_RANGE * expenseRatio);
   return (
     <Pressable
       accessibilityLabel={summary}
       onPress={() => navigation.navigate('DayDetail', { date })}
-      style={[styles.cell, expense > 0 && { backgroundColor: tint }, date === today && styles.today]}
+      style={[styles.cell, { minHeight }, expense > 0 && { backgroundColor: tint }, date === today && styles.today]}
     >
       <Text
         variant="caption"
@@ -72,16 +76,9 @@ export function CalendarCell({ day }: { day: CalendarDay }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, isRtl }) => ({
-  cell: { flex: 1, minHeight: 59, paddingVertical: 3, borderRadius: 12, borderWidth: 2, borderColor: 'transparent' },
+const useStyles = createStyles(({ colors }) => ({
+  cell: { flex: 1, paddingVertical: 3, borderRadius: 12, borderWidth: 2, borderColor: 'transparent' },
   today: { borderColor: colors.primary },
-  amount: {
-    flexDirection: 'row',
-    flexWrap: isRtl ? 'wrap' : 'nowrap',
-    justifyContent: 'center',
-    columnGap: isRtl ? 2 : 0,
-    marginHorizontal: -2,
-  },
-  amountText: { fontSize: 10.5, lineHeight: 15 },
-  narrowAmountText: { fontSize: 9.5, letterSpacing: isRtl ? 0 : -0.3 },
+  amount: { marginHorizontal: -SPACING.xs, fontSize: 10.5, lineHeight: 15 },
+  narrowAmount: { fontSize: 9.5, letterSpacing: -0.3 },
 }));

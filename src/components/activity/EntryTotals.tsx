@@ -31,7 +31,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
-    marginTop: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.tile,

@@ -1,17 +1,16 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { groupByDay } from '../../../domain/dayGroups';
 import { useEntrySearch } from '../../hooks/activity/useEntrySearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MonthEntries } from '../../services/activity/entries';
-import { SPACING } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { AddEntryButton } from './AddEntryButton';
 import { CalendarGrid } from './CalendarGrid';
 import { EntryList } from './EntryList';
 import { EntryTotals } from './EntryTotals';
+import { ScrollContent } from './ScrollContent';
 
 interface MonthActivityProps {
   entries: MonthEntries;
@@ -39,7 +38,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
 
   if (matches.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+      <ScrollContent>
         {header}
         {isSearching ? (
           <EmptyState
@@ -56,7 +55,7 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
             isCompact={isCalendarSelected}
           />
         )}
-      </ScrollView>
+      </ScrollContent>
     );
   }
 
@@ -73,5 +72,3 @@ export function MonthActivity(props: MonthActivityProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter } });

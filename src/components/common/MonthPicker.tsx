@@ -11,6 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -55,6 +56,7 @@ export function MonthPicker({ month, onChange }: MonthPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const styles = useStyles();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const [isGridVisible, setIsGridVisible] = useState(false);
 
   return (
@@ -71,7 +73,7 @@ export function MonthPicker({ month, onChange }: MonthPickerProps): ReactNode {
         onPress={() => setIsGridVisible(true)}
         style={styles.label}
       >
-        <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={fontScaleLimit}>
           {formatMonth(month, 'shortNameAndYear')}
         </Text>
       </Pressable>

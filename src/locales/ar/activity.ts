@@ -1,5 +1,6 @@
 export default {
   search: 'ابحث في {{month}}',
+  shortSearch: 'ابحث',
   views: { list: 'قائمة', calendar: 'تقويم' },
   addEntry: 'أضف عملية',
   moneyIn: 'الدخل',
@@ -12,7 +13,7 @@ export default {
   entryCount_few: '{{count}} عمليات',
   entryCount_many: '{{count}} عملية',
   entryCount_other: '{{count}} عملية',
-  emptyMonth: { title: 'لا عمليات في {{month}}', message: 'كل ما تسجّله يظهر هنا يومًا بيوم.' },
+  emptyMonth: { title: 'لا عمليات في {{month}}', message: 'كل ما تسجّله يظهر هنا.' },
   emptyDay: { title: 'يوم هادئ', message: 'لا دخل ولا مصاريف في هذا اليوم.' },
   futureDay: { title: 'لم نصل بعد', message: 'هذا اليوم ما زال أمامك.', action: 'العودة إلى التقويم' },
   emptyCategory: { title: 'لم يبقَ شيء هنا', action: 'العودة إلى التقارير' },

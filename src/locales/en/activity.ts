@@ -1,5 +1,6 @@
 export default {
   search: 'Search {{month}}',
+  shortSearch: 'Search',
   views: { list: 'List', calendar: 'Calendar' },
   addEntry: 'Add an entry',
   moneyIn: 'Money in',
@@ -10,7 +11,7 @@ export default {
   entryCount_other: '{{count}} entries',
   emptyMonth: { title: 'Nothing in {{month}}', message: 'Whatever you log shows up here.' },
   emptyDay: { title: 'A quiet day', message: 'No money came in or went out.' },
-  futureDay: { title: 'Not there yet', message: 'This day is still ahead of you.', action: 'Back to the calendar' },
+  futureDay: { title: 'Not there yet', message: 'This day is still to come.', action: 'Back to calendar' },
   emptyCategory: { title: 'Nothing left here', action: 'Back to Reports' },
   noMatches: { title: 'No matches in {{month}}', message: 'Try a note, a category or an exact amount.' },
 };
