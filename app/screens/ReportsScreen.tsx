@@ -1,36 +1,21 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { MonthPicker } from '../../src/components/common/MonthPicker';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { CategoryBreakdown } from '../../src/components/reports/CategoryBreakdown';
 import { DailyChart } from '../../src/components/reports/DailyChart';
 import { ReportFigures } from '../../src/components/reports/ReportFigures';
+import { ReportSkeleton } from '../../src/components/reports/ReportSkeleton';
 import { TrendChart } from '../../src/components/reports/TrendChart';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
-import { Skeleton } from '../../src/components/ui/Skeleton';
 import { useMonthReport } from '../../src/hooks/reports/useMonthReport';
 import { useAddEntryInMonth } from '../../src/hooks/transaction/useAddEntryInMonth';
 import { useFormatters } from '../../src/hooks/useFormatters';
 import { useSelectedMonth } from '../../src/hooks/useSelectedMonth';
 import type { BudgetedMonthReport } from '../../src/services/reports/monthReport';
-import { RADII, SPACING } from '../../src/theme/tokens';
-
-const SKELETON_HEIGHTS = [66, 270, 200];
-
-function ReportSkeleton(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>
-      {SKELETON_HEIGHTS.map((height) => (
-        <Skeleton key={height} height={height} radius={RADII.card} />
-      ))}
-    </View>
-  );
-}
 
 function EmptyReport({ report }: { report: BudgetedMonthReport }): ReactNode {
   const { t } = useTranslation();
@@ -83,5 +68,3 @@ export function ReportsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });

@@ -10,6 +10,8 @@ import { Text } from '../ui/Text';
 
 /** The window width that one character of a figure needs to stay legible, with its share of the padding. */
 const MIN_CHARACTER_WIDTH = 13;
+/** The window width that a card needs for a one-word label. */
+const MIN_CARD_WIDTH = 98;
 
 interface Figure {
   label: string;
@@ -24,7 +26,8 @@ export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const values = figures.map(({ value }) => value);
   const characterCount = Math.max(...values.map((value) => removeInvisibleCharacters(value).length));
-  const isStacked = characterCount * figures.length * MIN_CHARACTER_WIDTH * fontScale > width;
+  const cardWidth = Math.max(MIN_CARD_WIDTH, characterCount * MIN_CHARACTER_WIDTH) * fontScale;
+  const isStacked = cardWidth * figures.length > width;
 
   return (
     <View style={[styles.cards, !isStacked && styles.row]}>
@@ -35,7 +38,7 @@ export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
           accessibilityLabel={`${label}, ${exactValue}`}
           style={[styles.card, isStacked ? styles.stackedCard : styles.columnCard]}
         >
-          <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="caption" color="textSecondary">
             {label}
           </Text>
           {isStacked ? (
@@ -57,6 +60,6 @@ const styles = StyleSheet.create({
   cards: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
   card: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: 16 },
-  columnCard: { flex: 1 },
+  columnCard: { flex: 1, justifyContent: 'space-between' },
   stackedCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -43,6 +43,6 @@ export function CategoryLegendRow({ item }: { item: LegendItem }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  labels: { flex: 1, marginStart: SPACING.xs },
+  labels: { flex: 1, marginStart: SPACING.xs, paddingVertical: SPACING.xs },
   name: { fontSize: 14, lineHeight: 20 },
 });

@@ -32,8 +32,8 @@ export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
     <>
       <FigureCards
         figures={[
-          { label: t('reports.expenses'), ...formatFigure(expense), color: 'negative' },
-          { label: t('reports.income'), ...formatFigure(income), color: 'positive' },
+          { label: t('reports.expenses'), ...formatFigure(expense), color: expense > 0 ? 'negative' : 'textSecondary' },
+          { label: t('reports.income'), ...formatFigure(income), color: income > 0 ? 'positive' : 'textSecondary' },
           { label: t('reports.net'), ...formatFigure(net, 'always'), color: 'text' },
         ]}
       />

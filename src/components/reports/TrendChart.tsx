@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import type { MonthCashFlow } from '../../../domain/report';
+import type { Language } from '../../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DirectionRoot } from '../../theme/DirectionRoot';
 import { useTheme } from '../../theme/theme';
@@ -18,8 +19,8 @@ const CHART_HEIGHT = 120;
 /** The padding that the library puts around the plot. */
 const PLOT_INSET = { left: 10, right: 18 };
 const LINE_WIDTH = 2.5;
-/** The widest month name, أغسطس, with a gap to its neighbour. */
-const MAX_LABEL_WIDTH_EM = 4.3;
+/** The widest month label, May or أغسطس, with a gap to its neighbour. */
+const MAX_LABEL_WIDTHS_EM: Record<Language, number> = { en: 2.8, ar: 4.3 };
 
 function SeriesLegend({ label, color }: { label: string; color: 'positive' | 'negative' }): ReactNode {
   const { colors } = useTheme();
@@ -37,7 +38,8 @@ function SeriesLegend({ label, color }: { label: string; color: 'positive' | 'ne
 export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
-  const { formatAmount, formatMonth } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const { language, formatAmount, formatMonth } = useFormatters();
   const chartTheme = useChartTheme();
   const [selectedIndex, setSelectedIndex] = useState(trend.length - 1);
   const selected = trend[selectedIndex];
@@ -59,6 +61,7 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
 
   function renderChart(width: number): ReactNode {
     const labelWidth = width / trend.length;
+    const labelFontSize = Math.min(TEXT_VARIANTS.tab.fontSize * fontScale, labelWidth / MAX_LABEL_WIDTHS_EM[language]);
     return (
       <>
         <DirectionRoot isRtl={false}>
@@ -90,7 +93,7 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
           {firstIndex === trend.length - 1 && (
             <View style={[styles.notice, { width: width - labelWidth }]}>
               <DirectionRoot isRtl={isRtl}>
-                <Text variant="caption" color="textSecondary" align="center">
+                <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
                   {t('reports.trend.noEarlierMonths')}
                 </Text>
               </DirectionRoot>
@@ -106,12 +109,9 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
                 color={index === selectedIndex ? 'text' : 'textSecondary'}
                 align="center"
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                allowFontScaling={false}
                 onPress={() => setSelectedIndex(index)}
-                style={{
-                  width: labelWidth,
-                  fontSize: Math.min(TEXT_VARIANTS.tab.fontSize, labelWidth / MAX_LABEL_WIDTH_EM),
-                }}
+                style={{ width: labelWidth, fontSize: labelFontSize }}
               >
                 {formatMonth(month, 'shortName')}
               </Text>
@@ -123,8 +123,13 @@ export function TrendChart({ trend }: { trend: MonthCashFlow[] }): ReactNode {
             <Text variant="caption" color="textSecondary" style={styles.totalsMonth}>
               {formatMonth(selected.month)}
             </Text>
-            <AmountText variant="caption" weight="medium" amount={selected.income} />
-            <AmountText variant="caption" weight="medium" amount={-selected.expense} />
+            {selected.income > 0 && <AmountText variant="caption" weight="medium" amount={selected.income} />}
+            {selected.expense > 0 && <AmountText variant="caption" weight="medium" amount={-selected.expense} />}
+            {!hasEntriesByIndex[selectedIndex] && (
+              <Text variant="caption" color="textSecondary">
+                {t('reports.trend.noEntries')}
+              </Text>
+            )}
           </View>
         )}
       </>
@@ -153,7 +158,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     height: CHART_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.xs,
     pointerEvents: 'none',
   },
   labels: { flexDirection: 'row' },

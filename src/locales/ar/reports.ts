@@ -3,11 +3,11 @@ export default {
   income: 'الدخل',
   net: 'الصافي',
   saved: 'ادّخرته تلقائيًا',
-  excluded: 'صرفته خارج الميزانية',
+  excluded: 'خارج الميزانية',
   firstMonth: 'بدأت في {{date}}. الأيام السابقة لا يظهر منها إلا ما سجّلته.',
   empty: {
     title: 'لا أرقام في {{month}}',
-    message: 'سجّل مصروفًا أو دخلًا وسأريك أين ذهبت فلوسك.',
+    message: 'سجّل عملية واترك الرسم عليّ.',
   },
   categories: {
     title: 'أين ذهبت فلوسك',
@@ -34,7 +34,8 @@ export default {
     title: 'ستة أشهر',
     income: 'الدخل',
     expense: 'المصاريف',
-    noEarlierMonths: 'لا عمليات في الأشهر السابقة. من هنا يبدأ الرسم.',
+    noEarlierMonths: 'لا عمليات سابقة.\nمن هنا يبدأ الرسم.',
+    noEntries: 'لا عمليات',
     monthSummary: '{{month}}: الدخل {{income}}، والمصاريف {{expense}}.',
     summary: 'الدخل والمصاريف خلال ستة أشهر. {{months}}',
   },

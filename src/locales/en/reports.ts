@@ -3,11 +3,11 @@ export default {
   income: 'Income',
   net: 'Net',
   saved: 'Saved automatically',
-  excluded: 'Spent outside your budget',
+  excluded: 'Outside budget',
   firstMonth: 'You started on {{date}}. Earlier days show only what you logged for them.',
   empty: {
     title: 'Nothing to chart in {{month}}',
-    message: 'Log an expense or some income and I’ll show you where it went.',
+    message: 'Log something and I’ll draw it.',
   },
   categories: {
     title: 'Where it went',
@@ -30,7 +30,8 @@ export default {
     title: 'Six months',
     income: 'In',
     expense: 'Out',
-    noEarlierMonths: 'Nothing logged in earlier months. Your trend starts here.',
+    noEarlierMonths: 'No earlier entries.\nYour trend starts here.',
+    noEntries: 'No entries',
     monthSummary: '{{month}}: {{income}} in, {{expense}} out.',
     summary: 'Income and expenses over six months. {{months}}',
   },
