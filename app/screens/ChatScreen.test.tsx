@@ -99,7 +99,7 @@ it('fills the composer from a frequent entry without sending it', async () => {
 
   await pressButton('Coffee 4.50');
 
-  expect(composer).toHaveDisplayValue('Coffee 4.50');
+  expect(composer).toHaveDisplayValue('Spent 4.50 on Coffee');
   expect(parseMessage).not.toHaveBeenCalled();
 });
 

@@ -18,9 +18,10 @@ interface SuggestionChipsProps {
 export function SuggestionChips({ onFill, onAsk }: SuggestionChipsProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFormatters();
-  const entryTexts = useFrequentEntries().map(
-    ({ note, amount }) => `${capitalizeFirstLetter(note)} ${formatShortDecimal(amount, currency)}`
-  );
+  const entries = useFrequentEntries().map(({ note, amount }) => ({
+    note: capitalizeFirstLetter(note),
+    amount: formatShortDecimal(amount, currency),
+  }));
   const remainingQuestion = t('chat.chips.remainingToday');
   const totalQuestion = t('chat.chips.monthTotal');
 
@@ -32,8 +33,13 @@ export function SuggestionChips({ onFill, onAsk }: SuggestionChipsProps): ReactN
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      {entryTexts.map((text) => (
-        <Chip key={text} label={text} onPress={() => onFill(text)} />
+      {/* The draft has a verb, because a note alone can read as income: "Tips 5". */}
+      {entries.map((entry) => (
+        <Chip
+          key={entry.note}
+          label={`${entry.note} ${entry.amount}`}
+          onPress={() => onFill(t('chat.chips.entryDraft', entry))}
+        />
       ))}
       <Chip label={remainingQuestion} onPress={() => onAsk(remainingQuestion)} />
       <Chip label={t('chat.chips.split')} onPress={() => onFill(t('chat.chips.splitDraft'))} />

@@ -20,14 +20,14 @@ export default {
   },
   composer: {
     label: 'Message to Qirsh',
-    placeholder: 'Coffee 4, got paid 900…',
+    placeholder: 'Coffee 4, taxi 12…',
     send: 'Send',
     tooLong: 'That’s {{length}} characters, and I can take {{limit}}. Send it in shorter parts.',
     saveFailed: 'That wasn’t saved, so it wasn’t sent. Check your phone’s free space and try again.',
   },
   message: {
     pending: 'Pending',
-    failed: 'Not logged: I couldn’t process this message.',
+    failed: 'I couldn’t log this one.',
     retry: 'Retry',
     voiceDuration: 'Voice message, {{duration}}',
     replyTo: 'In reply to: {{text}}',
@@ -59,6 +59,7 @@ export default {
   chips: {
     remainingToday: 'What’s left today?',
     monthTotal: 'How much did I spend this month?',
+    entryDraft: 'Spent {{amount}} on {{note}}',
     split: 'Split a bill',
     splitDraft: 'I paid 60 for dinner, split with ',
   },
@@ -82,6 +83,8 @@ export default {
       'I found no “{{item}}” among today’s latest entries, so nothing changed. Use the buttons on its card.',
     nothingToCorrect: 'I’m not sure which entry you mean, so nothing changed. Tap Edit on its card.',
     budgetChange: 'I can’t change your budget from chat, so I logged nothing. Set it in Settings, under Budget.',
+    splitUnanswered:
+      'That may settle the split above, so I logged nothing. Answer my question there, then tell me again.',
     greeting: 'Hello! I’m all ears, wherever sharks keep those. What did you spend or earn?',
     thanks: 'Any time. I work for compliments and the odd sardine.',
     help: 'Try “coffee 4”, “got paid 3000” or “what’s left today?”. To fix an entry, say “make that 5” or “undo”.',
@@ -89,6 +92,7 @@ export default {
   unclear: {
     missingAmount: 'How much was it?',
     missingAmountWithItem: '{{item}}, got it. How much was it?',
+    missingAmountInList: '{{item}}: how much was it? I’ll log the whole message once I know.',
     multipleAmounts: 'I see more than one amount, so I logged nothing. Which one is right?',
     ambiguousSeparator: 'Is that thousands or decimals? Send the amount again, like 1250 or 1.25.',
     ambiguousSeparatorWithValues: 'Is that {{grouped}} or {{decimal}}? Send me the right one.',
