@@ -12,9 +12,13 @@ export function formatClarification(
   note: string
 ): string {
   const item = formatNote(note, language);
-  if (reason === 'missingAmount' && item !== null) return t('chat.unclear.missingAmountWithItem', { item });
+  const text = normalizeDigits(queued.message.text);
+  if (reason === 'missingAmount' && item !== null) {
+    // A number in the message can be the amount of another entry, which waits for the answer too.
+    return t(/\d/.test(text) ? 'chat.unclear.missingAmountInList' : 'chat.unclear.missingAmountWithItem', { item });
+  }
 
-  const [, integerPart, lastDigits] = AMBIGUOUS_NUMBER.exec(normalizeDigits(queued.message.text)) ?? [];
+  const [, integerPart, lastDigits] = AMBIGUOUS_NUMBER.exec(text) ?? [];
   if (reason === 'ambiguousSeparator' && lastDigits !== undefined) {
     return t('chat.unclear.ambiguousSeparatorWithValues', {
       grouped: `${integerPart}${lastDigits}`,

@@ -42,6 +42,26 @@ describe('a clarifying reply', () => {
   });
 });
 
+it('says that the other entries of a message wait for the missing amount', async () => {
+  const chat = await createTestChat();
+
+  const reply = await chat.send('coffee 4, lunch, taxi 9', respondUnclear('missingAmount', 'lunch'));
+
+  expect(reply.text).toBe('Lunch: how much was it? I’ll log the whole message once I know.');
+});
+
+it('logs no repayment while the question about a split is open', async () => {
+  const chat = await createTestChat();
+  const split = { intent: 'split', amount: 60, payer: 'Me', sharedBy: ['Me', 'Sam'] };
+  await chat.send('I paid 60 for pizza, split with Sam', respondWithEntries(split));
+  const repayment = { kind: 'repayment', fromName: 'Sam', toName: 'Me', amount: 30, date: null };
+
+  const reply = await chat.send('Sam paid me back 30', respondWithAction(repayment));
+
+  expect(reply.text).toContain('Answer my question');
+  expect(await chat.listTransactions()).toEqual([]);
+});
+
 describe('the previous message of a request', () => {
   it('is the unclear message, with the instant at which it was typed', async () => {
     const chat = await createTestChat();

@@ -51,6 +51,9 @@ async function respondToRepayment(
   const { session, executor, language, queued } = context;
   const groupReply = await applyRepayment(session, executor, { action, language });
   if (groupReply !== null) return groupReply;
+  if (state.correctionTargets[0]?.attachment.kind === 'splitQuestion') {
+    return createNeutralReply(context.t('chat.reply.splitUnanswered'));
+  }
   if (action.amount === null) return askForClarification(context, state, 'missingAmount');
 
   const isIncome = action.toName === SELF_NAME;
