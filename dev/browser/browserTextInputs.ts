@@ -6,8 +6,11 @@ const COMPOSER_SELECTOR = '[data-testid="chat-composer"]';
  */
 export function adaptTextInputsToBrowser(): void {
   const style = document.createElement('style');
-  style.textContent =
-    'input, textarea { outline: none; } input { line-height: 1.6 !important; } textarea { field-sizing: content; }';
+  style.textContent = `
+    input, textarea { outline: none; }
+    input { line-height: 1.9 !important; }
+    input::placeholder { overflow: visible; }
+    textarea { field-sizing: content; }`;
   document.head.append(style);
 
   document.addEventListener(

@@ -41,6 +41,8 @@ async function applyVariant(page: Page, { colorScheme, viewport }: Variant, hasK
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ ...viewport, height: viewport.height - (hasKeyboard ? KEYBOARD_HEIGHT : 0) });
   await page.waitForTimeout(LAYOUT_WAIT_MS);
+  // On a phone, the keyboard-aware scroll view keeps the focused field visible.
+  if (hasKeyboard) await page.evaluate(() => document.activeElement?.scrollIntoView({ block: 'nearest' }));
 }
 
 /** Returns false when the scene throws. Console warnings and errors are printed once each. */
