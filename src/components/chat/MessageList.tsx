@@ -59,20 +59,28 @@ export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactN
       />
       {!isFollowingEnd && (
         <View style={styles.scrollButton}>
-          <IconButton icon="chevron-down" label={t('chat.message.scrollToLatest')} onPress={scrollToEnd} />
+          <IconButton
+            variant="text"
+            icon="chevron-down"
+            label={t('chat.message.scrollToLatest')}
+            onPress={scrollToEnd}
+          />
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ shadows }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   container: { flex: 1 },
   scrollButton: {
     position: 'absolute',
     end: SPACING.lg,
     bottom: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADII.full,
+    backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
 }));
