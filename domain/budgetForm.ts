@@ -21,6 +21,13 @@ const FIELD_USAGE: Record<BudgetMode, Partial<Record<BudgetAmountField, 'require
   savingsGoal: { savingsGoalMonthly: 'required', monthlyIncome: 'optional', openingSpendAmount: 'optional' },
 };
 
+/** The amount that summarizes a budget of each mode. */
+export const MAIN_FIELD_BY_MODE = {
+  auto: 'monthlyIncome',
+  customCap: 'dailyCap',
+  savingsGoal: 'savingsGoalMonthly',
+} as const satisfies Record<BudgetMode, BudgetAmountField>;
+
 /** The opening spend applies only during the month of a mid-month start. */
 export function isOpeningSpendApplicable(startDate: LocalDate, today: LocalDate): boolean {
   return getMonth(startDate) === getMonth(today) && getDayOfMonth(startDate) > 1;

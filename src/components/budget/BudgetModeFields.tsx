@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAIN_FIELD_BY_MODE } from '../../../domain/budgetForm';
 import { BUDGET_MODES } from '../../../domain/settings';
 import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { SPACING } from '../../theme/tokens';
@@ -10,7 +11,6 @@ import { OptionCard } from '../ui/OptionCard';
 import { BudgetAmountCard, BudgetAmountInput } from './BudgetInputs';
 
 const MODE_ICONS = { auto: 'sparkles', customCap: 'speedometer', savingsGoal: 'flag' } as const;
-const MAIN_FIELDS = { auto: 'monthlyIncome', customCap: 'dailyCap', savingsGoal: 'savingsGoalMonthly' } as const;
 
 /** The three modes, followed by the amounts that the selected mode needs. */
 export function BudgetModeFields({ form }: { form: BudgetFormApi }): ReactNode {
@@ -34,7 +34,7 @@ export function BudgetModeFields({ form }: { form: BudgetFormApi }): ReactNode {
           />
         ))}
       </View>
-      <BudgetAmountCard form={form} name={MAIN_FIELDS[field.value]} />
+      <BudgetAmountCard form={form} name={MAIN_FIELD_BY_MODE[field.value]} />
       {field.value === 'savingsGoal' && (
         <BudgetAmountInput form={form} name="monthlyIncome" hint={t('budget.hints.monthlyIncome')} />
       )}

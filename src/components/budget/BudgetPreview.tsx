@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBudgetDraft, type BudgetFormApi } from '../../hooks/budget/useBudgetForm';
+import { useBudgetDraft } from '../../hooks/budget/useBudgetDraft';
+import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useBudgetStatus } from '../../hooks/useBudgetStatus';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MascotBubble } from '../ui/MascotBubble';

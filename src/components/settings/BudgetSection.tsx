@@ -2,18 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getEffectiveSpendablePct } from '../../../domain/budget';
+import { MAIN_FIELD_BY_MODE } from '../../../domain/budgetForm';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { CurrencyRow } from './CurrencyRow';
-
-const AMOUNT_FIELD_BY_MODE = {
-  auto: 'monthlyIncome',
-  customCap: 'dailyCap',
-  savingsGoal: 'savingsGoalMonthly',
-} as const;
 
 interface BudgetSectionProps {
   onOpenBudget: () => void;
@@ -28,7 +23,7 @@ export function BudgetSection({ onOpenBudget, onOpenCategories }: BudgetSectionP
 
   function formatBudgetValue(): string | undefined {
     if (budget.mode === null) return t('settings.notSet');
-    const amount = budget[AMOUNT_FIELD_BY_MODE[budget.mode]];
+    const amount = budget[MAIN_FIELD_BY_MODE[budget.mode]];
     return amount === null ? undefined : formatAmount(amount, { trimZeros: true });
   }
 

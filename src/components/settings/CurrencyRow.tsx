@@ -17,7 +17,7 @@ export function CurrencyRow(): ReactNode {
   const { language, currency } = useFormatters();
   const updateSettings = useUpdateSettings();
   const [openModal, setOpenModal] = useState<'picker' | 'warning' | null>(null);
-  // Both currencies are kept, so that the warning's text holds still while it closes.
+  // Both currencies are kept, so that the warning's text does not change while it closes.
   const [change, setChange] = useState({ from: currency, to: currency });
 
   function formatExample(exampleCurrency: string): string {

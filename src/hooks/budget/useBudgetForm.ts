@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { createBudgetFormSchema, toBudgetFormValues, type BudgetFormValues } from '../../../domain/budgetForm';
 import type { BudgetSettings } from '../../../domain/settings';
@@ -16,18 +16,4 @@ export function useBudgetForm(): BudgetFormApi {
     defaultValues: toBudgetFormValues(savedBudget, currency),
     resolver: zodResolver(createBudgetFormSchema(savedBudget, currency)),
   });
-}
-
-interface BudgetDraft {
-  /** The settings that the form would save now, or undefined while a field is invalid or missing. */
-  draftBudget: BudgetSettings | undefined;
-  /** False when the only fault is an empty required field. */
-  hasInvalidText: boolean;
-}
-
-export function useBudgetDraft({ control }: BudgetFormApi): BudgetDraft {
-  const savedBudget = useSettings((settings) => settings.budget);
-  const currency = useSettings((settings) => settings.currency);
-  const { data, error } = createBudgetFormSchema(savedBudget, currency).safeParse(useWatch({ control }));
-  return { draftBudget: data, hasInvalidText: error?.issues.some(({ message }) => message !== 'empty') ?? false };
 }
