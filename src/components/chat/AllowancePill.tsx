@@ -22,8 +22,8 @@ const TONE_BY_LEVEL: Record<BudgetLevel, Tone> = {
 };
 /** Larger amounts do not fit the header of a 320 pt screen in full. */
 const MIN_COMPACT_AMOUNT = createAmount(10_000);
-/** On a narrow screen, a medium badge truncates a longer label at font scale 1, which hides digits. */
-const MAX_MEDIUM_LABEL_LENGTH = 13;
+/** On a narrow screen at font scale 1, a medium badge with a longer label truncates the header's status. */
+const MAX_MEDIUM_LABEL_LENGTH = 12;
 
 export function AllowancePill(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThinkingLanguage } from '../../hooks/chat/useThinkingLanguage';
@@ -9,10 +9,13 @@ import { useVoicePhase } from '../../hooks/voice/useVoicePhase';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../ui/Text';
-import { useWindowSizeClass } from '../ui/useWindowSizeClass';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
 import { HeaderOrb } from '../voice/HeaderOrb';
 import { SpokenRepliesToggle } from '../voice/SpokenRepliesToggle';
 import { AllowancePill } from './AllowancePill';
+
+/** The width of the full idle status at font scale 1. */
+const FULL_STATUS_WIDTH = 132;
 
 export function ChatHeader(): ReactNode {
   const { t } = useTranslation();
@@ -20,18 +23,21 @@ export function ChatHeader(): ReactNode {
   const insets = useSafeAreaInsets();
   const voicePhase = useVoicePhase();
   const isThinking = useThinkingLanguage() !== null;
-  const idleStatus = useWindowSizeClass().isNarrow ? 'idleShort' : 'idle';
+  const fontScaleLimit = useChromeFontScaleLimit();
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimit);
+  const [titlesWidth, setTitlesWidth] = useState(Infinity);
+  const idleStatus = titlesWidth >= FULL_STATUS_WIDTH * fontScale ? 'idle' : 'idleShort';
   const restingStatus = useIsOnline() ? idleStatus : 'offline';
   const textStatus = isThinking ? 'thinking' : restingStatus;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
       <HeaderOrb isThinking={isThinking} />
-      <View style={styles.titles}>
-        <Text role="heading" variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <View onLayout={({ nativeEvent }) => setTitlesWidth(nativeEvent.layout.width)} style={styles.titles}>
+        <Text role="heading" variant="section" numberOfLines={1} maxFontSizeMultiplier={fontScaleLimit}>
           {t('common.appName')}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={fontScaleLimit}>
           {t(`chat.status.${voicePhase === 'idle' ? textStatus : voicePhase}`)}
         </Text>
       </View>

@@ -14,17 +14,21 @@ import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { TextInput } from '../ui/TextInput';
+import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { MicButton } from '../voice/MicButton';
 import { RecordingHint } from '../voice/RecordingHint';
 
 const CONTROL_SIZE = 48;
 const MAX_INPUT_HEIGHT = 124;
+/** Leaves the last message visible above the keyboard of a short screen. */
+const SHORT_MAX_INPUT_HEIGHT = 84;
 
 export function Composer({ draft, inputRef }: { draft: MessageDraft; inputRef: Ref<NativeTextInput> }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const interfaceLanguage = useSettings((settings) => settings.language);
   const isListening = useVoicePhase() === 'listening';
+  const maxHeight = useWindowSizeClass().isShort ? SHORT_MAX_INPUT_HEIGHT : MAX_INPUT_HEIGHT;
   const { text, error, isEmpty } = draft;
   const errorValues = { length: text.trim().length, limit: MAX_MESSAGE_LENGTH };
 
@@ -45,7 +49,7 @@ export function Composer({ draft, inputRef }: { draft: MessageDraft; inputRef: R
               multiline
               submitBehavior="submit"
               enterKeyHint="send"
-              style={styles.input}
+              style={[styles.input, { maxHeight }]}
             />
           </DirectionRoot>
           <RecordingHint />
@@ -86,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.raised,
     backgroundColor: colors.field,
   },
-  input: { maxHeight: MAX_INPUT_HEIGHT, paddingHorizontal: SPACING.lg, paddingTop: 13, paddingBottom: 13 },
+  input: { paddingHorizontal: SPACING.lg, paddingTop: 13, paddingBottom: 13 },
   sendButton: {
     width: CONTROL_SIZE,
     height: CONTROL_SIZE,

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingHorizontal: LIST_ROW_INSET,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  message: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { ChatAttachment } from '../../../domain/chat';
@@ -12,13 +12,14 @@ import { GroupAttachmentView } from '../groupChat/GroupAttachmentView';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { MascotBubble } from '../ui/MascotBubble';
-import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { CoinBurst } from './CoinBurst';
 import { EntryCard } from './EntryCard';
 import { MessageText } from './MessageText';
 
-/** The avatar's width and its gap, so that cards align with the bubble. Narrow screens have no room for it. */
+/** The avatar's width and its gap, so that cards align with the bubble. */
 const ATTACHMENT_INSET = 46;
+/** The window width, at the default text size, below which a card takes the whole row. */
+const INSET_CARD_MIN_WIDTH = 360;
 const ENTERING = FadeInDown.duration(DURATIONS_MS.medium);
 
 function RetryButton({ replyId }: { replyId: string }): ReactNode {
@@ -66,14 +67,16 @@ function renderAttachment(
 export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isNarrow } = useWindowSizeClass();
-  const { message, quotedText } = row;
+  const { width, fontScale } = useWindowDimensions();
+  const { message, quotedText, supersededIndexes } = row;
+  const isNarrow = width / fontScale < INSET_CARD_MIN_WIDTH;
+  const hasCard = message.attachments.some(({ kind }, index) => kind !== 'retry' && !supersededIndexes.includes(index));
   const quoteLabel = quotedText === null ? null : t('chat.message.replyTo', { text: quotedText });
   const label = [t(`chat.moods.${message.mood}`), quoteLabel, message.text].filter(Boolean).join('. ');
 
   return (
-    <View style={styles.row}>
-      <View accessible aria-label={label} style={styles.bubble}>
+    <View style={[styles.row, !isNarrow && styles.wideRow]}>
+      <View accessible aria-label={label}>
         <MascotBubble mood={message.mood} isAnimated={isNew}>
           {quotedText !== null && (
             <View style={styles.quote}>
@@ -90,7 +93,7 @@ export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): 
         <Animated.View
           key={message.id}
           entering={isNew ? ENTERING : undefined}
-          style={[styles.attachments, !isNarrow && styles.inset]}
+          style={[styles.attachments, !(isNarrow && hasCard) && styles.inset]}
         >
           {message.attachments.map((attachment, index) => renderAttachment(row, attachment, index))}
         </Animated.View>
@@ -102,9 +105,9 @@ export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): 
 
 const useStyles = createStyles(({ colors }) => ({
   row: { gap: 6 },
-  bubble: { marginEnd: SPACING.md },
+  wideRow: { marginEnd: SPACING.md },
   quote: { marginBottom: 6, paddingStart: SPACING.sm, borderStartWidth: 3, borderStartColor: colors.primary },
   attachments: { gap: 6 },
-  inset: { marginStart: ATTACHMENT_INSET, marginEnd: SPACING.md },
+  inset: { marginStart: ATTACHMENT_INSET },
   compactAttachment: { alignSelf: 'flex-start' },
 }));

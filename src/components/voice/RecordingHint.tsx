@@ -13,6 +13,7 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
 
 const SLIDE_DISTANCE = 56;
 /** The window width, at the default text size, that fits both instructions. */
@@ -23,6 +24,7 @@ function SlideHint(): ReactNode {
   const styles = useStyles();
   const { isRtl } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const slideProgress = useSlideProgress();
 
   const instructionStyle = useAnimatedStyle(() => ({
@@ -35,13 +37,13 @@ function SlideHint(): ReactNode {
     <>
       <Animated.View style={[styles.row, instructionStyle]}>
         <Icon name="chevron-back" size={16} color="textSecondary" />
-        <Text color="textSecondary" numberOfLines={1} style={styles.text}>
+        <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={fontScaleLimit} style={styles.text}>
           {t(width / fontScale >= FULL_HINT_MIN_WIDTH ? 'voice.slideOrRelease' : 'voice.slideToCancel')}
         </Text>
       </Animated.View>
       <Animated.View aria-hidden style={[styles.row, styles.warning, warningStyle]}>
         <Icon name="trash-outline" size={18} color="onNegativeTint" />
-        <Text color="onNegativeTint" numberOfLines={1} style={styles.text}>
+        <Text color="onNegativeTint" numberOfLines={1} maxFontSizeMultiplier={fontScaleLimit} style={styles.text}>
           {t('voice.keepSliding')}
         </Text>
       </Animated.View>
