@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '../../src/components/ui/Button';
 import { ConfirmDialog } from '../../src/components/ui/ConfirmDialog';
@@ -9,12 +9,14 @@ import { ListRow } from '../../src/components/ui/ListRow';
 import { MascotBubble } from '../../src/components/ui/MascotBubble';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
+import { Text } from '../../src/components/ui/Text';
 import { TextField } from '../../src/components/ui/TextField';
 import { showToast } from '../../src/components/ui/toast';
 import { useDeleteAccount } from '../../src/hooks/settings/useDeleteAccount';
 import { useSession } from '../../src/hooks/useSession';
 import { isolateLtr } from '../../src/locales/bidi';
 import { AuthError } from '../../src/ports/auth';
+import { SPACING } from '../../src/theme/tokens';
 import type { RootScreenProps } from '../navigation/routes';
 
 const EXPLAINED_AUTH_ERRORS = ['wrongCredentials', 'noNetwork', 'tooManyAttempts'] as const;
@@ -57,6 +59,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
     <Screen
       header={<ScreenHeader title={t('settings.deleteAccount.title')} onBack={navigation.goBack} />}
       footer={<Button variant="destructive" label={t('settings.deleteAccount.submit')} onPress={requestConfirmation} />}
+      contentStyle={styles.content}
     >
       <MascotBubble mood="concerned">{t('settings.deleteAccount.intro')}</MascotBubble>
       <Button
@@ -87,11 +90,17 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         isDestructive
         isLoading={deleteAccount.isPending}
         title={t('settings.deleteAccount.confirmTitle')}
-        message={t('settings.deleteAccount.confirmMessage', { email: isolateLtr(user.email) })}
+        message={t('settings.deleteAccount.confirmMessage')}
         confirmLabel={t('settings.deleteAccount.confirm')}
         onConfirm={() => deleteAccount.mutate(password, { onError: showFailure })}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        <Text variant="caption" weight="medium" align="center">
+          {isolateLtr(user.email)}
+        </Text>
+      </ConfirmDialog>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.gutter } });

@@ -105,7 +105,7 @@ describe('categories', () => {
 
     fireEvent.changeText(await screen.findByLabelText('Name'), ' dining ');
     await pressButton('Save');
-    await screen.findByText('You already have a category with this name.');
+    await screen.findByText('That name is already in use.');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Pets');
     await pressButton('Save');
 

@@ -50,7 +50,6 @@ export function RestoreSheet({ backup, onHidden }: { backup: Backup; onHidden: (
         disabled={!isVisible}
         onPress={() => restore.mutate(backup, { onSuccess: finishRestore })}
       />
-      <Button variant="neutral" label={t('common.cancel')} disabled={restore.isPending} onPress={closeSheet} />
     </>
   );
 

@@ -1,37 +1,43 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { RowCounts } from '../../../domain/backup/summary';
+import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 import { FittedText } from '../ui/FittedText';
-import { Text } from '../ui/Text';
 
 const COUNT_NAMES = ['transactionCount', 'messageCount', 'groupCount'] as const;
 
 export function RowCountTiles({ counts }: { counts: RowCounts }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const tiles = COUNT_NAMES.map((name) => ({ label: t(`data.counts.${name}`), count: counts[name] }));
+  const labels = tiles.map(({ label }) => label);
 
   return (
     <View style={styles.row}>
-      {COUNT_NAMES.map((name) => {
-        const label = t(`data.counts.${name}`);
-        return (
-          <View key={name} accessible accessibilityLabel={`${label}: ${counts[name]}`} style={styles.tile}>
-            <FittedText variant="heading" align="center">
-              {counts[name].toLocaleString('en-US')}
-            </FittedText>
-            <Text variant="caption" color="textSecondary" align="center">
-              {label}
-            </Text>
-          </View>
-        );
-      })}
+      {tiles.map(({ label, count }, index) => (
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${label}: ${count}`}
+          style={[styles.tile, index > 0 && styles.divided]}
+        >
+          <FittedText variant="heading" align="center">
+            {count.toLocaleString('en-US')}
+          </FittedText>
+          <FittedText variant="caption" color="textSecondary" align="center" siblingTexts={labels}>
+            {label}
+          </FittedText>
+        </View>
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
-  tile: { flex: 1 },
-});
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  tile: { flex: 1, paddingHorizontal: SPACING.xs },
+  divided: { borderStartWidth: 1, borderStartColor: colors.border },
+}));

@@ -25,6 +25,8 @@ interface PickerProps {
 interface OptionGridProps extends PickerProps {
   title: string;
   options: Option[];
+  /** The corner radius of the ring around the selected option. */
+  ringRadius: number;
 }
 
 /** Includes the colour of every seeded category, and fills two rows. */
@@ -43,7 +45,7 @@ const CATEGORY_COLORS = {
   grey: '#62667F',
 };
 
-function OptionGrid({ title, options, value, onChange }: OptionGridProps): ReactNode {
+function OptionGrid({ title, options, ringRadius, value, onChange }: OptionGridProps): ReactNode {
   const styles = useStyles();
 
   return (
@@ -61,7 +63,9 @@ function OptionGrid({ title, options, value, onChange }: OptionGridProps): React
             onPress={() => onChange(option.value)}
             style={styles.cell}
           >
-            <View style={[styles.ring, option.value === value && styles.selectedRing]}>{option.content}</View>
+            <View style={[styles.ring, { borderRadius: ringRadius }, option.value === value && styles.selectedRing]}>
+              {option.content}
+            </View>
           </Pressable>
         ))}
       </View>
@@ -78,26 +82,26 @@ export function ColorPicker(props: PickerProps): ReactNode {
     label: t(`settings.categories.colors.${name as keyof typeof CATEGORY_COLORS}`),
     content: <View style={[styles.swatch, { backgroundColor: getAccentColors(color, isDark).icon }]} />,
   }));
-  return <OptionGrid {...props} title={t('settings.categories.color')} options={options} />;
+  return <OptionGrid {...props} title={t('settings.categories.color')} options={options} ringRadius={RADII.full} />;
 }
 
-/** Offers each glyph that has a translated label. */
+/** Offers each glyph that has a translated label. Only the selected one takes `color`. */
 export function IconPicker({ color, ...props }: PickerProps & { color: string }): ReactNode {
   const { t } = useTranslation();
   const labelByIcon: Partial<Record<IconName, string>> = t('settings.categories.icons', { returnObjects: true });
   const options = Object.entries(labelByIcon).map(([icon, label]) => ({
     value: icon,
     label,
-    content: <IconTile icon={icon as IconName} color={color} size={38} />,
+    content: <IconTile icon={icon as IconName} color={icon === props.value ? color : CATEGORY_COLORS.grey} size={38} />,
   }));
-  return <OptionGrid {...props} title={t('settings.categories.icon')} options={options} />;
+  return <OptionGrid {...props} title={t('settings.categories.icon')} options={options} ringRadius={17} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: { gap: SPACING.xs },
+  field: { gap: SPACING.xs, marginTop: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '16.6%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  ring: { padding: 2, borderRadius: 17, borderWidth: 2, borderColor: 'transparent' },
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
-  swatch: { width: 32, height: 32, borderRadius: RADII.tile },
+  swatch: { width: 32, height: 32, borderRadius: RADII.full },
 }));

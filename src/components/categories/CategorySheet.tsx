@@ -58,6 +58,7 @@ export function CategorySheet({ form, isNew, onSaved, onRemove, ...sheetProps }:
       <TextField
         ref={nameInput}
         label={t('settings.categories.name')}
+        placeholder={t('settings.categories.namePlaceholder')}
         hint={t('settings.categories.nameHint')}
         error={
           nameError === null

@@ -10,7 +10,7 @@ export default {
   },
   budgetRow: { none: 'الميزانية', auto: 'ميزانية تلقائية', customCap: 'الحد اليومي', savingsGoal: 'هدف الادخار' },
   notSet: 'غير محددة',
-  spendableIncome: 'نسبة الصرف من الدخل',
+  spendableIncome: 'نسبة الصرف',
   currencyChange: {
     title: 'تغيير العملة إلى {{currency}}؟',
     message: 'يتغير اسم العملة فقط ولا تُحوَّل المبالغ: {{before}} تصبح {{after}}. يمكنك الرجوع متى شئت.',
@@ -44,10 +44,11 @@ export default {
   categories: {
     title: 'الفئات',
     kinds: { expense: 'المصاريف', income: 'الدخل', both: 'المصاريف والدخل' },
-    otherFootnote: 'هنا يذهب كل ما لا تناسبه فئة، لذلك لا يمكن حذفها.',
+    otherFootnote: 'تجمع كل ما لا تناسبه فئة أخرى، لذلك لا يمكن حذفها.',
     add: 'فئة جديدة',
     edit: 'تعديل الفئة',
     name: 'الاسم',
+    namePlaceholder: 'إيجار، رياضة، هدايا…\u200f',
     nameHint: 'اذكر هذا الاسم في المحادثة وسأضع العملية هنا.',
     icon: 'الأيقونة',
     color: 'اللون',
@@ -81,6 +82,7 @@ export default {
     removeMessage_many: 'فيها {{count}} عملية ستُنقل إلى «{{other}}» ولن تُحذف.',
     removeMessage_other: 'فيها {{count}} عملية ستُنقل إلى «{{other}}» ولن تُحذف.',
     icons: {
+      star: 'نجمة',
       basket: 'سلة',
       restaurant: 'أدوات طعام',
       cafe: 'فنجان',
@@ -109,13 +111,12 @@ export default {
       cash: 'نقود',
       card: 'بطاقة بنكية',
       'trending-up': 'خط صاعد',
-      star: 'نجمة',
       pricetag: 'وسم',
     },
   },
   deleteAccount: {
     title: 'حذف الحساب',
-    intro: 'هل ستغادر نهائيًا؟ حذف الحساب لا رجعة فيه، فخذ نسخة احتياطية أولًا إن كنت قد تحتاج سجلّك.',
+    intro: 'ستغادر نهائيًا؟ الحذف لا رجعة فيه، فخذ نسخة احتياطية لتحتفظ بسجلّك.',
     listTitle: 'ما الذي سيُحذف',
     entries: 'العمليات والمحادثة والمجموعات',
     settings: 'الإعدادات والتذكيرات',
@@ -126,7 +127,7 @@ export default {
     passwordHint: 'اكتبها لنتأكد أنك صاحب الحساب.',
     submit: 'احذف حسابي',
     confirmTitle: 'حذف حسابك؟',
-    confirmMessage: 'سيُحذف الحساب {{email}} وكل بياناته على هذا الهاتف نهائيًا.',
+    confirmMessage: 'سيُحذف هذا الحساب نهائيًا مع كل بياناته على الهاتف.',
     confirm: 'حذف نهائي',
     deleted: 'تم حذف حسابك',
     errors: {

@@ -14,7 +14,7 @@ export default {
   hints: {
     monthlyIncome: 'Optional. It gives you an allowance before payday.',
     openingSpendAmount: 'What you spent before {{date}}. Leave it empty and I’ll assume you were on plan.',
-    spendablePct: 'The rest counts as saved. A change applies to new income.',
+    spendablePct: 'The rest is saved. Applies to new income only.',
     spendablePctDisabled: 'Off with a savings goal, so nothing is saved twice.',
   },
   errors: {

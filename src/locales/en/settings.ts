@@ -32,7 +32,7 @@ export default {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'Your data stays on this phone, ready for when you sign back in.',
+    message: 'Your data stays on this phone for when you come back.',
     pending_one: '{{count}} message is still pending. I’ll log it when you sign back in on this phone.',
     pending_other: '{{count}} messages are still pending. I’ll log them when you sign back in on this phone.',
   },
@@ -44,7 +44,8 @@ export default {
     add: 'New category',
     edit: 'Edit category',
     name: 'Name',
-    nameHint: 'Use this name in chat and I’ll file the entry here.',
+    namePlaceholder: 'Rent, gym, pets…',
+    nameHint: 'Say it in chat and I’ll file the entry here.',
     icon: 'Icon',
     color: 'Colour',
     colors: {
@@ -65,7 +66,7 @@ export default {
     nameErrors: {
       empty: 'Enter a name.',
       tooLong: 'Use {{limit}} characters or fewer.',
-      duplicate: 'You already have a category with this name.',
+      duplicate: 'That name is already in use.',
     },
     remove: 'Remove category',
     removeTitle: 'Remove “{{name}}”?',
@@ -73,6 +74,7 @@ export default {
     removeMessage_one: 'Its {{count}} entry moves to “{{other}}”. No entry is deleted.',
     removeMessage_other: 'Its {{count}} entries move to “{{other}}”. No entry is deleted.',
     icons: {
+      star: 'Star',
       basket: 'Basket',
       restaurant: 'Cutlery',
       cafe: 'Cup',
@@ -101,7 +103,6 @@ export default {
       cash: 'Cash',
       card: 'Bank card',
       'trending-up': 'Rising line',
-      star: 'Star',
       pricetag: 'Tag',
     },
   },
@@ -118,7 +119,7 @@ export default {
     passwordHint: 'Enter it to confirm that it’s you.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: '{{email}} and all its data on this phone will be gone for good.',
+    confirmMessage: 'This account and all its data on this phone will be gone for good.',
     confirm: 'Delete for good',
     deleted: 'Your account was deleted',
     errors: {
