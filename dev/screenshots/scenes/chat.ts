@@ -6,9 +6,10 @@ import { createAmount } from '../../../domain/money';
 import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
 import { enqueueMessage } from '../../../src/services/chat/enqueueMessage';
 import { appendReply } from '../../../src/services/chat/replies';
-import type { Session } from '../../../src/services/session';
 import { addTransaction } from '../../../tests/support/builders';
+import { pressButton } from '../pressButton';
 import type { Scene, SceneContext } from '../scene';
+import { setDailyCap } from '../setDailyCap';
 
 const PARSE_URL = '**/parseMessage';
 const TEXTS = {
@@ -16,6 +17,7 @@ const TEXTS = {
     income: 'got 450 for the logo project yesterday',
     expense: 'uber to the office 14',
     several: 'coffee 4.50 and shoes 80',
+    undoneItem: 'shoes',
     unclear: 'bought a charger',
     correction: 'make that 25',
     otherLanguage: 'غداء 35',
@@ -25,6 +27,7 @@ const TEXTS = {
     income: 'استلمت 900 من مشروع تصميم أمس',
     expense: 'عبّيت بنزين بأربعة عشر',
     several: 'قهوة 15 وحذاء 280',
+    undoneItem: 'حذاء',
     unclear: 'اشتريت شاحن',
     correction: 'خليها 25',
     otherLanguage: 'lunch 35',
@@ -43,11 +46,6 @@ async function sendAndWait({ page, t }: SceneContext, text: string): Promise<voi
   await submitText(page, text);
   await response;
   await page.getByText(t('chat.status.thinking')).waitFor({ state: 'detached' });
-}
-
-function setDailyCap({ settingsStore }: Session, majorUnits: number): Promise<void> {
-  const budget = { ...settingsStore.getState().budget, mode: 'customCap', dailyCap: createAmount(majorUnits) } as const;
-  return settingsStore.update({ budget });
 }
 
 export const chatScenes: Scene[] = [
@@ -76,7 +74,8 @@ export const chatScenes: Scene[] = [
 
       await sendAndWait(context, t('chat.chips.remainingToday'));
       await sendAndWait(context, texts.several);
-      await page.getByText(t('common.undo'), { exact: true }).last().click();
+      await pressButton(context, t('chat.card.undo', { item: texts.undoneItem }));
+      await page.getByRole('button', { name: t('chat.card.restore') }).waitFor();
       await capture('chat-undone');
 
       await sendAndWait(context, texts.otherLanguage);
@@ -87,6 +86,7 @@ export const chatScenes: Scene[] = [
   {
     name: 'chat-queue',
     async seed(session, language) {
+      await setDailyCap(session, 60);
       const sentAt = new Date('2027-01-12T18:00:00+03:00');
       const messageId = await enqueueMessage(session, { text: TEXTS[language].income, audioDurationSec: 4, sentAt });
       await session.database.write((executor) => updateQueueStatus(executor, messageId, 'failed'));

@@ -63,6 +63,13 @@ const accountScene: Scene = {
     await openTab('Home');
     await pressButton(context, t('home.settings'));
     await capture('settings-large-amount');
+    await pressButton(context, t('settings.budgetRow.savingsGoal'));
+    await page.getByLabel(t('budget.fields.monthlyIncome'), { exact: true }).fill('90000000');
+    await pressButton(context, t('common.save'));
+    await page.getByLabel(t('budget.fields.spendablePct'), { exact: true }).scrollIntoViewIfNeeded();
+    await capture('settings-budget-error');
+    await pressButton(context, t('common.back'));
+    await pressButton(context, t('common.discard'));
     await page.getByRole('switch', { name: t('settings.dailyReminder') }).click();
     await page.getByRole('button', { name: t('settings.deleteAccount.title') }).scrollIntoViewIfNeeded();
     await capture('settings-notifications-denied');
@@ -127,4 +134,20 @@ const backupScene: Scene = {
   },
 };
 
-export const settingsScenes: Scene[] = [mainScene, accountScene, categoriesScene, backupScene];
+const faultScenes = (['readStall', 'readError'] as const).map((databaseFault): Scene => {
+  const stateName = databaseFault === 'readStall' ? 'loading' : 'error';
+  return {
+    name: `settings-${stateName}`,
+    databaseFault,
+    async run(context) {
+      const { t, capture } = context;
+      await openSettingsRow(context, t('settings.categories.title'));
+      await capture(`settings-categories-${stateName}`);
+      await pressButton(context, t('common.back'));
+      await pressButton(context, t('data.title'));
+      await capture(`settings-backup-${stateName}`);
+    },
+  };
+});
+
+export const settingsScenes: Scene[] = [mainScene, accountScene, categoriesScene, backupScene, ...faultScenes];
