@@ -1,5 +1,7 @@
 import type { Language } from '../text';
 import {
+  isSubmittingClip,
+  MAX_QUEUED_CLIPS,
   MAX_RECORDING_MS,
   MIN_RECORDING_MS,
   type CaptureState,
@@ -8,6 +10,7 @@ import {
   type InputMode,
   type MicrophonePermission,
   type MicrophoneStatus,
+  type QueuedClip,
   type SubmitResult,
   type VoiceEffect,
   type VoiceEvent,
@@ -46,16 +49,14 @@ export function applyVoiceEvent(state: VoiceState, event: VoiceEvent): Transitio
       return handleRecorderStop(state, event.clip);
     case 'recorderFailed':
       return failCapture(state, state.capture.status === 'stopping' ? 'recordingFailed' : 'microphoneUnavailable');
+    case 'clipsRestored':
+      return handleRestoredClips(state, event.clips);
     case 'clipSubmitted':
       return handleSubmitResult(state, event.result);
-    case 'retry': {
-      const [unsentClip, ...unsentClips] = state.unsentClips;
-      return unsentClip
-        ? enqueueClip({ ...state, unsentClips, hint: null }, unsentClip.clip)
-        : createTransition(state, {});
-    }
+    case 'retry':
+      return handleRetry(state);
     case 'discard':
-      return createTransition(state, { unsentClips: state.unsentClips.slice(1) });
+      return isSubmittingClip(state) ? createTransition(state, {}) : dequeueClip({ ...state, hint: null });
     case 'dismissHint':
       return createTransition(state, { hint: null });
     case 'replyReceived':
@@ -89,7 +90,8 @@ function stopSpeech(state: VoiceState): Transition {
     : createTransition(state, { speech: 'silent' }, { type: 'stopSpeech' });
 }
 
-function checkPermission(state: VoiceState, inputMode: InputMode): Transition {
+function beginCapture(state: VoiceState, inputMode: InputMode): Transition {
+  if (state.clipQueue.length >= MAX_QUEUED_CLIPS) return failCapture(state, 'queueFull');
   const capture: CaptureState = { status: 'checkingPermission', inputMode, endReason: null };
   return createTransition(state, { capture, hint: null }, { type: 'checkPermission' });
 }
@@ -107,7 +109,7 @@ function handlePress(state: VoiceState, inputMode: InputMode, isOnline: boolean)
   switch (capture.status) {
     case 'idle':
       return chainTransitions(stopSpeech(state), (next) =>
-        isOnline ? checkPermission(next, inputMode) : failCapture(next, 'offline')
+        isOnline ? beginCapture(next, inputMode) : failCapture(next, 'offline')
       );
     case 'checkingPermission':
     case 'starting':
@@ -180,7 +182,7 @@ function handleRecorderStop(state: VoiceState, clip: Clip): Transition {
   const transition = routeClip({ ...state, capture: IDLE }, clip, endReason);
   return nextInputMode === null
     ? transition
-    : chainTransitions(transition, (next) => checkPermission(next, nextInputMode));
+    : chainTransitions(transition, (next) => beginCapture(next, nextInputMode));
 }
 
 function routeClip(state: VoiceState, clip: Clip, endReason: EndReason): Transition {
@@ -189,32 +191,55 @@ function routeClip(state: VoiceState, clip: Clip, endReason: EndReason): Transit
     return endReason === 'release' ? failCapture(state, 'tooShort') : createTransition(state, {});
   if (clip.audio === '') return failCapture(state, 'recordingFailed');
   // An interrupted sentence can hold half of an amount ("twenty" of "twenty five"), so the user decides.
-  if (endReason === 'interrupt') {
-    return createTransition(state, { unsentClips: [...state.unsentClips, { clip, reason: 'interrupted' }] });
-  }
-  return chainTransitions(createTransition(state, {}, TAP_HAPTIC), (next) => enqueueClip(next, clip));
+  if (endReason === 'interrupt') return enqueueClip(state, { clip, unsentReason: 'interrupted' });
+  return chainTransitions(createTransition(state, {}, TAP_HAPTIC), (next) =>
+    enqueueClip(next, { clip, unsentReason: null })
+  );
 }
 
+/** Does nothing when the first clip waits for the user. */
 function submitFirstClip(state: VoiceState): Transition {
-  const [clip] = state.uploadQueue;
-  return clip ? createTransition(state, {}, { type: 'submitClip', clip }) : createTransition(state, {});
+  const [first] = state.clipQueue;
+  return first?.unsentReason === null
+    ? createTransition(state, {}, { type: 'submitClip', clip: first.clip })
+    : createTransition(state, {});
 }
 
-function enqueueClip(state: VoiceState, clip: Clip): Transition {
-  const transition = createTransition(state, { uploadQueue: [...state.uploadQueue, clip] });
-  return state.uploadQueue.length === 0 ? chainTransitions(transition, submitFirstClip) : transition;
+function enqueueClip(state: VoiceState, queuedClip: QueuedClip): Transition {
+  const clipQueue = [...state.clipQueue, queuedClip];
+  const transition = createTransition(state, { clipQueue }, { type: 'storeClip', clip: queuedClip.clip });
+  return clipQueue.length === 1 ? chainTransitions(transition, submitFirstClip) : transition;
+}
+
+function dequeueClip(state: VoiceState): Transition {
+  const [first, ...clipQueue] = state.clipQueue;
+  if (first === undefined) return createTransition(state, {});
+  const transition = createTransition(state, { clipQueue }, { type: 'removeClip', clipId: first.clip.id });
+  return chainTransitions(transition, submitFirstClip);
+}
+
+/** The user may have typed the same entries since, so each restored clip waits for a decision. */
+function handleRestoredClips(state: VoiceState, clips: readonly Clip[]): Transition {
+  const restoredClips = clips.map((clip): QueuedClip => ({ clip, unsentReason: 'restored' }));
+  return createTransition(state, { clipQueue: [...state.clipQueue, ...restoredClips] });
+}
+
+function handleRetry(state: VoiceState): Transition {
+  const [first, ...laterClips] = state.clipQueue;
+  if (first === undefined || isSubmittingClip(state)) return createTransition(state, {});
+  return submitFirstClip({ ...state, clipQueue: [{ ...first, unsentReason: null }, ...laterClips], hint: null });
 }
 
 function handleSubmitResult(state: VoiceState, result: SubmitResult): Transition {
-  const next = { ...state, uploadQueue: state.uploadQueue.slice(1) };
+  if (!isSubmittingClip(state)) return createTransition(state, {});
   switch (result.status) {
     case 'enqueued':
-      return submitFirstClip(next);
+      return dequeueClip(state);
     case 'rejected':
-      return chainTransitions(createTransition(next, { hint: result.hint }, WARNING_HAPTIC), submitFirstClip);
+      return chainTransitions(createTransition(state, { hint: result.hint }, WARNING_HAPTIC), dequeueClip);
     case 'unsent': {
-      const unsentClips = [...state.unsentClips, { clip: result.clip, reason: result.reason }];
-      return chainTransitions(createTransition(next, { unsentClips }, WARNING_HAPTIC), submitFirstClip);
+      const clipQueue = [{ clip: result.clip, unsentReason: result.reason }, ...state.clipQueue.slice(1)];
+      return createTransition(state, { clipQueue }, WARNING_HAPTIC);
     }
   }
 }
@@ -223,6 +248,6 @@ function handleReply(state: VoiceState, text: string, language: Language): Trans
   // The microphone would record the reply.
   if (state.capture.status !== 'idle') return createTransition(state, {});
   return chainTransitions(stopSpeech(state), (next) =>
-    createTransition(next, { speech: 'preparing' }, { type: 'speak', text, language })
+    createTransition(next, { speech: 'preparing' }, { type: 'playSpeech', text, language })
   );
 }

@@ -2,6 +2,8 @@ import type { Language } from '../text';
 
 export const MAX_RECORDING_MS = 30_000;
 export const MIN_RECORDING_MS = 500;
+/** A user's clips are stored as one value, at up to 200 kB each, and Android cannot read a value over 2 MB. */
+export const MAX_QUEUED_CLIPS = 5;
 
 /** `requestable` means that the system dialog can be shown. After `denied`, only the system settings grant access. */
 export type MicrophonePermission = 'granted' | 'requestable' | 'denied';
@@ -35,12 +37,14 @@ export type CaptureState =
   /** `nextInputMode` is set while a new press waits for the recorder to stop. */
   | { status: 'stopping'; endReason: EndReason; nextInputMode: InputMode | null };
 
-/** Why a clip is kept for the user to send or discard. */
-export type UnsentReason = 'interrupted' | 'noConnection' | 'serviceUnavailable' | 'quotaExceeded' | 'saveFailed';
+/** Why a clip waits for the user to send or discard it. `restored` means that it was read from storage. */
+export type UnsentReason =
+  'interrupted' | 'restored' | 'noConnection' | 'serviceUnavailable' | 'quotaExceeded' | 'saveFailed';
 
 /** A message with no clip to retry. */
 export type VoiceHint =
   | 'offline'
+  | 'queueFull'
   | 'permissionGranted'
   | 'permissionDenied'
   | 'tooShort'
@@ -50,26 +54,36 @@ export type VoiceHint =
   | 'microphoneUnavailable';
 
 export interface Clip extends Recording {
+  /** Also the id of the chat message that holds the transcript. */
+  id: string;
   /** The ISO instant at which the recording ended. */
   recordedAt: string;
+  /** The time zone at `recordedAt`. */
+  tz: string;
+  /** The last clip of the queue when this recording started. */
+  previousClipId: string | null;
   /** Set when the transcript could not be saved, so that a retry needs no second upload. */
   transcript?: string;
 }
 
-export interface UnsentClip {
+export interface QueuedClip {
   clip: Clip;
-  reason: UnsentReason;
+  /** Null while the clip is in flight, or waits only for the clips before it. */
+  unsentReason: UnsentReason | null;
 }
 
 export type SubmitResult =
-  { status: 'enqueued' } | { status: 'rejected'; hint: VoiceHint } | ({ status: 'unsent' } & UnsentClip);
+  | { status: 'enqueued' }
+  | { status: 'rejected'; hint: VoiceHint }
+  | { status: 'unsent'; clip: Clip; reason: UnsentReason };
 
 export interface VoiceState {
   capture: CaptureState;
-  /** The first clip is in flight. One at a time, so that a spoken correction follows the entry that it corrects. */
-  uploadQueue: readonly Clip[];
-  /** Oldest first. `retry` and `discard` apply to the first. */
-  unsentClips: readonly UnsentClip[];
+  /**
+   * In the order spoken. Only the first clip is submitted, retried or discarded, so that a spoken correction follows
+   * the entry that it corrects.
+   */
+  clipQueue: readonly QueuedClip[];
   /** `preparing` lasts until the device confirms that it has a voice for the language. */
   speech: 'silent' | 'preparing' | 'speaking';
   hint: VoiceHint | null;
@@ -77,8 +91,7 @@ export interface VoiceState {
 
 export const INITIAL_VOICE_STATE: VoiceState = {
   capture: { status: 'idle' },
-  uploadQueue: [],
-  unsentClips: [],
+  clipQueue: [],
   speech: 'silent',
   hint: null,
 };
@@ -92,6 +105,7 @@ export type VoiceEvent =
   | { type: 'recorderPolled'; status: MicrophoneStatus }
   | { type: 'recorderStopped'; clip: Clip }
   | { type: 'recorderFailed' }
+  | { type: 'clipsRestored'; clips: readonly Clip[] }
   | { type: 'clipSubmitted'; result: SubmitResult }
   | { type: 'retry' }
   | { type: 'discard' }
@@ -107,8 +121,10 @@ export type VoiceEffect =
   | { type: 'startRecorder' }
   | { type: 'pollRecorder' }
   | { type: 'stopRecorder' }
+  | { type: 'storeClip'; clip: Clip }
   | { type: 'submitClip'; clip: Clip }
-  | { type: 'speak'; text: string; language: Language }
+  | { type: 'removeClip'; clipId: string }
+  | { type: 'playSpeech'; text: string; language: Language }
   | { type: 'stopSpeech' }
   | { type: 'playHaptic'; pattern: 'tap' | 'warning' };
 
@@ -120,8 +136,12 @@ export function getActiveInputMode({ capture }: VoiceState): InputMode | null {
   return capture.status === 'starting' && capture.endReason === null ? capture.inputMode : null;
 }
 
+export function isSubmittingClip({ clipQueue }: VoiceState): boolean {
+  return clipQueue[0]?.unsentReason === null;
+}
+
 export function getVoicePhase(state: VoiceState): VoicePhase {
   if (getActiveInputMode(state) !== null) return 'listening';
   if (state.speech === 'speaking') return 'speaking';
-  return state.uploadQueue.length > 0 ? 'thinking' : 'idle';
+  return isSubmittingClip(state) ? 'thinking' : 'idle';
 }

@@ -76,7 +76,7 @@ export function createMicrophone(recorder: AudioRecorder, clipFiles: ClipFiles):
   /** Kept apart from `recorder.uri`, which throws once the component that owns the recorder has unmounted. */
   let clipUri: string | null = null;
 
-  /** Never rejects: a failed clean-up must not cost the clip that was already read. */
+  /** Never rejects, so that `stop` returns the audio that it has read even when a clean-up step fails. */
   async function cleanUp(): Promise<void> {
     const deleteClips = async (): Promise<void> => {
       if (clipUri) clipFiles.deleteClips(clipUri);

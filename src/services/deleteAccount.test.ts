@@ -1,10 +1,12 @@
 import { addTransaction } from '../../tests/support/builders';
+import { buildClip } from '../../tests/support/testVoice';
 import { readEveryTable } from '../../tests/support/everyTable';
 import { createTestSession, openTestSession, restartSession } from '../../tests/support/testSession';
 import { AuthError } from '../ports/auth';
 import { deleteAccount, finishInterruptedDeletion } from './deleteAccount';
 import { shareCsv } from './backup/exportCsv';
 import { syncReminder } from './notifications/reminder';
+import { getClipStore } from './voice/clipStore';
 
 const PASSWORD = 'test-password';
 
@@ -31,6 +33,8 @@ async function createAccount() {
   await addTransaction(session);
   await syncReminder(session);
   await shareCsv(session);
+  getClipStore(session).addClip(buildClip());
+  await getClipStore(session).waitForWrites();
   return { session, dependencies, auth };
 }
 
@@ -70,7 +74,7 @@ function deleteUntilStop(session, callLimit) {
 }
 
 describe('deleteAccount', () => {
-  it('deletes the user, the database, the settings, the reminder and the last export', async () => {
+  it('deletes the user, the database, the settings, the clips, the reminder and the last export', async () => {
     const { session, auth } = await createAccount();
 
     await deleteAccount(session, PASSWORD);

@@ -41,7 +41,7 @@ export async function deleteAccount(session: Session, password: string): Promise
   await wipeUserData(dependencies, user.uid);
 }
 
-/** Asks Firebase what became of a deletion request. Rejects without an answer, which leaves the flag for the next start. */
+/** Wipes the data of `uid` if Firebase has deleted that user. Rejects, with the flag still set, if the check fails. */
 async function settleDeletionRequest(dependencies: AppDependencies, uid: string): Promise<void> {
   const { auth, storage, secureStorage } = dependencies;
   const tokenKey = getUserStorageKey(uid, 'deletionRefreshToken');

@@ -22,6 +22,7 @@ async function openChat({ language = 'en', fileName = 'english.m4a', ...settings
   return {
     ...app.dependencies,
     t,
+    restart: app.restart,
     transcribe: jest.spyOn(functionsClient, 'transcribe'),
     listTransactions: () => app.read((executor) => executor.select().from(transactions)),
     listMessages: () => app.read((executor) => executor.select().from(chatMessages)),
@@ -120,6 +121,32 @@ it('logs the same clip on Retry after a failed upload', async () => {
 
   expect(chat.recorder.startCount).toBe(1);
   expect(await chat.listTransactions()).toHaveLength(1);
+});
+
+it('offers a clip whose upload a restart interrupted, and logs it on Send', async () => {
+  const chat = await openChat();
+  chat.transcribe.mockReturnValueOnce(new Promise(() => {}));
+  await chat.record();
+  await waitFor(() => expect(chat.transcribe).toHaveBeenCalled());
+
+  await chat.restart();
+  await openTab('Chat');
+  await screen.findByText('I still have your 1 Apr voice note (0:03). Shall I send it?');
+  await pressButton('Send it');
+  await chat.findEntryCard();
+
+  expect(await chat.listTransactions()).toMatchObject([{ source: 'voice' }]);
+});
+
+it('says that a newer clip waits behind an unsent one', async () => {
+  const chat = await openChat();
+  chat.transcribe.mockResolvedValueOnce({ isOk: false, failure: 'unreachable' });
+  await chat.record();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await chat.record();
+
+  expect(await screen.findByText('1 newer note waits behind it.')).toBeOnTheScreen();
 });
 
 it('shows one card for each purchase in a note', async () => {

@@ -11,13 +11,17 @@ function countRunningOrbAnimations(page) {
     .evaluate((orb) => orb.getAnimations({ subtree: true }).filter(({ playState }) => playState === 'running').length);
 }
 
-test("records from Chromium's fake microphone and logs the transcript as a card", async ({ page }) => {
-  await signUp(page);
+async function holdMicrophone(page) {
   await page.getByRole('tab', { name: 'Chat' }).click();
-
   await page.getByRole('button', { name: 'Record a voice note' }).hover();
   await page.mouse.down();
   await expect(page.getByText(/^0:(0[2-9]|[12]\d)$/)).toBeVisible();
+}
+
+test("records from Chromium's fake microphone and logs the transcript as a card", async ({ page }) => {
+  await signUp(page);
+
+  await holdMicrophone(page);
   const responsePromise = page.waitForResponse('**/transcribe');
   await page.mouse.up();
   const response = await responsePromise;
@@ -27,6 +31,19 @@ test("records from Chromium's fake microphone and logs the transcript as a card"
   const { text } = await response.json();
   expect(SAMPLE_TRANSCRIPTS.en).toContain(text);
   await expect(page.getByText(text, { exact: true })).toBeVisible();
+  await expect(page.getByTestId('entry-card')).toHaveCount(1);
+});
+
+test('keeps a clip across a reload during its upload, and logs it on Send', async ({ page }) => {
+  await signUp(page);
+  await page.route('**/transcribe', () => undefined, { times: 1 });
+  await holdMicrophone(page);
+  await Promise.all([page.waitForRequest('**/transcribe'), page.mouse.up()]);
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await page.getByRole('button', { name: 'Send it' }).click();
+
   await expect(page.getByTestId('entry-card')).toHaveCount(1);
 });
 

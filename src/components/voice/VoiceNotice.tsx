@@ -1,10 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import type { UnsentClip, VoiceHint } from '../../../domain/voice/voiceState';
+import { toLocalDate } from '../../../domain/calendar';
+import type { Clip, UnsentReason, VoiceHint } from '../../../domain/voice/voiceState';
 import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useVoiceController } from '../../hooks/voice/useVoiceController';
 import { useVoiceState } from '../../hooks/voice/useVoiceState';
 import { formatDuration } from '../../locales/formatDuration';
@@ -21,19 +23,27 @@ const MOOD_BY_HINT: Partial<Record<VoiceHint, MascotMood>> = { permissionGranted
 
 interface NoticeBubbleProps {
   message: string;
+  /** A second, smaller line. */
+  detail?: string;
   mood: MascotMood;
   /** The buttons under the message. */
   children?: ReactNode;
 }
 
-function NoticeBubble({ message, mood, children }: NoticeBubbleProps): ReactNode {
+function NoticeBubble({ message, detail, mood, children }: NoticeBubbleProps): ReactNode {
   const styles = useStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const announcement = detail ? `${message} ${detail}` : message;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
     <Animated.View entering={FadeInDown.duration(DURATIONS_MS.short)} style={styles.notice}>
       <MascotBubble mood={mood}>
         <Text>{message}</Text>
+        {detail ? (
+          <Text variant="caption" weight="semibold" style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
         {children ? <View style={styles.actions}>{children}</View> : null}
       </MascotBubble>
     </Animated.View>
@@ -69,18 +79,26 @@ function HintNotice({ hint }: { hint: VoiceHint }): ReactNode {
   );
 }
 
-function UnsentNotice({ clip, reason }: UnsentClip): ReactNode {
+function UnsentNotice({ clip, reason }: { clip: Clip; reason: UnsentReason }): ReactNode {
   const { t } = useTranslation();
   const { dispatch } = useVoiceController();
-  const isInterrupted = reason === 'interrupted';
-  const message = t(`voice.unsent.${reason}`, { duration: formatDuration(getClipSeconds(clip)) });
+  const { formatDate } = useFormatters();
+  const laterClipCount = useVoiceState((state) => state.clipQueue.length - 1);
+  const hasQueueFullHint = useVoiceState((state) => state.hint === 'queueFull');
+  const isFailure = reason !== 'interrupted' && reason !== 'restored';
+  const message = t(`voice.unsent.${reason}`, {
+    duration: formatDuration(getClipSeconds(clip)),
+    date: formatDate(toLocalDate(new Date(clip.recordedAt))),
+  });
+  const laterClipsText = laterClipCount > 0 ? t('voice.laterClipCount', { count: laterClipCount }) : undefined;
+  const detail = hasQueueFullHint ? t('voice.hints.queueFull') : laterClipsText;
 
   return (
-    <NoticeBubble message={message} mood={isInterrupted ? 'neutral' : 'concerned'}>
+    <NoticeBubble message={message} detail={detail} mood={isFailure ? 'concerned' : 'neutral'}>
       <Button
         size="small"
-        icon={isInterrupted ? 'arrow-up' : 'refresh'}
-        label={t(isInterrupted ? 'voice.sendClip' : 'voice.retry')}
+        icon={isFailure ? 'refresh' : 'arrow-up'}
+        label={t(isFailure ? 'voice.retry' : 'voice.sendClip')}
         onPress={() => dispatch({ type: 'retry' })}
       />
       <Button
@@ -95,18 +113,22 @@ function UnsentNotice({ clip, reason }: UnsentClip): ReactNode {
 
 /** The mascot's notices about recording. They are not part of the chat history. */
 export function VoiceNotice(): ReactNode {
+  const styles = useStyles();
   const hint = useVoiceState((state) => state.hint);
-  const unsentClip = useVoiceState((state) => (state.capture.status === 'idle' ? state.unsentClips[0] : undefined));
+  const firstClip = useVoiceState((state) => (state.capture.status === 'idle' ? state.clipQueue[0] : undefined));
+  const unsentReason = firstClip?.unsentReason;
+  const isHintInUnsentNotice = hint === 'queueFull' && Boolean(unsentReason);
 
   return (
-    <>
-      {unsentClip && <UnsentNotice {...unsentClip} />}
-      {hint && <HintNotice hint={hint} />}
-    </>
+    <ScrollView style={styles.container} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      {unsentReason && <UnsentNotice key={firstClip.clip.id} clip={firstClip.clip} reason={unsentReason} />}
+      {hint && !isHintInUnsentNotice && <HintNotice hint={hint} />}
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  container: { flexGrow: 0 },
   notice: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
@@ -114,5 +136,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  detail: { marginTop: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, marginTop: SPACING.xs },
 }));

@@ -20,7 +20,7 @@ export function VoiceProvider({ children }: { children: ReactNode }): ReactNode 
     [session, microphone, messageQueue]
   );
 
-  useFocusEffect(controller.activate);
+  useFocusEffect(controller.activateVoice);
 
   return (
     <VoiceControllerContext value={controller}>

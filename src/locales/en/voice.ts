@@ -21,6 +21,7 @@ export default {
   sendClip: 'Send it',
   hints: {
     offline: 'Voice needs a connection. Type it instead and I’ll log it when you’re back online.',
+    queueFull: 'To record more, send or discard the oldest note.',
     permissionGranted: 'Now I can hear you! Use the mic again and tell me what you spent.',
     permissionDenied: 'I can’t hear you without the microphone. Allow it in Settings, or just type.',
     tooShort: 'Too quick for me! Hold the mic while you speak, then let go.',
@@ -31,10 +32,17 @@ export default {
   },
   unsent: {
     interrupted: 'We got interrupted after {{duration}}. Shall I send what I heard?',
+    restored: 'I still have your {{date}} voice note ({{duration}}). Shall I send it?',
     noConnection: 'I couldn’t get through. I still have your {{duration}} note, so no need to repeat it.',
     serviceUnavailable: 'I can’t listen right now. I kept your recording ({{duration}}), so retry in a moment.',
     quotaExceeded:
       'That’s all the voice notes I can take today. Type it instead, or retry this {{duration}} note later.',
     saveFailed: 'I heard your {{duration}} note but couldn’t save it. Check your phone’s storage, then retry.',
+  },
+  laterClipCount_one: '{{count}} newer note waits behind it.',
+  laterClipCount_other: '{{count}} newer notes wait behind it.',
+  order: {
+    unsentClip: 'Your last voice note isn’t logged yet.',
+    lateClip: 'Here’s a voice note that was waiting. I’ll take it on its own.',
   },
 };

@@ -31,7 +31,7 @@ export function getClipSeconds(clip: Clip): number {
 
 async function enqueueTranscript(send: MessageQueue['send'], clip: Clip, transcript: string): Promise<SubmitResult> {
   try {
-    await send({ text: transcript, audioDurationSec: getClipSeconds(clip), sentAt: new Date(clip.recordedAt) });
+    await send({ text: transcript, audioDurationSec: getClipSeconds(clip), sentAt: new Date(clip.recordedAt), clip });
     return { status: 'enqueued' };
   } catch {
     return { status: 'unsent', reason: 'saveFailed', clip: { ...clip, transcript } };

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyVoiceEvent } from '../../../domain/voice/voiceMachine';
 import {
   INITIAL_VOICE_STATE,
+  type Clip,
   type InputMode,
   type VoiceEffect,
   type VoiceEvent,
@@ -12,6 +13,8 @@ import { formatSpeech } from '../../locales/formatSpeech';
 import type { Microphone } from '../../ports/recorder';
 import type { MessageQueue, ReplyEvent } from '../chat/messageQueue';
 import type { Session } from '../session';
+import { getClipStore } from './clipStore';
+import { loadUnsentClips } from './loadUnsentClips';
 import { createSpeechPlayer } from './speechPlayer';
 import { submitRecording } from './submitRecording';
 
@@ -22,8 +25,11 @@ export interface VoiceController {
   store: Omit<StoreApi<VoiceState>, 'setState'>;
   dispatch(event: VoiceEvent): void;
   press(inputMode: InputMode): void;
-  /** Follows replies, settings and the app state while Chat is visible. The returned function stops recording and speech. */
-  activate(): () => void;
+  /**
+   * Subscribes to replies, settings and the app state while Chat is visible. The first call also restores the stored
+   * clips. The returned function unsubscribes, and stops recording and speech.
+   */
+  activateVoice(): () => void;
 }
 
 /** Runs the effects of the voice state machine, and feeds their results back to it as events. */
@@ -32,10 +38,13 @@ export function createVoiceController(
   microphone: Microphone,
   messageQueue: Pick<MessageQueue, 'send' | 'subscribeToReplies'>
 ): VoiceController {
-  const { recorder, speaker, device, clock, isOnline, isForeground } = session.dependencies;
+  const { recorder, speaker, device, clock, isOnline, isForeground, createId } = session.dependencies;
   const { setState, ...store } = createStore<VoiceState>(() => INITIAL_VOICE_STATE);
   const speechPlayer = createSpeechPlayer(speaker, dispatch);
+  const clipStore = getClipStore(session);
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
+  let restorePromise: Promise<void> | undefined;
+  let previousClipId: string | null = null;
 
   function dispatch(event: VoiceEvent): void {
     const { state, effects } = applyVoiceEvent(store.getState(), event);
@@ -45,6 +54,24 @@ export function createVoiceController(
 
   function runRecorderStep(step: () => Promise<VoiceEvent>): void {
     step().then(dispatch, () => dispatch({ type: 'recorderFailed' }));
+  }
+
+  async function startRecorder(): Promise<VoiceEvent> {
+    // Restored clips must precede the new clip in the queue.
+    await restorePromise;
+    previousClipId = store.getState().clipQueue.at(-1)?.clip.id ?? null;
+    await microphone.start();
+    return { type: 'recorderStarted' };
+  }
+
+  async function stopRecorder(): Promise<VoiceEvent> {
+    const details = { id: createId(), recordedAt: clock.getNow().toISOString(), tz: clock.getTimeZone() };
+    return { type: 'recorderStopped', clip: { ...(await microphone.stop()), ...details, previousClipId } };
+  }
+
+  async function submitClip(clip: Clip): Promise<void> {
+    await clipStore.waitForWrites();
+    dispatch({ type: 'clipSubmitted', result: await submitRecording(session, messageQueue.send, clip) });
   }
 
   function runEffect(effect: VoiceEffect): void {
@@ -57,10 +84,7 @@ export function createVoiceController(
           isGranted: await recorder.requestPermission(),
         }));
       case 'startRecorder':
-        return runRecorderStep(async () => {
-          await microphone.start();
-          return { type: 'recorderStarted' };
-        });
+        return runRecorderStep(startRecorder);
       case 'pollRecorder':
         pollTimer = setTimeout(
           () => dispatch({ type: 'recorderPolled', status: microphone.getStatus() }),
@@ -69,18 +93,17 @@ export function createVoiceController(
         return;
       case 'stopRecorder':
         clearTimeout(pollTimer);
-        return runRecorderStep(async () => {
-          const recordedAt = clock.getNow().toISOString();
-          return { type: 'recorderStopped', clip: { ...(await microphone.stop()), recordedAt } };
-        });
+        return runRecorderStep(stopRecorder);
+      case 'storeClip':
+        return clipStore.addClip(effect.clip);
       case 'submitClip':
-        return void submitRecording(session, messageQueue.send, effect.clip).then((result) =>
-          dispatch({ type: 'clipSubmitted', result })
-        );
-      case 'speak':
-        return speechPlayer.play(effect.text, effect.language);
+        return void submitClip(effect.clip);
+      case 'removeClip':
+        return clipStore.removeClip(effect.clipId);
+      case 'playSpeech':
+        return speechPlayer.playSpeech(effect.text, effect.language);
       case 'stopSpeech':
-        return speechPlayer.stop();
+        return speechPlayer.stopSpeech();
       case 'playHaptic':
         return device.playHaptic(effect.pattern);
     }
@@ -98,7 +121,8 @@ export function createVoiceController(
     dispatch({ type: 'dismissHint' });
   }
 
-  function activate(): () => void {
+  function activateVoice(): () => void {
+    restorePromise ??= loadUnsentClips(session).then((clips) => dispatch({ type: 'clipsRestored', clips }));
     const unsubscribeFunctions = [
       messageQueue.subscribeToReplies(handleReply),
       session.settingsStore.subscribe(({ spokenReplies }) => {
@@ -118,6 +142,6 @@ export function createVoiceController(
     store,
     dispatch,
     press: (inputMode) => dispatch({ type: 'press', inputMode, isOnline: isOnline.getValue() }),
-    activate,
+    activateVoice,
   };
 }
