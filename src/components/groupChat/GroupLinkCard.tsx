@@ -12,7 +12,7 @@ export function GroupLinkCard({ groupId }: { groupId: string }): ReactNode {
   const navigation = useNavigation();
 
   return (
-    <CardQueryBoundary query={useGroupSummaries()} height={102}>
+    <CardQueryBoundary query={useGroupSummaries()} height={116}>
       {(groups) => {
         const group = groups.find(({ id }) => id === groupId);
         return group === undefined ? (

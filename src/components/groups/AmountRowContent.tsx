@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { AmountLine } from './AmountLine';
+import { useRowWidthClass } from './useRowWidthClass';
 
 interface AmountRowContentProps {
+  /** Omitted when the text needs the whole row. */
   leading: ReactNode;
   title: string;
   amount: ReactNode;
@@ -16,17 +19,14 @@ interface AmountRowContentProps {
 
 /** The captions run under the amount, so a long amount takes width only from the title. */
 export function AmountRowContent({ leading, title, amount, caption, endCaption }: AmountRowContentProps): ReactNode {
+  const widthClass = useRowWidthClass();
+
   return (
     <View style={styles.row}>
-      {leading}
+      {widthClass !== 'minimal' && leading}
       <View style={styles.fill}>
-        <View style={styles.line}>
-          <Text variant="label" numberOfLines={1} style={styles.fill}>
-            {title}
-          </Text>
-          {amount}
-        </View>
-        <View style={[styles.line, styles.captions]}>
+        <AmountLine title={title} amount={amount} />
+        <View style={styles.captions}>
           <Text variant="caption" color="textSecondary" style={styles.caption}>
             {caption}
           </Text>
@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   fill: { flex: 1 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
-  captions: { flexWrap: 'wrap' },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   caption: { flexShrink: 1 },
 });

@@ -8,11 +8,13 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { BALANCE_COLORS, getBalanceStatus } from './balanceStatus';
 import { MemberAvatar } from './MemberAvatar';
+import { useRowWidthClass } from './useRowWidthClass';
 
 const MAX_AVATAR_COUNT = 3;
 
@@ -25,6 +27,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const styles = useStyles();
+  const widthClass = useRowWidthClass();
   const members = listActiveMembers(group.members);
   const status = getBalanceStatus(group.selfBalance);
   const statusText = t(`groups.balance.${status}`);
@@ -37,33 +40,38 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactNode {
       onPress={onPress}
     >
       <Card style={styles.card}>
-        <View style={styles.row}>
-          <Text variant="section" numberOfLines={2} style={styles.name}>
-            {group.name}
-          </Text>
-          <Icon name="chevron-forward" size={16} color="textSecondary" />
-        </View>
-        <View style={[styles.row, styles.details]}>
-          <View style={styles.members}>
-            {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-              <View key={member.id} style={styles.avatar}>
-                <MemberAvatar member={member} size={28} />
-              </View>
-            ))}
-            <Text variant="caption" color="textSecondary" style={styles.memberCount}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text variant="section" numberOfLines={2}>
+              {group.name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
               {memberCountText}
             </Text>
           </View>
-          <View style={styles.balance}>
-            <Text variant="caption" color="textSecondary">
-              {statusText}
+          {widthClass !== 'minimal' && (
+            <View style={styles.avatars}>
+              {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
+                <View key={member.id} style={styles.avatar}>
+                  <MemberAvatar member={member} size={28} />
+                </View>
+              ))}
+            </View>
+          )}
+          <Icon name="chevron-forward" size={16} color="textSecondary" />
+        </View>
+        <Divider />
+        <View style={styles.balance}>
+          <Text variant="caption" color="textSecondary">
+            {statusText}
+          </Text>
+          {amountText === null ? (
+            <Icon name="checkmark-circle" size={22} color="positive" />
+          ) : (
+            <Text variant="section" color={BALANCE_COLORS[status]}>
+              {amountText}
             </Text>
-            {amountText !== null && (
-              <Text variant="section" color={BALANCE_COLORS[status]}>
-                {amountText}
-              </Text>
-            )}
-          </View>
+          )}
         </View>
       </Card>
     </Pressable>
@@ -71,12 +79,16 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: SPACING.xs, paddingVertical: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
-  name: { flex: 1 },
-  details: { minHeight: 44, flexWrap: 'wrap' },
-  members: { flexDirection: 'row', alignItems: 'center' },
-  avatar: { marginEnd: -SPACING.sm, padding: 2, borderRadius: RADII.full, backgroundColor: colors.card },
-  memberCount: { marginStart: 14 },
-  balance: { flexGrow: 1, alignItems: 'flex-end' },
+  card: { gap: 10, paddingVertical: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
+  avatars: { flexDirection: 'row', paddingStart: SPACING.sm },
+  avatar: { marginStart: -SPACING.sm, padding: 2, borderRadius: RADII.full, backgroundColor: colors.card },
+  balance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 }));

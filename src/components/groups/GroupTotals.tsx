@@ -13,7 +13,7 @@ export function GroupTotals({ groups }: { groups: readonly GroupSummary[] }): Re
   const totals = sumSelfBalances(groups);
   const figures = (['credit', 'debt'] as const).map((status) => ({
     label: t(`groups.balance.${status}`),
-    value: formatAmount(totals[status]),
+    value: formatAmount(totals[status], { trimZeros: totals[status] === 0 }),
     color: BALANCE_COLORS[totals[status] === 0 ? 'settled' : status],
   }));
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Member, Split } from '../../../domain/group';
 import type { Amount } from '../../../domain/money';
@@ -15,7 +15,9 @@ import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Pressable } from '../ui/Pressable';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
+import { AmountLine } from './AmountLine';
 import { MemberAvatar } from './MemberAvatar';
+import { useRowWidthClass } from './useRowWidthClass';
 
 interface ParticipantRowProps {
   member: Member;
@@ -26,6 +28,7 @@ interface ParticipantRowProps {
 
 function ParticipantRow({ member, isSelected, share, onPress }: ParticipantRowProps): ReactNode {
   const { language, formatAmount } = useFormatters();
+  const widthClass = useRowWidthClass();
   const name = getMemberName(member, language);
   const shareText = share === undefined ? null : formatAmount(share, { symbol: 'short' });
 
@@ -37,11 +40,14 @@ function ParticipantRow({ member, isSelected, share, onPress }: ParticipantRowPr
       onPress={onPress}
       style={styles.row}
     >
-      <MemberAvatar member={member} size={32} />
-      <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} style={styles.name}>
-        {name}
-      </Text>
-      {shareText !== null && <Text variant="label">{shareText}</Text>}
+      {widthClass !== 'minimal' && <MemberAvatar member={member} size={32} />}
+      <View style={styles.labels}>
+        <AmountLine
+          title={name}
+          titleColor={isSelected ? 'text' : 'textSecondary'}
+          amount={shareText !== null && <Text variant="label">{shareText}</Text>}
+        />
+      </View>
       <Icon
         name={isSelected ? 'checkbox' : 'square-outline'}
         size={22}
@@ -113,5 +119,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: LIST_ROW_INSET,
   },
-  name: { flex: 1, paddingVertical: SPACING.sm },
+  labels: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -5,7 +5,6 @@ import type { GroupOverview } from '../../../domain/groupOverview';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { SectionHeader } from '../ui/SectionHeader';
-import { TransferAction } from './TransferAction';
 import { TransferRow } from './TransferRow';
 
 /** A collapsed list shows this many transfers, and any others of the current plan that involve the user. */
@@ -27,7 +26,7 @@ export function TransferList({ group }: { group: GroupOverview }): ReactNode {
       <SectionHeader title={t('groups.detail.settleUp')} />
       <ListGroup>
         {(isExpanded ? transfers : collapsedTransfers).map((transfer) => (
-          <TransferRow key={transfer.id} transfer={transfer} trailing={<TransferAction transfer={transfer} />} />
+          <TransferRow key={transfer.id} transfer={transfer} />
         ))}
         {collapsedTransfers.length < transfers.length && (
           <Button

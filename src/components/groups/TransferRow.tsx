@@ -1,35 +1,52 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { toLocalDate } from '../../../domain/calendar';
 import type { SettlementDetail } from '../../../domain/group';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatTransfer } from '../../locales/formatMembers';
-import { ListRow } from '../ui/ListRow';
+import { SPACING } from '../../theme/tokens';
+import { LIST_ROW_INSET } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 import { MemberAvatar } from './MemberAvatar';
-
-/** Below this window width, at the default text size, the text needs the avatar's space beside a button. */
-const MIN_WIDTH_WITH_AVATAR = 360;
+import { TransferAction } from './TransferAction';
+import { useRowWidthClass } from './useRowWidthClass';
 
 interface TransferRowProps {
   transfer: SettlementDetail;
-  trailing?: ReactNode;
+  /** False for a parent that is narrower than the screen's content. */
+  hasAvatar?: boolean;
 }
 
-export function TransferRow({ transfer, trailing }: TransferRowProps): ReactNode {
+/** A narrow row omits the avatar, and a minimal one also moves the action under the title. */
+export function TransferRow({ transfer, hasAvatar = true }: TransferRowProps): ReactNode {
   const { language, formatAmount, formatRelativeDay } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = trailing === undefined || width >= MIN_WIDTH_WITH_AVATAR * fontScale;
-  const amountText = formatAmount(transfer.amount, { symbol: 'short' });
+  const widthClass = useRowWidthClass();
+  const amountText = formatAmount(transfer.amount);
   const paidDate = transfer.paidAt === null ? null : toLocalDate(new Date(transfer.paidAt));
+  const isStacked = widthClass === 'minimal';
+  const title = <Text variant="label">{formatTransfer(transfer, language)}</Text>;
 
-  // An empty `leading` keeps the row's medium title weight.
   return (
-    <ListRow
-      leading={hasAvatar ? <MemberAvatar member={transfer.fromMember} /> : <></>}
-      title={formatTransfer(transfer, language)}
-      subtitle={paidDate === null ? amountText : `${amountText} · ${formatRelativeDay(paidDate)}`}
-      trailing={trailing}
-    />
+    <View style={styles.container}>
+      {isStacked && title}
+      <View style={[styles.row, isStacked && styles.wrappingRow]}>
+        {hasAvatar && widthClass === 'regular' && <MemberAvatar member={transfer.fromMember} />}
+        <View style={!isStacked && styles.fill}>
+          {!isStacked && title}
+          <Text variant="caption" color="textSecondary">
+            {paidDate === null ? amountText : `${amountText} · ${formatRelativeDay(paidDate)}`}
+          </Text>
+        </View>
+        <TransferAction transfer={transfer} />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: LIST_ROW_INSET, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/tokens';
+import { Text } from '../ui/Text';
+
+/** Fits one long word, such as "Abdulrahman", at the default text size. */
+const MIN_TITLE_WIDTH = 100;
+
+interface AmountLineProps {
+  title: string;
+  titleColor?: ColorName;
+  amount: ReactNode;
+}
+
+/** A title and its amount. The amount wraps to the next line when it would leave the title too little width. */
+export function AmountLine({ title, titleColor, amount }: AmountLineProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.line}>
+      <Text
+        variant="label"
+        color={titleColor}
+        numberOfLines={2}
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+      >
+        {title}
+      </Text>
+      {amount}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
