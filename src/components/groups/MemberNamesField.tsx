@@ -70,14 +70,7 @@ export function MemberNamesField({ form }: MemberNamesFieldProps): ReactNode {
             onPress={() => removeName(name)}
           />
         ))}
-        <Button
-          label={t('common.add')}
-          icon="add"
-          variant="secondary"
-          size="small"
-          onPress={addTypedNames}
-          disabled={memberText.trim() === ''}
-        />
+        {memberText.trim() !== '' && <Button label={t('common.add')} icon="add" size="small" onPress={addTypedNames} />}
       </View>
     </>
   );

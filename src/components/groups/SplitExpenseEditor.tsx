@@ -106,6 +106,8 @@ export function SplitExpenseEditor({ group, expense }: SplitFormData): ReactNode
             value={field.value}
             onChangeText={field.onChange}
             error={error && t('groups.expense.descriptionTooLong', { maxLength: MAX_NOTE_LENGTH })}
+            multiline
+            submitBehavior="blurAndSubmit"
             returnKeyType="done"
           />
         )}
