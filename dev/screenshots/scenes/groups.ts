@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import type { Language } from '../../../domain/text';
 import type { Session } from '../../../src/services/session';
 import { addGroup, addSplitExpense, payTransfer } from '../../../tests/support/groupBuilders';
@@ -52,10 +54,14 @@ async function seedTrip(session: Session, language: Language): Promise<void> {
   await payTransfer(session, group, omar, lina);
 }
 
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
 async function openGroupTab({ page, t }: SceneContext, tab: 'balances' | 'expenses' | 'members'): Promise<void> {
   const control = page.getByRole('tab', { name: t(`groups.detail.tabs.${tab}`) });
   await control.click();
-  await control.evaluate((element) => element.scrollIntoView());
+  await scrollToTop(control);
 }
 
 async function waitForButton({ page }: SceneContext, name: string): Promise<void> {
@@ -96,6 +102,7 @@ export const groupScenes: Scene[] = [
       await memberField.press('Enter');
       await memberField.fill(names[0]);
       await pressButton(context, t('groups.form.create'));
+      await memberField.press('Enter');
       await capture('groups-new-invalid');
       await memberField.fill('');
       await page.getByLabel(t('groups.form.groupName')).fill(trip);
@@ -107,6 +114,7 @@ export const groupScenes: Scene[] = [
       await pressButton(context, t('groups.expense.selectNone'));
       await pressButton(context, t('common.save'));
       await capture('groups-expense-invalid');
+      await capture('groups-expense-keyboard', { keyboard: true });
     },
   },
   {
@@ -138,6 +146,35 @@ export const groupScenes: Scene[] = [
       await capture('groups-edit-expense');
       await context.page.getByRole('radiogroup').last().scrollIntoViewIfNeeded();
       await capture('groups-edit-expense-end');
+      await pressButton(context, t('groups.expense.delete'));
+      await capture('groups-delete-expense');
+    },
+  },
+  {
+    name: 'groups-settled',
+    async seed(session, language) {
+      const { flat, names } = SAMPLES[language];
+      const group = await addGroup(session, [names[1]], flat);
+      await addSplitExpense(session, group, { amount: 84, description: '', categoryId: 'bills' });
+      await payTransfer(session, group, names[1], 'Me');
+    },
+    async run(context) {
+      const { page, t, language, openTab, capture } = context;
+      const { flat, names } = SAMPLES[language];
+      await openTab('Groups');
+      await capture('groups-settled-list');
+      await pressButton(context, flat);
+      await capture('groups-settled-detail');
+      await openGroupTab(context, 'members');
+      await pressButton(context, names[1]);
+      await pressButton(context, t('groups.member.remove'));
+      await waitForButton(context, t('groups.member.restoreLabel', { name: names[1] }));
+      await openGroupTab(context, 'members');
+      await capture('groups-member-removed');
+      await pressButton(context, t('groups.detail.rename'));
+      await page.getByRole('textbox', { name: t('groups.form.groupName') }).fill('');
+      await pressButton(context, t('common.save'));
+      await capture('groups-rename-keyboard', { keyboard: true });
     },
   },
   {
@@ -161,6 +198,8 @@ export const groupScenes: Scene[] = [
       await capture('groups-long-expenses');
       await pressButton(context, SAMPLES[language].descriptions[0]);
       await capture('groups-long-edit-expense');
+      await scrollToTop(context.page.getByRole('checkbox').first());
+      await capture('groups-long-participants');
     },
   },
   {
@@ -218,6 +257,9 @@ export const groupScenes: Scene[] = [
       await pressButton(context, t('groups.form.create'));
       await waitForButton(context, t('common.undo'));
       await capture('groups-chat-first-split');
+      await pressButton(context, t('common.undo'));
+      await waitForButton(context, t('chat.card.restore'));
+      await capture('groups-chat-undone');
     },
   },
 ];
