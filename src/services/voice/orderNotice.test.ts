@@ -129,6 +129,18 @@ describe.each(['make that 35', 'undo'])('the typed message "%s"', (text) => {
     expect(await voice.listEntries()).toEqual(['rent 900']);
   });
 
+  it('changes no older entry whose reply arrived after the notice', async () => {
+    const voice = await createTestVoice();
+    await voice.queueOffline('rent 900');
+    voice.failNextUpload();
+    await voice.recordClip('taxi 30');
+    await voice.typeMessage('hello');
+
+    await voice.typeMessage(text);
+
+    expect(await voice.listEntries()).toEqual(['rent 900']);
+  });
+
   it("does not change the first clip's entry while the second is unsent", async () => {
     const voice = await createVoiceWithRent();
     const finishUpload = voice.delayNextUpload();

@@ -2,7 +2,7 @@ import type { Executor } from '../../../db/database';
 import { findChatMessage, listChatHistory } from '../../../db/queries/chatMessages';
 import type { ChatMessage, ReplyDraft } from '../../../domain/chat';
 import type { Language } from '../../../domain/text';
-import { isClipInOrder, isClipLatestInput } from '../../../domain/voice/messageOrder';
+import { isClipInOrder, isClipLatestInput, isLastCardOlderThanClip } from '../../../domain/voice/messageOrder';
 import type { Clip } from '../../../domain/voice/voiceState';
 import { getTranslator } from '../../locales/i18n';
 import { createNeutralReply } from '../chat/replies';
@@ -12,9 +12,9 @@ const MAX_MESSAGE_LOOKBACK = 20;
 /** Why a new message does not follow the message above it in the chat. */
 export type OrderNotice = 'unsentClip' | 'lateClip';
 
-async function listRecentUserMessages(executor: Executor): Promise<ChatMessage[]> {
+async function listRecentMessages(executor: Executor): Promise<ChatMessage[]> {
   const rows = await listChatHistory(executor, MAX_MESSAGE_LOOKBACK);
-  return rows.map(({ message }) => message).filter(({ role }) => role === 'user');
+  return rows.map(({ message }) => message);
 }
 
 /** `lastClip` is the newest clip in the clip store. */
@@ -23,11 +23,12 @@ export async function findTypedMessageNotice(
   lastClip: Clip | undefined
 ): Promise<OrderNotice | null> {
   if (lastClip === undefined || (await findChatMessage(executor, lastClip.id)) !== null) return null;
-  return isClipLatestInput(lastClip, await listRecentUserMessages(executor)) ? 'unsentClip' : null;
+  const messages = await listRecentMessages(executor);
+  return isClipLatestInput(lastClip, messages) || isLastCardOlderThanClip(lastClip, messages) ? 'unsentClip' : null;
 }
 
 export async function findTranscriptNotice(executor: Executor, clip: Clip): Promise<OrderNotice | null> {
-  return isClipInOrder(clip, await listRecentUserMessages(executor)) ? null : 'lateClip';
+  return isClipInOrder(clip, await listRecentMessages(executor)) ? null : 'lateClip';
 }
 
 /** Corrections, undo and short answers do not reach past a reply whose `openQuestion.reason` is `notLogged`. */
