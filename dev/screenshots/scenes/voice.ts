@@ -1,6 +1,10 @@
 import type { Locator } from '@playwright/test';
 
+import { MAX_QUEUED_CLIPS } from '../../../domain/voice/voiceState';
+import type { Session } from '../../../src/services/session';
+import { getClipStore } from '../../../src/services/voice/clipStore';
 import type { Scene, SceneContext } from '../scene';
+import { setDailyCap } from '../setDailyCap';
 
 const TRANSCRIBE_URL = '**/transcribe';
 const LIMIT_TIMEOUT_MS = 40_000;
@@ -26,10 +30,23 @@ function getButton({ page }: SceneContext, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+async function seedFullClipQueue(session: Session): Promise<void> {
+  const { createId, clock } = session.dependencies;
+  const clipStore = getClipStore(session);
+  const clip = { audio: 'Y2xpcA==', durationMs: 12_000, recordedAt: '2027-01-12T15:00:00.000Z', previousClipId: null };
+  for (let index = 0; index < MAX_QUEUED_CLIPS; index += 1) {
+    clipStore.addClip({ ...clip, id: createId(), tz: clock.getTimeZone() });
+  }
+  await clipStore.waitForWrites();
+}
+
 export const voiceScenes: Scene[] = [
   {
     name: 'voice-recording',
-    seed: (session, language) => session.settingsStore.update({ voiceLang: language }),
+    async seed(session, language) {
+      await setDailyCap(session, 60);
+      await session.settingsStore.update({ voiceLang: language });
+    },
     async run(context) {
       const { page, language, openTab, capture } = context;
       await openTab('Chat');
@@ -58,6 +75,7 @@ export const voiceScenes: Scene[] = [
   },
   {
     name: 'voice-failures',
+    seed: (session, language) => session.settingsStore.update({ voiceLang: language }),
     async run(context) {
       const { page, t, openTab, capture } = context;
       await openTab('Chat');
@@ -77,12 +95,33 @@ export const voiceScenes: Scene[] = [
       await capture('voice-thinking');
       await getButton(context, t('voice.retry')).waitFor();
       await capture('voice-retry');
+
+      await recordClip(context);
+      await page.getByText(t('voice.laterClipCount', { count: 1 })).waitFor();
+      await capture('voice-held');
+      await page.unroute(TRANSCRIBE_URL);
       await getButton(context, t('common.discard')).click();
+      await page.getByTestId('entry-card').first().waitFor();
+      await capture('voice-late');
 
       await page.context().setOffline(true);
       await getButton(context, t('voice.record')).click();
       await page.getByText(t('voice.hints.offline')).waitFor();
       await capture('voice-offline');
+    },
+  },
+  {
+    name: 'voice-restored',
+    seed: seedFullClipQueue,
+    async run(context) {
+      const { page, t, openTab, capture } = context;
+      await openTab('Chat');
+      await getButton(context, t('voice.sendClip')).waitFor();
+      await capture('voice-restored');
+
+      await getButton(context, t('voice.record')).click();
+      await page.getByText(t('voice.hints.queueFull')).waitFor();
+      await capture('voice-queue-full');
     },
   },
   {
