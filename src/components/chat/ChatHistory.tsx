@@ -5,46 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useChatPage } from '../../hooks/chat/useChatPage';
 import { useReplyFeedback } from '../../hooks/chat/useReplyFeedback';
 import { RADII, SPACING } from '../../theme/tokens';
-import { QueryBoundary } from '../common/QueryBoundary';
-import { Chip } from '../ui/Chip';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Skeleton } from '../ui/Skeleton';
 import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 import { MessageList } from './MessageList';
-import { ThinkingBubble } from './ThinkingBubble';
-
-const EXAMPLE_NAMES = ['expense', 'income', 'several'] as const;
-
-interface ChatHistoryProps {
-  /** Puts an example into the composer. It is not sent, because it is not the user's real spending. */
-  onSelectExample: (text: string) => void;
-}
-
-function Welcome({ onSelectExample }: ChatHistoryProps): ReactNode {
-  const { t } = useTranslation();
-  const { isShort } = useWindowSizeClass();
-  const examples = EXAMPLE_NAMES.slice(0, isShort ? 2 : undefined).map((name) => t(`chat.welcome.examples.${name}`));
-
-  return (
-    <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.welcome}>
-        <EmptyState
-          isCompact={isShort}
-          mood="happy"
-          title={t('chat.welcome.title')}
-          message={t('chat.welcome.message')}
-        >
-          <View style={styles.examples}>
-            {examples.map((example) => (
-              <Chip key={example} label={example} onPress={() => onSelectExample(example)} />
-            ))}
-          </View>
-        </EmptyState>
-      </ScrollView>
-      <ThinkingBubble />
-    </>
-  );
-}
+import { Welcome, type WelcomeProps } from './Welcome';
 
 function HistorySkeleton(): ReactNode {
   const { t } = useTranslation();
@@ -59,28 +24,28 @@ function HistorySkeleton(): ReactNode {
   );
 }
 
-/** Memoized, so that typing in the composer renders no message row. */
-export const ChatHistory = memo(function ChatHistory({ onSelectExample }: ChatHistoryProps): ReactNode {
-  const { query, loadOlderRows } = useChatPage();
+function HistoryError({ onRetry }: { onRetry: () => void }): ReactNode {
   const { isShort } = useWindowSizeClass();
+  return (
+    <ScrollView contentContainerStyle={styles.error}>
+      <ErrorState onRetry={onRetry} isCompact={isShort} />
+    </ScrollView>
+  );
+}
+
+/** Memoized, so that typing in the composer renders no message row. */
+export const ChatHistory = memo(function ChatHistory({ onSelectExample }: WelcomeProps): ReactNode {
+  const { query, loadOlderRows } = useChatPage();
   useReplyFeedback();
 
-  return (
-    <QueryBoundary query={query} fallback={<HistorySkeleton />} isCompact={isShort}>
-      {({ rows }) =>
-        rows.length === 0 ? (
-          <Welcome onSelectExample={onSelectExample} />
-        ) : (
-          <MessageList rows={rows} onLoadOlderRows={loadOlderRows} />
-        )
-      }
-    </QueryBoundary>
-  );
+  if (query.isError) return <HistoryError onRetry={() => void query.refetch()} />;
+  if (query.isPending) return <HistorySkeleton />;
+  if (query.data.rows.length === 0) return <Welcome onSelectExample={onSelectExample} />;
+  return <MessageList rows={query.data.rows} onLoadOlderRows={loadOlderRows} />;
 });
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
-  examples: { alignItems: 'center', marginTop: SPACING.xs },
-  skeleton: { flex: 1, justifyContent: 'flex-end', gap: SPACING.md, padding: SPACING.lg },
+  error: { flexGrow: 1, justifyContent: 'center' },
+  skeleton: { flex: 1, justifyContent: 'flex-end', gap: SPACING.md, padding: SPACING.lg, overflow: 'hidden' },
   userSkeleton: { alignItems: 'flex-end' },
 });
