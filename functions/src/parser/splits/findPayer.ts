@@ -1,4 +1,13 @@
-import { findIndexes, hasRole, isSeparator, isUnknownWord, readKnownName, type Tokens } from '../token';
+import {
+  containsRole,
+  findIndexes,
+  hasRole,
+  isSeparator,
+  isUnknownWord,
+  readKnownName,
+  type Token,
+  type Tokens,
+} from '../token';
 import type { Role } from '../vocabulary/role';
 import { canBeNewName } from './nameLists';
 
@@ -9,6 +18,7 @@ export interface Mention {
 
 /** "paid" is better evidence of the payer than "bought" or "got". */
 const PAYING_ROLES: readonly Role[] = ['payVerb', 'buyVerb', 'getVerb'];
+const SHARING_ROLES: readonly Role[] = ['split', 'withMarker', 'amongMarker', 'exceptMarker', 'everyone'];
 
 export function listMentions(tokens: Tokens): Mention[] {
   return tokens.flatMap((token, index) => {
@@ -64,4 +74,35 @@ export function findPayer(tokens: Tokens, acceptsNewName: boolean): Mention | nu
   const isSubject =
     acceptsNewName && verbIndexes.length === 0 && !isSeparator(tokens[1]) && !hasRole(tokens[1], 'absence');
   return openingName !== undefined && isSubject ? { name: openingName, index: 0 } : null;
+}
+
+/** Returns the index of the first token after `startIndex` that is not a separator or a copula: "sorry, it was Jun". */
+function findContentIndex(tokens: Tokens, startIndex: number): number {
+  return tokens.findIndex((token, index) => index > startIndex && !isSeparator(token) && !hasRole(token, 'copula'));
+}
+
+/** Returns the index of the name that replaces the payer at `payerIndex`, or -1. */
+function findCorrectedPayerIndex(tokens: Tokens, payerIndex: number): number {
+  const markerIndex = tokens.findLastIndex((token, index) => {
+    if (index <= payerIndex || !hasRole(token, 'correction', 'hesitation')) return false;
+    const nameIndex = findContentIndex(tokens, index);
+    return readKnownName(tokens[nameIndex]) !== null || canBeNewName(tokens, nameIndex);
+  });
+  if (markerIndex === -1) return -1;
+  const nameIndex = findContentIndex(tokens, markerIndex);
+  const isSubject = (token: Token, index: number): boolean =>
+    hasRole(token, 'payVerb') && listSubjectIndexes(tokens, index).includes(nameIndex);
+  // A name with no verb corrects the payer only before the sharers, and not in "no Sam", which excludes Sam.
+  const isMarked = hasRole(tokens[markerIndex], 'correction') || nameIndex > markerIndex + 1;
+  const precedesSharers = !containsRole(tokens.slice(payerIndex, nameIndex), ...SHARING_ROLES);
+  const isAlone = isSeparator(tokens[nameIndex + 1]) || tokens[nameIndex + 1]?.money !== undefined;
+  const isBareName = isMarked && precedesSharers && isAlone && readKnownName(tokens[nameIndex]) !== null;
+  return isBareName || tokens.some(isSubject) ? nameIndex : -1;
+}
+
+/** Writes a corrected payer over the first one: "Tess paid, no sorry, Jun paid". */
+export function applyPayerCorrection(tokens: Tokens): Tokens {
+  const payer = findPayer(tokens, true);
+  const corrected = payer && tokens[findCorrectedPayerIndex(tokens, payer.index)];
+  return corrected ? tokens.map((token, index) => (index === payer.index ? corrected : token)) : tokens;
 }

@@ -1,6 +1,7 @@
 import {
   hasCategory,
   hasRole,
+  isArabic,
   isMoneyVerb,
   isSeparator,
   isUnknownWord,
@@ -67,7 +68,10 @@ export function readNameList(
     const isStarted = names.length > 0;
     const isAfterConnector = isStarted && isListConnector(previous);
     const startsClause = isPredicate(next) && (isAfterConnector || readKnownName(token) !== null);
-    if (isStarted && startsClause) break;
+    // The "he" of "except Vik, he left" starts a clause, unlike the pronoun of "انا وهو".
+    const isSubjectPronoun =
+      hasRole(token, 'thirdPartyPronoun') && !(isArabic(token) && hasRole(previous, 'conjunction'));
+    if (isStarted && (startsClause || isSubjectPronoun)) break;
 
     const name = readKnownName(token) ?? (hasRole(token, 'payerPronoun') ? payerName : null);
     const isNewName = canBeNewName(tokens, index) && (isStarted || !needsKnownName);

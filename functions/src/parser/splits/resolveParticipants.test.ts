@@ -97,3 +97,41 @@ describe('splits that log nothing', () => {
     expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ unclearReason });
   });
 });
+
+describe('a corrected payer', () => {
+  it.each([
+    ['Sam paid for sushi, no sorry Mary Ann paid, 90, split between everyone', 'Mary Ann'],
+    ['Sam paid 90 for sushi, sorry it was Mary Ann, split between everyone', 'Mary Ann'],
+    ['Sam paid 90 for sushi no wait I paid, split between everyone', 'Me'],
+    ['Sam paid 90 for sushi, no Mary Ann, split between everyone', 'Sam'],
+  ])('reads the payer of "%s" as %s', (text, payer) => {
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ intent: 'split', payer });
+  });
+
+  it('is read in Arabic', () => {
+    const text = 'كريم دفع لا لا عبد الله اللي دفع 90 للعشا وقسمها على الجميع';
+    expect(parseText(text, ARABIC_MEMBERS)).toMatchObject({ intent: 'split', payer: 'عبد الله' });
+  });
+
+  it('does not make the first name a sharer', () => {
+    const text = 'Sam paid no sorry Mary Ann paid 90 for sushi, split with me';
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ sharedBy: ['Mary Ann', 'Me'] });
+  });
+});
+
+describe('name lists', () => {
+  it('end at a subject pronoun', () => {
+    const text = 'dinner 90 paid by Mary Ann, split among all except Sam he left early';
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ excludeNames: ['Sam'] });
+  });
+
+  it("match a member's possessive with no apostrophe", () => {
+    const text = 'split 24 for me and sams taxi';
+    expect(parseText(text, ENGLISH_MEMBERS)).toMatchObject({ sharedBy: ['Me', 'Sam'] });
+  });
+
+  it('keep a new name that ends in s', () => {
+    const response = parseText('split 24 taxi with Lucas', { memberNames: ['Me', 'Luca'] });
+    expect(response).toMatchObject({ sharedBy: ['Me', 'Lucas'] });
+  });
+});

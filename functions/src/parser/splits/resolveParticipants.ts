@@ -1,6 +1,6 @@
 import { SELF_NAME, type ParsedEntry } from '../../../../domain/api/parseMessage';
 import { containsRole, discardToken, hasCategory, hasRole, isNoun, type Token, type Tokens } from '../token';
-import { findPayer, listMentions, type Mention } from './findPayer';
+import { applyPayerCorrection, findPayer, listMentions, type Mention } from './findPayer';
 import { findNameList, readNameList } from './nameLists';
 
 export type Participants = Pick<ParsedEntry, 'sharedBy' | 'excludeNames' | 'groupName'> & { payer: string };
@@ -58,7 +58,8 @@ function hasUnnamedCompanion(tokens: Tokens): boolean {
 }
 
 /** Returns who paid and who shares, or null when the text does not determine them. */
-export function resolveParticipants(tokens: Tokens, memberNames: readonly string[]): Participants | null {
+export function resolveParticipants(rawTokens: Tokens, memberNames: readonly string[]): Participants | null {
+  const tokens = applyPayerCorrection(rawTokens);
   const payer = findPayer(tokens, true) ?? { name: SELF_NAME, index: -1 };
   const excludeNames = listExcludedNames(tokens, payer.name);
   const listedNames = [...new Set(listSharers(tokens, payer, excludeNames))];

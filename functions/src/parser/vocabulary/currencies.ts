@@ -75,7 +75,7 @@ export const CURRENCIES: TermTable = [
   { currencies: ['JPY', 'CNY'], terms: `¥` },
   { currencies: ['JPY'], terms: `jpy, yen, 円, ين` },
   { currencies: ['CNY'], terms: `cny, rmb, yuan, يوان` },
-  { currencies: ['KRW'], terms: `₩, krw, korean won` },
+  { currencies: ['KRW'], terms: `₩, krw, won, korean won` },
   { currencies: ['NGN'], terms: `₦, ngn, naira` },
   { currencies: ['GHS'], terms: `₵, ghs, cedi` },
   { currencies: ['KES', 'UGX', 'TZS'], terms: `shilling, bob, ksh, kes, شلن` },

@@ -1,4 +1,4 @@
-import { hasRole, joinTokens, type Token, type Tokens } from '../token';
+import { hasCategory, hasRole, isMoneyVerb, isUnknownWord, joinTokens, type Token, type Tokens } from '../token';
 import { matchPhrase, mergeDefinitions, VOCABULARY, type Lexicon, type PhraseMatch } from './lexicon';
 import { ARABIC_ARTICLE } from './wordForms';
 
@@ -65,6 +65,26 @@ function isNoise(token: Token): boolean {
   return isUnknownSymbol || (hasRole(token, 'filler') && token.term?.memberName === undefined);
 }
 
+function isNumeral(token: Token | undefined): boolean {
+  return token?.kind === 'digits' || token?.term?.value !== undefined;
+}
+
+/** Keeps one meaning of a currency that is also a verb: "5000 won", but "won 50" and "bet 20 won 50". */
+function disambiguateCurrency(token: Token, index: number, tokens: Tokens): Token {
+  if (!token.term?.currencies || !isMoneyVerb(token)) return token;
+  const { currencies, ...verbTerm } = token.term;
+  const next = tokens[index + 1];
+  const isCurrency = isNumeral(tokens[index - 1]) && !isNumeral(next) && !next?.term?.currencies;
+  return { ...token, term: isCurrency ? { currencies } : verbTerm };
+}
+
+/** Reads "niamhs taxi" as a member's possessive. With no item after it, "Lucas" is not the member Luca. */
+function matchBarePossessive(token: Token, next: Token | undefined, context: Lexicon): Token {
+  if (!isUnknownWord(token) || !token.key.endsWith('s') || !hasCategory(next)) return token;
+  const memberName = context.children?.get(token.key.slice(0, -1))?.definition?.memberName;
+  return memberName === undefined ? token : { ...token, term: { memberName } };
+}
+
 /** Attaches vocabulary and context definitions to words and phrases, and drops fillers and unknown symbols. */
 export function matchTerms(words: Tokens, context: Lexicon): Token[] {
   const tokens: Token[] = [];
@@ -75,5 +95,8 @@ export function matchTerms(words: Tokens, context: Lexicon): Token[] {
     tokens.push(...reading.tokens);
     nextIndex = index + reading.wordCount;
   }
-  return tokens.filter((token) => !isNoise(token));
+  return tokens
+    .filter((token) => !isNoise(token))
+    .map(disambiguateCurrency)
+    .map((token, index, terms) => matchBarePossessive(token, terms[index + 1], context));
 }
