@@ -4,6 +4,7 @@ import type { LocalDate } from '../../../domain/calendar';
 import { toMajorUnits, type Amount } from '../../../domain/money';
 import type { Role } from './vocabulary/role';
 import type { Definition } from './vocabulary/termTable';
+import { ARABIC_ARTICLE } from './words/wordForms';
 
 interface ParsedNumber {
   value: number;
@@ -113,6 +114,11 @@ export function hasCategory(token: Token | undefined): boolean {
 /** True for a word that can name what an entry is for. */
 export function isNoun(token: Token | undefined): boolean {
   return isUnknownWord(token) || (hasCategory(token) && !isMoneyVerb(token)) || hasRole(token, ...NOUN_ROLES);
+}
+
+/** True for a noun with the Arabic article. */
+export function isDefiniteNoun(token: Token | undefined): boolean {
+  return isNoun(token) && token?.key.startsWith(ARABIC_ARTICLE) === true;
 }
 
 /** Returns the member, or the user, that the token names. */

@@ -6,6 +6,9 @@ describe('speech', () => {
     ['um twenty on lunch, sorry, twenty five', 25],
     ['forty five, forty five dollars for gas', 45],
     ['lunch 50, not 15', 50],
+    ['lunch 50, sorry, not 15', 50],
+    ['lunch 14, sorry not 14, 40', 40],
+    ['groceries 31.o5 sorry 31.05', 31.05],
     ['قهوة خمسطعش قصدي عشرين', 20],
     ['دفعت دفعت يعني 55 للحلاق', 55],
   ])('reads "%s" as %d', (text, amount) => {

@@ -25,7 +25,9 @@ function isSuperseded(tokens: Tokens, index: number, nextIndex: number): boolean
   if (token && next && isRepetition(token, between, next)) return true;
 
   const markerIndex = between.findLastIndex((candidate) => hasRole(candidate, 'correction', 'hesitation'));
-  if (markerIndex === -1 || hasRole(tokens[nextIndex - 1], 'negator')) return false;
+  // "50, sorry, not 15" keeps the 50, and "14, sorry, not 14, 40" rejects the 14.
+  const rejectsOtherAmount = hasRole(tokens[nextIndex - 1], 'negator') && token?.money?.amount !== next?.money?.amount;
+  if (markerIndex === -1 || rejectsOtherAmount) return false;
   const afterMarker = between.slice(markerIndex + 1);
   const earlierTokens = tokens.slice(Math.max(0, index - REPEATED_ITEM_WINDOW), index + 1 + markerIndex);
   const namesNewItem = afterMarker.some((word) => isNoun(word) && !earlierTokens.some(({ key }) => key === word.key));

@@ -1,4 +1,4 @@
-import { parseEntryAmounts, parseText } from '../../../../tests/support/parseText';
+import { parseEntries, parseEntryAmounts, parseText } from '../../../../tests/support/parseText';
 
 describe('currency words', () => {
   it.each([
@@ -42,5 +42,25 @@ describe('amount limits', () => {
 
   it('accepts the largest amount, 9,999,999,999', () => {
     expect(parseEntryAmounts('rent 9,999,999,999')).toEqual([9_999_999_999]);
+  });
+});
+
+describe('a currency symbol as the decimal separator', () => {
+  it.each([
+    ['coffee 3€20', [3.2]],
+    ['coffee 3€05', [3.05]],
+    ['coffee 3€ taxi 12€', [3, 12]],
+  ])('reads "%s" as %j', (text, amounts) => {
+    expect(parseEntryAmounts(text, 'EUR')).toEqual(amounts);
+  });
+});
+
+describe('"won"', () => {
+  it.each([
+    ['lunch 9000 won', ['expense']],
+    ['won 9000 at bingo', ['income']],
+    ['bet 2000 won 9000', ['expense', 'income']],
+  ])('gives "%s" the intents %j', (text, intents) => {
+    expect(parseEntries(text, { currency: 'KRW' }).map(({ intent }) => intent)).toEqual(intents);
   });
 });

@@ -74,7 +74,14 @@ function readMajorPart(tokens: Tokens, index: number, currency: string): Reading
   return { value, endIndex: index + (currencies ? 2 : 1), currencies };
 }
 
-/** Reads what follows a currency word: "ونص", "and 20 cents", or the bare "twenty" of "five euros twenty". */
+/** True for the "€" of "7€40", which takes the position of the decimal separator. */
+function isDecimalCurrency(tokens: Tokens, index: number, currency: string): boolean {
+  const [major, sign, minor] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const isInfix = sign?.term?.currencies !== undefined && areAdjacent(major, sign) && areAdjacent(sign, minor);
+  return isInfix && minor?.key.length === getCurrencyExponent(currency);
+}
+
+/** Reads what follows a currency: "ونص", "and 20 cents", or the bare number of "five euros twenty" and "7€40". */
 function appendMinorPart(reading: Reading, tokens: Tokens, currency: string): Reading {
   const fraction = readFractionSuffix(tokens, reading.endIndex);
   if (fraction) return { ...reading, value: reading.value + fraction.fraction, endIndex: fraction.endIndex };
@@ -91,7 +98,9 @@ function appendMinorPart(reading: Reading, tokens: Tokens, currency: string): Re
   const startsAmount = readCurrencies(next, currency) !== undefined || hasRole(next, 'unit');
   const startsEntry = isJoined && (isNoun(next) || hasRole(next, 'purposeMarker', 'recipientMarker'));
   const isAfterWord = tokens[reading.endIndex - 1]?.term?.currencies && tokens[reading.endIndex - 1]?.kind === 'word';
-  const isMinorPart = isAfterWord && count * 20 >= divisor && !startsAmount && !startsEntry;
+  const canBeMinorPart =
+    (isAfterWord && count * 20 >= divisor) || isDecimalCurrency(tokens, reading.endIndex - 1, currency);
+  const isMinorPart = canBeMinorPart && !startsAmount && !startsEntry;
   return isMinorPart ? { ...reading, value, endIndex: countIndex + 1 } : reading;
 }
 

@@ -127,3 +127,26 @@ describe('digits', () => {
     );
   });
 });
+
+describe('Arabic dual constructs', () => {
+  it.each([
+    ['ايجار ألفا ريال', 2000],
+    ['ايجار ألفي ريال', 2000],
+    ['ايجار مئتا ريال', 200],
+    ['ايجار عشرون ألفا ريال', 20000],
+    ['ايجار ألفا وخمسمئة ريال', 1500],
+    ['ايجار ألفاً ريال', 1000],
+  ])('reads "%s" as %d', (text, amount) => {
+    expect(parseEntryAmounts(text, 'SAR')).toEqual([amount]);
+  });
+});
+
+describe('a letter o typed for a zero', () => {
+  it.each(['lunch 1o', 'lunch 12.o5'])('asks for the amount of "%s"', (text) => {
+    expect(parseText(text)).toMatchObject({ intent: 'unclear', unclearReason: 'ambiguousSeparator' });
+  });
+
+  it('does not apply to a unit that starts with o', () => {
+    expect(parseEntryAmounts('steak 12oz 30')).toEqual([30]);
+  });
+});

@@ -16,6 +16,7 @@ import { extendNumber, getNumberValue, startNumber, type PartialNumber } from '.
 export const MAX_COUNT = 12;
 const LEADING_DIGIT_GROUP = /^[1-9]\d{0,2}$/;
 const FOLLOWING_DIGIT_GROUP = /^\d{3}([.,٫]\d{1,2})?$/;
+const FATHATAN = '\u064b';
 
 function createMatch(number: PartialNumber, isSpelled: boolean): TokenMatch {
   return { endIndex: number.endIndex, fields: { number: { value: getNumberValue(number), isSpelled } } };
@@ -90,12 +91,21 @@ function readLeadingFraction(tokens: Tokens, index: number): TokenMatch | null {
   return createMatch(extendNumber(startNumber(fraction, endIndex), tokens), true);
 }
 
+/** True for "ألفا ريال", which is 2,000 riyals, unlike the singular of "ألفاً" and "ألفا وخمسمئة". */
+function isDualConstruct(tokens: Tokens, index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  return hasRole(token, 'dualConstruct') && !token?.text.includes(FATHATAN) && next?.term?.currencies !== undefined;
+}
+
 function readNumberWords(tokens: Tokens, index: number): TokenMatch | null {
   const token = tokens[index];
   const isArticleBeforeScale = hasRole(token, 'article') && hasRole(tokens[index + 1], 'scale');
   const value = isArticleBeforeScale ? 1 : token?.term?.value;
   if (value === undefined || hasRole(token, 'needsCoefficient')) return null;
-  return createMatch(extendNumber(startNumber(value, index + 1), tokens), true);
+  return createMatch(
+    extendNumber(startNumber(isDualConstruct(tokens, index) ? value * 2 : value, index + 1), tokens),
+    true
+  );
 }
 
 /** Merges each number, in digits or words, into one token with a `number`. */

@@ -25,3 +25,16 @@ describe('two numbers that may be one entry', () => {
     expect(parseEntryAmounts(text)).toEqual(amounts);
   });
 });
+
+describe('a price before a discount', () => {
+  it.each(['coat was 120, got it in the sale for 80', 'شنطة كانت ب 400 اخذتها في العروض ب 250'])(
+    'logs nothing for "%s"',
+    (text) => {
+      expect(parseEntryAmounts(text)).toEqual([]);
+    }
+  );
+
+  it('logs both amounts when the pronoun refers to a new item', () => {
+    expect(parseEntryAmounts('coffee 4, saw a lamp and bought it for 30')).toEqual([4, 30]);
+  });
+});

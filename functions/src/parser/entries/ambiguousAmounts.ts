@@ -1,5 +1,6 @@
 import { OTHER_CATEGORY_ID } from '../../../../domain/category';
 import { toMajorUnits } from '../../../../domain/money';
+import { isItem } from '../amounts/candidate';
 import { isCountablePlural, isPlural, MAX_UNMARKED_COUNT } from '../amounts/quantities';
 import { hasAttachedConjunction } from '../splits/nameLists';
 import {
@@ -63,9 +64,17 @@ function isDescription(token: Token): boolean {
   return isNoun(token) || hasCategory(token) || (token.dateTime?.date ?? token.term?.memberName) !== undefined;
 }
 
+/** True for "…, got it in the sale for 80" and "… خدتها ب 950", which buy the previous amount's item. */
+function buysPreviousItem(tokens: Tokens): boolean {
+  const hasPronounObject = (token: Token, index: number): boolean =>
+    hasRole(token, 'buyVerb', 'getVerb') && containsRole(tokens.slice(index, index + 2), 'objectPronoun');
+  return tokens.some(hasPronounObject) && !tokens.some(isItem);
+}
+
 /** True for "…, 105 with the tablets" and "…, it was 90", which are about the previous amount's item. */
 function refersToPrevious({ tokens, amountIndex }: Segment): boolean {
   const before = tokens.slice(0, amountIndex);
+  if (buysPreviousItem(before)) return true;
   if (before.some(hasCategory) || containsRole(before, 'payVerb', 'buyVerb')) return false;
   const isQualified = hasRole(tokens[amountIndex + 1], 'withMarker') && !before.some(isDescription);
   const hasPronounSubject = containsRole(before, 'backReference', 'thirdPartyPronoun');

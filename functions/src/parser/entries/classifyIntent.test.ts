@@ -65,3 +65,13 @@ it.each(['add money 200', 'رجعت الجزمة 300'])('asks for the direction 
 it.each(['Spent 5 on Tips', 'صرفت 5 على عيدية'])('reads "%s" as an expense despite its income noun', (text) => {
   expect(parseText(text)).toMatchObject({ intent: 'expense', amount: 5 });
 });
+
+describe('something from a person', () => {
+  it('asks for the direction when the object is unknown', () => {
+    expect(parseText('zorba from my neighbour 60')).toMatchObject({ unclearReason: 'unclearDirection' });
+  });
+
+  it('is income when the object is money', () => {
+    expect(parseText('pocket money from dad 20')).toMatchObject({ intent: 'income', amount: 20 });
+  });
+});

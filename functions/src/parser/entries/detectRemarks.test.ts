@@ -21,10 +21,14 @@ describe('remarks that hold an amount', () => {
     ['a bound after the amount', '50 short for the electric bill'],
     ['a recurring price', 'rent 1200 a month'],
     ['an Arabic recurring price', 'النادي 250 بالشهر'],
-    ['a contrasting clause', 'the shoes were 55 but they pinched'],
-    ['a negated unknown verb', 'الكهربا 90 ما اندفعت'],
-    ['an unknown predicate', 'المكيف خربان 250'],
-    ['a comment on the price of a definite item', 'الجاكيت ب 400 زوربا'],
+    ['an aside that refuses the purchase', 'the shoes were 55 but I left them'],
+    ['an aside that is undecided', "sofa 600 can't decide"],
+    ['a hedge that closes the message', 'tires 600, probably'],
+    ['an appraisal of an offer', 'flight 400 seems steep'],
+    ['a purchase that would have happened', 'shoes 80 would have bought them'],
+    ['a negated verb with an object pronoun', 'جزمة 300 بس ما اخذتها'],
+    ['a negated passive verb', 'الكهربا 90 ما اندفعت'],
+    ['an opinion on the price of a definite item', 'الجاكيت ب 400 غالي'],
     ['an unknown present-tense verb', 'يحسبون التذكرة ب 500'],
     ['an unknown future verb', 'سأزور الطبيب 200'],
     ['a future verb before a hedge', 'بصلح المضخه الاسبوع الجاي يمكن 30'],
@@ -62,5 +66,25 @@ describe('remarks that hold an amount', () => {
     ['غدا مع ياسر 50', 50],
   ])('still reads "%s" as %d', (text, amount) => {
     expect(parseEntryAmounts(text)).toEqual([amount]);
+  });
+});
+
+describe('entries with an aside', () => {
+  it.each([
+    ['a contrasting clause', 'coffee 15 but it was cold'],
+    ['an Arabic contrasting clause', 'قهوة 15 بس كانت باردة'],
+    ['a negated verb that is not about money', "earbuds 15 don't tell my wife"],
+    ['an opinion', 'latte 15 too much sugar'],
+    ['an Arabic opinion', 'غدا 15 غالي بس لذيذ'],
+    ['a hedge inside the aside', 'gym 15 hopefully i actually go'],
+    ['a regret', 'uber 15 should have walked'],
+    ['many unknown words', 'lunch 15 waiter super rude slow grumpy clueless'],
+    ['a comment on a definite item', 'القهوة ب 15 تجنن'],
+    ['a comment on another item', 'coffee 15 and the croissant looked sad'],
+    ['an Arabic comment on another item', 'سينما 15 والفلم طلع خايس'],
+    ['an unknown word after a merchant', 'البيك مسحب 15'],
+    ['a pause to check the amount', 'groceries were, let me check, 15'],
+  ])('logs the entry with %s', (_, text) => {
+    expect(parseEntryAmounts(text)).toEqual([15]);
   });
 });

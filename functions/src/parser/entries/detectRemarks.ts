@@ -3,24 +3,21 @@ import {
   findClauseBounds,
   hasRole,
   isArabic,
+  isDefiniteNoun,
   isMoneyVerb,
   isNoun,
   isPastVerb,
+  isSeparator,
   isUnknownWord,
   type Token,
   type Tokens,
 } from '../token';
-import { ARABIC_ARTICLE } from '../words/wordForms';
 import type { Segment } from './splitSegments';
 
 /** With no money verb, more unknown words than this are a sentence and not the name of an item. */
 const MAX_UNKNOWN_WORD_COUNT = 4;
 /** A third-person present verb, or "I will": "يحتاج", "بيقولوا", "سأزور". Few nouns have these forms. */
 const ARABIC_NON_PAST_VERB = /^(ي.{3,}|بي.{2,}وا|سأ[^ل].+)$/;
-
-function isDefinite(token: Token | undefined): boolean {
-  return isNoun(token) && token?.key.startsWith(ARABIC_ARTICLE) === true;
-}
 
 function hasQuantity(tokens: Tokens): boolean {
   return tokens.some((token) => token.number && !token.money);
@@ -51,7 +48,7 @@ function isRecurringPrice({ tokens, amountIndex }: Segment): boolean {
 /** True for "علي 500 لأحمد", "خالد عليه 100" and "عليا فاتورة 400", but not for "على الكهرباء 400". */
 function isDebt({ tokens, amountIndex }: Segment): boolean {
   const [prefix, debt] = tokens.slice(findClauseBounds(tokens, amountIndex).start);
-  const isBill = debt?.term?.category === 'bills' && !isDefinite(debt);
+  const isBill = debt?.term?.category === 'bills' && !isDefiniteNoun(debt);
   const isOwedByOther =
     hasRole(tokens[amountIndex - 1], 'debtPrefix') && hasRole(tokens[amountIndex - 1], 'payerPronoun');
   return isOwedByOther || (hasRole(prefix, 'debtPrefix') && (debt === tokens[amountIndex] || isBill));
@@ -62,50 +59,32 @@ function isBound({ tokens, amountIndex }: Segment): boolean {
   return hasRole(tokens[amountIndex - 1], 'bound') || hasRole(tokens[amountIndex + 1], 'boundSuffix');
 }
 
-/** True for "the shoes were 55 but they pinched", whose last clause may take back the purchase. */
-function endsInContrast({ tokens, amountIndex }: Segment): boolean {
-  const contrastIndex = tokens.findIndex((token, index) => index > amountIndex && hasRole(token, 'contrast'));
-  const clause = contrastIndex === -1 ? [] : tokens.slice(contrastIndex + 1);
-  const isAboutMember = clause[0]?.term?.memberName !== undefined;
-  return !isAboutMember && clause.some((token) => isUnknownWord(token) || hasRole(token, 'negator'));
-}
-
-/** True for "sofa 600 can't decide", "الكهربا 90 ما اندفعت" and "trainers 90 should I". */
-function endsInDoubt({ tokens, amountIndex }: Segment): boolean {
-  const following = tokens.slice(amountIndex + 1);
-  const negatesUnknownWord = (token: Token, index: number): boolean =>
-    hasRole(token, 'negator') && !hasRole(token, 'exceptMarker', 'approximator') && isUnknownWord(following[index + 1]);
-  return following.some(negatesUnknownWord) || hasRole(following.at(-1), 'question');
-}
-
-/**
- * True for "المكيف خربان 250". An Arabic adjective repeats the article of its noun, so an unknown word without one is
- * a predicate, unless it starts with the preposition ل.
- */
-function hasUnknownPredicate({ tokens, amountIndex }: Segment): boolean {
-  const isPredicate = (token: Token, index: number): boolean =>
-    isUnknownWord(token) && !isDefinite(token) && !token.key.startsWith('ل') && isDefinite(tokens[index - 1]);
-  return isDefinite(tokens[0]) && tokens.slice(0, amountIndex).some(isPredicate);
-}
-
-/** True for "الجاكيت ب 400 نار": the price of a definite item, with a comment that the rules cannot read. */
-function isCommentedPrice({ tokens, amountIndex }: Segment): boolean {
-  // A meal that has a price has been eaten.
-  if (tokens[0]?.term?.typicalHour !== undefined) return false;
-  const isPriced = isDefinite(tokens[0]) && hasRole(tokens[amountIndex - 1], 'pricePrefix');
-  return isPriced && tokens.slice(amountIndex).some(isUnknownWord);
+/** True for "trainers 90 should I". */
+function endsInQuestion({ tokens }: Segment): boolean {
+  return hasRole(tokens.at(-1), 'question');
 }
 
 /** True for "الحلاق ياخذ 50". A word after a preposition is a name: "غدا مع ياسر 50". */
 function hasUnknownNonPastVerb({ tokens, amountIndex }: Segment): boolean {
   const isVerb = (token: Token, index: number): boolean =>
-    isUnknownWord(token) && ARABIC_NON_PAST_VERB.test(token.text) && (index === 0 || isDefinite(tokens[index - 1]));
+    isUnknownWord(token) && ARABIC_NON_PAST_VERB.test(token.text) && (index === 0 || isDefiniteNoun(tokens[index - 1]));
   return tokens.slice(0, amountIndex).some(isVerb);
 }
 
-function isUnknownSentence({ tokens, amountIndex }: Segment): boolean {
-  const isPriced = hasRole(tokens[amountIndex - 1], 'pricePrefix', 'copula');
-  return !isPriced && tokens.filter(isUnknownWord).length > MAX_UNKNOWN_WORD_COUNT;
+/**
+ * Returns the tokens without the aside that follows an item and its amount: "latte 6" for "latte 6 too much sugar".
+ * A stated price, as in "the coat was 90" and "الجاكيت ب 400", keeps the words after it.
+ */
+function dropAside({ tokens, amountIndex }: Segment): Tokens {
+  const previous = tokens[amountIndex - 1];
+  const isStatedPrice = hasRole(previous, 'copula') || (isDefiniteNoun(tokens[0]) && hasRole(previous, 'pricePrefix'));
+  const head = tokens.slice(0, amountIndex + 1);
+  return head.some(isNoun) && !isStatedPrice ? head : tokens;
+}
+
+function isUnknownSentence(segment: Segment): boolean {
+  const isPriced = hasRole(segment.tokens[segment.amountIndex - 1], 'pricePrefix', 'copula');
+  return !isPriced && dropAside(segment).filter(isUnknownWord).length > MAX_UNKNOWN_WORD_COUNT;
 }
 
 /** True when a verb that is not in the past tense follows a word that may mark a plan: "itching to buy a couch". */
@@ -117,9 +96,13 @@ function hasUnknownAuxiliary(tokens: Tokens, verbIndex: number): boolean {
   return hasObject && (isUnknownWord(auxiliary) || hasRole(auxiliary, 'copula'));
 }
 
-/** The "maybe" of "20 maybe 25" joins a range, which has its own question. */
-function hasRemarkWord({ tokens, money }: Segment): boolean {
-  return containsRole(tokens, 'remark') && !money.problem;
+function hasRemarkWord(segment: Segment): boolean {
+  const { tokens, money } = segment;
+  // The "maybe" of "20 maybe 25" joins a range, which has its own question.
+  if (money.problem) return false;
+  const lastWord = tokens.findLast((token) => !isSeparator(token));
+  const saysUnpaid = containsRole(tokens, 'nonPayment') || hasRole(lastWord, 'hedge');
+  return saysUnpaid || containsRole(dropAside(segment), 'remark', 'hedge');
 }
 
 /** True for "search coffee 4" and "show the last 5", but not for "show tickets 40". */
@@ -140,10 +123,7 @@ const VERBLESS_REMARK_TESTS = [
   isUnitPrice,
   isDebt,
   isBound,
-  endsInContrast,
-  endsInDoubt,
-  hasUnknownPredicate,
-  isCommentedPrice,
+  endsInQuestion,
   hasUnknownNonPastVerb,
   isUnknownSentence,
 ];

@@ -1,4 +1,4 @@
-import { parseEntryAmounts, parseText } from '../../../../tests/support/parseText';
+import { parseEntries, parseEntryAmounts, parseText } from '../../../../tests/support/parseText';
 
 describe('messages that report no transaction', () => {
   it.each([
@@ -45,5 +45,13 @@ describe('restraint words that govern something else', () => {
     ['ما صرفت إلا 20 على قهوة', 20],
   ])('reads "%s" as %d', (text, amount) => {
     expect(parseEntryAmounts(text)).toEqual([amount]);
+  });
+});
+
+describe('a forgotten entry', () => {
+  it('is logged on its own date, and is not a negation', () => {
+    expect(parseEntries('forgot to put in yesterdays taxi 12')).toMatchObject([
+      { amount: 12, occurredAt: expect.stringContaining('2027-01-12') },
+    ]);
   });
 });

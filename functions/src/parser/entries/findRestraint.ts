@@ -70,6 +70,8 @@ function isNegated(segment: Segment): boolean {
   const isCompleted = containsRole(tokens.slice(0, amountIndex), 'payVerb', 'buyVerb');
   return tokens.some((token, index) => {
     if (index <= amountIndex) return false;
+    // "uber 23, should have walked" regrets a payment.
+    if (hasRole(token, 'counterfactual')) return !isCompleted && isMoneyVerb(tokens[index + 1]);
     return hasRole(token, 'cancellation') || (!isCompleted && isMarker(token, index));
   });
 }

@@ -1,5 +1,5 @@
 import type { TransactionType } from '../../../../domain/transaction';
-import { containsRole, hasCategory, hasRole, isArabic, type Token, type Tokens } from '../token';
+import { containsRole, hasCategory, hasRole, isArabic, isUnknownWord, type Token, type Tokens } from '../token';
 import type { Segment } from './splitSegments';
 
 export type Direction = TransactionType | 'unclear';
@@ -32,6 +32,16 @@ function isFromOtherParty({ tokens, amountIndex }: Segment): boolean {
   return isSourceOfMoney && !tokens.some(isExpenseItem) && !containsRole(tokens, 'ownAccount');
 }
 
+/** True for "zorba from the lady 60", whose unknown word may be goods or money. */
+function hasUnknownObject(tokens: Tokens): boolean {
+  const object = tokens.slice(
+    0,
+    tokens.findIndex((token) => hasRole(token, 'sourceMarker'))
+  );
+  const namesMoney = object.some((token) => token.money ?? hasRole(token, 'payment', 'gratuity', 'incomeVerb'));
+  return isUnknownWord(object.at(-1)) && !namesMoney;
+}
+
 /** "refund from Amazon" is income, but an income noun can also describe a cost: "commission fee", "maid's salary". */
 function classifyIncomeNoun(tokens: Tokens): Direction {
   if (hasPersonAfter(tokens, 'recipientMarker') || containsRole(tokens, 'employee')) return 'expense';
@@ -47,6 +57,6 @@ export function classifyByNouns(segment: Segment): Direction | null {
   const { tokens } = segment;
   if (containsRole(tokens, 'expenseNoun')) return 'expense';
   if (containsRole(tokens, 'incomeNoun')) return classifyIncomeNoun(tokens);
-  if (isFromOtherParty(segment)) return 'income';
+  if (isFromOtherParty(segment)) return hasUnknownObject(tokens) ? 'unclear' : 'income';
   return hasPersonAfter(tokens, 'recipientMarker') ? 'expense' : null;
 }

@@ -3,6 +3,7 @@ import {
   containsAmount,
   containsRole,
   hasRole,
+  isDefiniteNoun,
   isMoneyVerb,
   isNoun,
   isPastVerb,
@@ -30,6 +31,8 @@ const COMMENT_ROLES: readonly Role[] = [
   'cancellation',
   'hesitation',
   'remark',
+  'hedge',
+  'nonPayment',
   'split',
   'workCost',
   'reimbursement',
@@ -52,10 +55,20 @@ function isMeal(item: Token | undefined): boolean {
   return item?.term?.typicalHour !== undefined;
 }
 
+/** True for "the croissant looked sad" and "الفلم طلع خايس": a definite item with a predicate. */
+function isAside(tokens: Tokens, itemIndex: number): boolean {
+  if (tokens.some(isMoneyVerb)) return false;
+  const predicate = tokens.slice(itemIndex + 1).find((token) => !hasRole(token, 'pricePrefix'));
+  // An Arabic adjective repeats the article of its noun, so a word without one is a predicate.
+  if (isDefiniteNoun(tokens[itemIndex])) return isNoun(predicate) && !isDefiniteNoun(predicate);
+  return hasRole(tokens[itemIndex - 1], 'determiner') && predicate?.key.endsWith('ed') === true;
+}
+
 /** True for "lunch with Sam" and "bought a charger": a clause with no amount that opens with its item. */
 function isUnpriced({ tokens }: Clause): boolean {
   const itemIndex = tokens.findIndex(isNoun);
   if (!isItem(tokens[itemIndex]) || containsAmount(tokens) || containsRole(tokens, ...COMMENT_ROLES)) return false;
+  if (isAside(tokens, itemIndex)) return false;
   const canOpenEntry = (token: Token): boolean =>
     Boolean(token.dateTime ?? token.number) || isPastVerb(token) || hasRole(token, 'self', 'article', 'determiner');
   return (

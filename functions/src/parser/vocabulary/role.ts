@@ -18,6 +18,7 @@ type GrammarRole =
 type NumberRole =
   | 'scale' // Multiplies the number before it: "thousand".
   | 'needsCoefficient' // A scale that is not a number on its own: "k".
+  | 'dualConstruct' // A scale that counts twice when it stands alone before a currency: "ألفا".
   | 'ordinal' // "third".
   | 'ordinalSuffix' // "th".
   | 'decimalPoint' // "point".
@@ -86,6 +87,7 @@ type DirectionRole =
   | 'ownTransfer' // Neither income nor an expense: "withdrew".
   | 'ownAccount' // "savings".
   | 'payment' // Income when it is "from" someone: "transfer".
+  | 'objectPronoun' // Refers to goods that were already named, alone or attached to a verb: "it", "خدتها".
   | 'selfObject' // "me".
   | 'person' // "brother".
   | 'thirdPartyPronoun' // "they".
@@ -104,11 +106,13 @@ type RestraintRole =
   | 'approximator' // Negates a verb, but only rounds an amount: "almost".
   | 'cancellation' // Negates the entry on its own: "waived".
   | 'statement' // Introduces a figure that is not a transaction: "budget".
-  | 'remark' // Without a past-tense verb, leaves open whether money moved: "probably", "overdue".
+  | 'remark' // Without a past-tense verb, and outside an aside, leaves open whether money moved: "cheapest".
+  | 'hedge' // A `remark` that also applies as the last word of an aside: "probably".
+  | 'nonPayment' // A `remark` that applies anywhere, because it says that no money moved: "sold out".
+  | 'counterfactual' // A `cancellation`, except in an aside with no money verb: "should have".
   | 'bound' // A `remark` only directly before the amount: "under".
   | 'boundSuffix' // A `remark` only directly after the amount: "short".
   | 'frequency' // A `remark` only after the amount: "monthly".
-  | 'contrast' // The clause after it may take back the entry: "but".
   | 'postponement' // A future date, except at the start of a clause: "later".
   | 'instruction' // A `statement`, except as the last noun of a compound: "set", "Lego set".
   | 'balance' // A `statement`, even after "got": "to last".

@@ -13,6 +13,8 @@ const TOKEN_PATTERNS: readonly [Token['kind'], string][] = [
   ['clockTime', `${DIGIT}{1,2}:${DIGIT}{2}(?!${DIGIT})`],
   // Scientific notation and codes such as "I-95" are not amounts.
   ['word', `\\d+e\\d+|[a-z]-\\d+`],
+  // A letter o typed for a zero stays in the number, which is then invalid: "88.o5".
+  ['digits', `\\d+(?:[.,]\\d*)?o[\\do]*(?:[.,]\\d+)?(?![\\p{L}\\d'’])`],
   ['digits', `(?:(?<![\\p{L}.])[.٫])?${DIGIT}+(?:[.,،٫٬'’]${DIGIT}+)*`],
   // A digit between Latin letters is a letter of Arabic written in Latin script: "dafa3t".
   ['word', `\\p{L}(?:[\\p{L}\\p{M}\\u200c\\u200d]|['’](?=\\p{L})|(?<=[a-z])\\d(?=[a-z]))*`],

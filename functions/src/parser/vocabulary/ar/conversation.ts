@@ -117,8 +117,7 @@ export const ARABIC_CONVERSATION: TermTable = [
   { roles: ['partOfAmount'], terms: `منها, منهم, منه` },
   {
     roles: ['repayment', 'plan'],
-    terms: `بترجع, هترجع, ترجع, يرجع, هيرجع, بيرجع, هترجعلي, ترجعلي, يرجعلي, ترد لي, ترجع لي, بترجعلي, هيرجعلي,
-      بيرجعلي, سترد, ستعيد`,
+    terms: `بترجع, هترجع, ترجع, يرجع, هيرجع, بيرجع, ترد لي, ترجع لي, سترد, ستعيد`,
   },
   {
     roles: ['givenName'],

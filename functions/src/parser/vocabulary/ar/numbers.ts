@@ -65,6 +65,7 @@ export const ARABIC_NUMBERS: TermTable = [
   { value: 2000, terms: `الفين, الفان, الفي` },
   { value: 1_000_000, roles: ['scale'], terms: `مليون, ملايين, مليونا` },
   { value: 2_000_000, terms: `مليونين, مليونان, مليوني` },
+  { roles: ['dualConstruct'], terms: `الفا, مليونا` },
   { value: 1_000_000_000, roles: ['scale'], terms: `مليار, مليارات` },
   { fraction: 0.5, terms: `نص, نصف, النصف` },
   { fraction: 0.25, terms: `ربع, الربع` },

@@ -60,7 +60,7 @@ export const ENGLISH_DIRECTION: TermTable = [
       babysitting money, tutoring money, gift money, eid money, christmas money, rental income, child benefit,
       social security, unemployment, universal credit, centrelink, jobseeker, disability, stimulus, tax credit,
       bursary, financial aid, honorarium, adsense, ad revenue, affiliate, referral, capital gains, proceeds,
-      settlement, compensation, eidi, eidiya, red packet, jackpot, credit alert, windfall, sale of, etsy sale,
+      settlement, compensation, eidi, eidiya, eidiyah, pocket money from, red packet, jackpot, credit alert, windfall, sale of, etsy sale,
       ebay sale, vinted sale, garage sale earnings, rent from, client payment, benefits, money in, sales,
       deposit back, consulting`,
   },
@@ -78,6 +78,7 @@ export const ENGLISH_DIRECTION: TermTable = [
     terms: `withdrew, withdraw, withdrawal, borrowed, lent, loaned, moved, deposited, deposit, exchanged, invested,
       401k, ira, got a loan, took a loan, took out a loan, got change for`,
   },
+  { roles: ['objectPronoun'], terms: `it, them, em` },
   { roles: ['selfObject'], terms: `me, us` },
   {
     roles: ['person'],
@@ -107,7 +108,8 @@ export const ENGLISH_DIRECTION: TermTable = [
       excluded, don't count, do not count, not personal, company pays, work pays, company will pay, work will pay,
       company will cover, work will cover, company covers, work covers, work is paying, company is paying,
       work's paying, expense report, work conference, dont count, dont count it, don't include, dont include,
-      leave it out, keep it out, off budget, not from my budget, not my money, off work expenses`,
+      leave it out, keep it out, off budget, not from my budget, not my money, off work expenses,
+      will claim, claim from, claiming from`,
   },
   {
     roles: ['workCost'],

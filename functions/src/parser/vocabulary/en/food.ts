@@ -64,7 +64,7 @@ export const ENGLISH_FOOD: TermTable = [
     evidence: 'venue',
     terms: `restaurant, cafe, coffee shop, diner, bistro, canteen, cafeteria, food court, food truck, deli, bakery,
       pizzeria, steakhouse, chippy, pub, bar, brewery, drive thru, vending machine, hawker, starbucks, sbux, dunkin,
-      costa, pret, greggs, nero, tim hortons, timmies, peet's, dutch bros, mcdonald's, mcdonalds, mcdonald, maccas,
+      costa, pret, greggs, nero, tim hortons, timmies, tims, peet's, dutch bros, mcdonald's, mcdonalds, mcdonald, maccas,
       mcd, mcds, burger king, kfc, wendy's, wendys, chipotle, at subway, from subway, taco bell, domino's, dominos,
       pizza hut, papa john's, papa johns, five guys, 5 guys, in-n-out, shake shack, chick-fil-a, popeyes, panera,
       panda express, sweetgreen, cava, wingstop, arby's, sonic, ihop, denny's, applebee's, chili's, olive garden,

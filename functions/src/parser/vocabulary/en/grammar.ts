@@ -11,7 +11,8 @@ export const ENGLISH_GRAMMAR: TermTable = [
       apparently, tho, though, can you believe it, can you believe, don't judge me, don't judge, what a day, another,
       sadly, unfortunately, accidentally, by the way, of course, sure, la, lah, abeg, yaar, oh yeah, oh right,
       oh well, no big deal, ouch, oya, omo, sha, eish, yoh, ja, ag, aiyo, aiyah, arre, bruh, bruv, innit, lowkey,
-      tbh, ngl, smh, welp, whew, yikes, geez, jeez, lmfao, fr, impulse, panic`,
+      tbh, ngl, smh, welp, whew, yikes, geez, jeez, lmfao, fr, impulse, panic, let me look, let me check,
+      let me remember, lemme see, lemme look, lemme check, lemme think`,
   },
   {
     roles: ['stopword'],
@@ -24,7 +25,7 @@ export const ENGLISH_GRAMMAR: TermTable = [
       my share, my half, my part, my portion, myself, something, anything, nothing, thing, one of, those two,
       these two, them two, those three, the two of them, the three of them, the other two, time, entry, transaction,
       category, date, last, way, on the way, in my account, monthly, weekly, yearly, annual, daily, usual, instead,
-      no, all day, in the end, ended up, so far, saw, end up, forgot`,
+      no, all day, in the end, ended up, so far, saw, end up, forgot, gonna regret, going to regret, will regret, a load of`,
   },
   { roles: ['article'], terms: `a, an` },
   { roles: ['conjunction'], terms: `and, n, plus` },
@@ -91,7 +92,8 @@ export const ENGLISH_GRAMMAR: TermTable = [
     terms: `add, log, record, note, note down, track, enter, put down, put it down, put me down for, write down, can you add,
       can you log, could you add, could you log, forgot to log, forgot to add, forgot to mention, forgot to say,
       forgot to tell you, need to log, want to log, want to add, need to add, didn't log, let me add,
-      let me log, let's add, let's log, lets add, lets log`,
+      let me log, let's add, let's log, lets add, lets log, forgot to put in, forgot to put down, forgot to enter,
+      forgot to record, forgot to note, forgot to track, forgot to write, forgot to write down, forgot to include`,
   },
   { roles: ['approximator'], terms: `almost, nearly` },
   {

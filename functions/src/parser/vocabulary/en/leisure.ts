@@ -33,7 +33,7 @@ export const ENGLISH_LEISURE: TermTable = [
       myntra, jumia, shopee, lazada, vinted, zalando, ikea, wayfair, home depot, lowe's, lowes, b&q, bunnings, argos,
       best buy, currys, jb hi-fi, apple store, jarir, zara, h&m, uniqlo, primark, old navy, gap, forever 21, nike,
       adidas, puma, lululemon, levi's, foot locker, jd sports, decathlon, rei, macy's, nordstrom, kohl's, tj maxx,
-      tk maxx, marshalls, john lewis, kmart, big w, sephora, ulta, lush, dollar tree, dollar store, dollar general,
+      tk maxx, marshalls, john lewis, kmart, big w, sephora, olive young, ulta, lush, dollar tree, dollar store, dollar general,
       dollarama, poundland, daiso, miniso, staples, barnes and noble, waterstones, bookstore, thrift store,
       charity shop, petco, petsmart, duty free, black friday`,
   },

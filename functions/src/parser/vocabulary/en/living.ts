@@ -94,7 +94,7 @@ export const ENGLISH_LIVING: TermTable = [
   {
     category: 'other',
     terms: `haircut, hair cut, barber, hairdresser, salon, nails, manicure, pedicure, waxing, laundry, laundromat,
-      dry cleaning, dry cleaner, tailor, donation, charity, zakat, sadaqah, tithe, church, mosque, gofundme, postage,
+      dry cleaning, dry cleaner, tailor, donation, charity, zakat, sadaqah, tithe, offering, church, mosque, gofundme, postage,
       stamps, post office, courier, printing, photocopy, passport, visa fee, lawyer, notary, accountant, plumber,
       electrician, handyman, locksmith, babysitter, cleaner, gardener, tutor, pocket money, cigarettes, vape, tobacco,
       dog groomer, dog walker, misc, miscellaneous`,
@@ -104,4 +104,5 @@ export const ENGLISH_LIVING: TermTable = [
     evidence: 'hint',
     terms: `other, tip, fee, fine, donated, course, repair, security deposit, a deposit, tutoring`,
   },
+  { category: 'bills', evidence: 'hint', terms: `load` },
 ];

@@ -32,7 +32,7 @@ export const ENGLISH_TIME: TermTable = [
     dayOffset: -1,
     period: 'yesterday',
     terms: `yesterday, yday, yest, ystrdy, yesterdy, yesturday, yestarday, yeserday, last night, last nite,
-      last evening`,
+      last evening, yesterdays, last nights`,
   },
   { dayOffset: -2, terms: `day before yesterday, night before last, two nights ago, 2 nights ago` },
   {

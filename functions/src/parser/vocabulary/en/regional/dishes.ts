@@ -74,7 +74,7 @@ export const ENGLISH_DISHES: TermTable = [
     terms: `currywurst, kebap, durum, borek, burek, simit, pide, lahmacun, moussaka, goulash, fondue, raclette,
       quiche, croque, pain au chocolat, brioche, eclair, macaron, frites, bocadillo, pintxos, menu del dia,
       pastel de nata, focaccia, gnocchi, ravioli, carbonara, tiramisu, cannoli, aperitivo, strudel, stroopwafel,
-      broodje, fika, manakeesh, manoushe, knafeh, luqaimat, shish tawook, kofta, mezze, fattoush, tabbouleh,
+      broodje, fika, manakeesh, manaqeesh, manaqish, pad kra pao, pad krapow, manoushe, knafeh, luqaimat, shish tawook, kofta, mezze, fattoush, tabbouleh,
       mixed grill, shwarma`,
   },
   {

@@ -56,7 +56,7 @@ export const ENGLISH_GOODS: TermTable = [
   {
     category: 'shopping',
     terms: `wool, yarn, fabric, knitting needles, crochet hook, sewing machine, beads, ribbon, felt tips,
-      craft supplies, crafts, acrylics, watercolours, watercolors, canvas, sketchbook, crayons, markers, sharpies,
+      craft supplies, crafts, acrylics, gouache, watercolours, watercolors, canvas, sketchbook, crayons, markers, sharpies,
       highlighters, stickers, glitter, scissors, stapler, binder, folders, envelopes, printer paper, sticky notes,
       diary, journal, exercise books, workbook, paperback, hardback, ebook, cookbook, newspaper, filament,
       guitar strings, ukulele, violin, piano, skateboard, surfboard, wetsuit, goggles, sleeping bag, fishing rod,

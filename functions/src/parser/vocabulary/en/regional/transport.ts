@@ -28,7 +28,7 @@ export const ENGLISH_TRANSPORT: TermTable = [
     category: 'transport',
     terms: `scooty, activa, two wheeler, autorickshaw, e-rickshaw, namma yatri, blusmart, redbus, bmtc, ksrtc, dtc,
       tatkal, challan, puc, spicejet, air india, yulu, bykea, qingqi, chingchi, pathao, ezlink, simplygo, cashcard,
-      comfortdelgro, lrt, grab ride, grab car, grabbike, angkas, joyride, tricycle, trike, jeep, habal habal, pedicab,
+      comfortdelgro, lrt, grab ride, grab car, grabbike, angkas, joyride, tricycle, trike, jeep, habal habal, louage, pedicab,
       beep card, uv express, pamasahe, autosweep, easytrip, cebu pacific, airasia, suica, octopus card, cowry card,
       tfare, t-fare, indriver, vulcanizer, vulcaniser, bodaboda, nduthi, sgr, little cab, gautrain, myciti, rea vaya,
       putco, e-toll, flysafair, kombi, car guard, licence disc, platform ticket, careem bike, uber moto, bike taxi,

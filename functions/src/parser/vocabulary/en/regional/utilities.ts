@@ -11,7 +11,7 @@ export const ENGLISH_UTILITIES: TermTable = [
       hostel fee, room rent, board money, association dues, condo dues, conservancy, ejari, chiller, district cooling,
       municipality fee, rates bill, nbn, dth, data bundle, prepaid load, e-load, postpaid, recharge card, easyload,
       pay as you go, mobile recharge, funeral cover, funeral policy, contents insurance, lic premium, hecs,
-      sallie mae, navient, nelnet, zip pay, clearpay, fuliza, mshwari, home credit, bank charges, annual fee,
+      sallie mae, navient, nelnet, zip pay, clearpay, fuliza, mshwari, home credit, bank charges, pos charge, annual fee,
       account fee, creche, preschool, kindy, aftercare, after school care, college fees, exam fee, pag-ibig, pagibig,
       miete, nebenkosten, rundfunkbeitrag, loyer, alimony, squarespace, godaddy, quickbooks, onedrive, nordvpn,
       1password, grammarly`,
