@@ -109,4 +109,4 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ errorCard: { paddingHorizontal: 0, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ errorCard: { paddingHorizontal: 0, paddingVertical: SPACING.lg } });

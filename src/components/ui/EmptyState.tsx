@@ -29,14 +29,14 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const hasSmallMascot = useWindowSizeClass().isShort || isCompact;
+  const isSmall = useWindowSizeClass().isShort || isCompact;
 
   return (
     <View style={[styles.container, !isCompact && styles.fullContainer]}>
-      <View style={[styles.disc, { padding: hasSmallMascot ? SPACING.md : SPACING.xl }]}>
-        <Mascot mood={mood} size={hasSmallMascot ? 64 : 120} isAnimated />
+      <View style={[styles.disc, { padding: isSmall ? SPACING.md : SPACING.xl }]}>
+        <Mascot mood={mood} size={isSmall ? 64 : 120} isAnimated />
       </View>
-      <Text role="heading" variant={isCompact ? 'section' : 'heading'} align="center">
+      <Text role="heading" variant={isSmall ? 'section' : 'heading'} align="center">
         {title}
       </Text>
       {message ? (
@@ -59,7 +59,7 @@ export function EmptyState({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
-  fullContainer: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+  fullContainer: { flexGrow: 1, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.gutter },
   disc: {
     alignSelf: 'center',
     marginBottom: SPACING.xs,
