@@ -34,7 +34,7 @@ export default {
     reserved: 'أنت في المجموعة أصلًا. اكتب اسم شخص آخر.',
   },
   detail: {
-    subtitle: '{{people}} · المصاريف {{amount}}',
+    subtitle: '{{people}} · الإجمالي\u00a0{{amount}}',
     transfersLeft_zero: 'لم يبقَ أي تحويل',
     transfersLeft_one: 'بقي تحويل واحد ويصفو الحساب',
     transfersLeft_two: 'بقي تحويلان ويصفو الحساب',
@@ -116,7 +116,7 @@ export default {
     selectAll: 'تحديد الكل',
     selectNone: 'إلغاء التحديد',
     noParticipants: 'اختر شخصًا واحدًا على الأقل يشارك في المبلغ.',
-    remainderShared: 'يُضاف فرق التقريب ({{amount}}) إلى حصة من دفع.',
+    remainderShared: 'فرق التقريب ({{amount}}) على من دفع.',
     remainderAbsorbed: 'يتحمّل من دفع فرق التقريب ({{amount}}).',
     shareNotice: 'حصتك وحدها تُحسب من ميزانيتك.',
     delete: 'حذف المصروف',

@@ -7,7 +7,7 @@ export default {
   nameSeparator: ', ',
   memberCount_one: '{{count}} person',
   memberCount_other: '{{count}} people',
-  balance: { credit: 'You’re owed', debt: 'You owe', settled: 'Settled up', allSettled: 'All settled up' },
+  balance: { credit: 'You’re owed', debt: 'You owe', settled: 'Settled up', allSettled: 'You’re settled up' },
   empty: {
     title: 'Nobody owes you. Yet.',
     message: 'Start a group for a trip or a flat, then just tell me who paid.',
