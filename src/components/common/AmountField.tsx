@@ -106,8 +106,8 @@ export function AmountField({
 const INPUT_OVERHANG = 40;
 
 const styles = StyleSheet.create({
-  field: { gap: 2, overflow: 'hidden' },
-  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  field: { gap: 2 },
+  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   reversedRow: { flexDirection: 'row-reverse' },
   spacedRow: { gap: SPACING.sm },
   sizer: { opacity: 0 },

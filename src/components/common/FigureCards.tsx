@@ -61,5 +61,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   card: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: 16 },
   columnCard: { flex: 1, justifyContent: 'space-between' },
-  stackedCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  stackedCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });
