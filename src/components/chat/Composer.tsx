@@ -20,8 +20,8 @@ import { RecordingHint } from '../voice/RecordingHint';
 
 const CONTROL_SIZE = 48;
 const MAX_INPUT_HEIGHT = 124;
-/** Leaves the last message visible above the keyboard of a short screen. */
-const SHORT_MAX_INPUT_HEIGHT = 84;
+/** Three lines at font scale 1.3, which leaves room for messages above the keyboard of a short screen. */
+const SHORT_MAX_INPUT_HEIGHT = 100;
 
 export function Composer({ draft, inputRef }: { draft: MessageDraft; inputRef: Ref<NativeTextInput> }): ReactNode {
   const { t } = useTranslation();
