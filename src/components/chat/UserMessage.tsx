@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { useMessageQueueState } from '../../hooks/chat/useMessageQueueState';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatDuration } from '../../locales/formatDuration';
 import type { ChatRow } from '../../services/chat/chatPage';
 import { LIGHT_COLORS, mixColors, type ColorName } from '../../theme/colors';
@@ -51,9 +52,12 @@ function QueueActions({ messageId, canRetry }: { messageId: string; canRetry: bo
 export function UserMessage({ row: { message, queueStatus } }: { row: ChatRow }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isPending = useMessageQueueState(
-    ({ liveMessageIds }) => queueStatus === 'pending' && !liveMessageIds.includes(message.id)
-  );
+  const isOnline = useIsOnline();
+  const isPending = useMessageQueueState(({ liveMessageIds, answeredMessageId, failure }) => {
+    // `queueStatus` stays 'pending' from the commit of the reply until the history reloads.
+    const isAnswered = answeredMessageId === message.id && isOnline && failure === null;
+    return queueStatus === 'pending' && !liveMessageIds.includes(message.id) && !isAnswered;
+  });
   const isStalled = useMessageQueueState(({ failure }) => isPending && failure !== null);
   const isFailed = queueStatus === 'failed';
   const duration = message.audioDurationSec === null ? null : formatDuration(message.audioDurationSec);
