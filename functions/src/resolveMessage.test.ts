@@ -1,4 +1,4 @@
-import { createEntriesAnswer, createParseRequest, TEXT_BY_CERTAINTY } from '../../tests/functions/fixtures';
+import { createEntriesAnswer, createHandlerRequest, TEXT_BY_CERTAINTY } from '../../tests/functions/fixtures';
 import { parseWithRules } from './parser/parseWithRules';
 import { resolveMessage } from './resolveMessage';
 
@@ -10,17 +10,17 @@ function createOkResult(entryOverrides) {
 }
 
 function resolveText(text, modelResult) {
-  return resolveMessage(createParseRequest(text), { modelClient: { complete: async () => modelResult } });
+  return resolveMessage(createHandlerRequest(text), { modelClient: { complete: async () => modelResult } });
 }
 
 it.each(Object.entries(TEXT_BY_CERTAINTY))('the rules report certainty %s for the fixture %j', (certainty, text) => {
-  expect(parseWithRules(createParseRequest(text)).certainty).toBe(certainty);
+  expect(parseWithRules(createHandlerRequest(text)).certainty).toBe(certainty);
 });
 
 it('does not call the model when the rules are certain', async () => {
   const complete = jest.fn();
 
-  const response = await resolveMessage(createParseRequest(TEXT_BY_CERTAINTY.certain), { modelClient: { complete } });
+  const response = await resolveMessage(createHandlerRequest(TEXT_BY_CERTAINTY.certain), { modelClient: { complete } });
 
   expect(response).toMatchObject({ amount: 20, parser: 'rules' });
   expect(complete).not.toHaveBeenCalled();

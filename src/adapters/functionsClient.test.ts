@@ -1,5 +1,5 @@
 import { createUnclearResponse } from '../../domain/api/parseMessage';
-import { createParseRequest } from '../../tests/functions/fixtures';
+import { createHandlerRequest } from '../../tests/functions/fixtures';
 import {
   neverRespond,
   resetConnection,
@@ -11,7 +11,7 @@ import {
 import { AuthError } from '../ports/auth';
 import { createFunctionsClient } from './functionsClient';
 
-const REQUEST = createParseRequest('قهوة ٤');
+const REQUEST = createHandlerRequest('قهوة ٤');
 const RESPONSE = createUnclearResponse('notUnderstood', 'rules');
 
 const issueToken = async (uid, forceRefresh) => `${uid}-${forceRefresh ? 'refreshed' : 'cached'}`;

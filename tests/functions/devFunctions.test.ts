@@ -2,7 +2,7 @@ import { getFunctionsEmulatorUrl } from '../../dev/emulators';
 import { SAMPLE_TRANSCRIPTS } from '../../dev/functions/sampleTranscripts';
 import { parseResponseSchema } from '../../domain/api/parseMessage';
 import { createEmulatorAccount, deleteEmulatorAccount } from './emulatorAccounts';
-import { createParseRequest, createTranscribeRequest, TEXT_BY_CERTAINTY } from './fixtures';
+import { createHandlerRequest, createTranscribeRequest, TEXT_BY_CERTAINTY } from './fixtures';
 import { postJson } from './loopbackServer';
 
 const PARSE_URL = `${getFunctionsEmulatorUrl()}/parseMessage`;
@@ -16,19 +16,19 @@ beforeAll(async () => {
 
 describe('parseMessage on the emulator', () => {
   it('returns an expense for a signed-in user', async () => {
-    const { body } = await postJson(PARSE_URL, createParseRequest('spent 20 on groceries'), idToken);
+    const { body } = await postJson(PARSE_URL, createHandlerRequest('spent 20 on groceries'), idToken);
 
     expect(parseResponseSchema.parse(body)).toMatchObject({ intent: 'expense', amount: 20, category: 'groceries' });
   });
 
   it('returns unclear when the stub model declines', async () => {
-    const { body } = await postJson(PARSE_URL, createParseRequest(TEXT_BY_CERTAINTY.uncertain), idToken);
+    const { body } = await postJson(PARSE_URL, createHandlerRequest(TEXT_BY_CERTAINTY.uncertain), idToken);
 
     expect(body).toMatchObject({ intent: 'unclear', parser: 'fallback' });
   });
 
   it('returns status 401 for a malformed token', async () => {
-    const { status, body } = await postJson(PARSE_URL, createParseRequest('coffee 4'), 'not-a-token');
+    const { status, body } = await postJson(PARSE_URL, createHandlerRequest('coffee 4'), 'not-a-token');
 
     expect([status, body.error.code]).toEqual([401, 'unauthenticated']);
   });
@@ -37,7 +37,7 @@ describe('parseMessage on the emulator', () => {
     const account = await createEmulatorAccount();
     await deleteEmulatorAccount(account.idToken);
 
-    const { status } = await postJson(PARSE_URL, createParseRequest('coffee 4'), account.idToken);
+    const { status } = await postJson(PARSE_URL, createHandlerRequest('coffee 4'), account.idToken);
 
     expect(status).toBe(401);
   });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ParseRequest } from '../../domain/api/parseMessage';
+import { createParseRequest } from '../support/parseText';
 
 export function readAudioFixture(fileName: string) {
   return readFileSync(path.join(__dirname, '../fixtures/audio', fileName));
@@ -19,8 +20,8 @@ export const TEXT_BY_CERTAINTY = {
 };
 
 /** The request is sent on Thursday 2027-04-15 at 14:30 in Riyadh. */
-export function createParseRequest(text: string, overrides: Partial<ParseRequest> = {}): ParseRequest {
-  return { text, nowIso: '2027-04-15T11:30:00Z', tz: 'Asia/Riyadh', currency: 'USD', memberNames: [], ...overrides };
+export function createHandlerRequest(text: string, overrides: Partial<ParseRequest> = {}): ParseRequest {
+  return createParseRequest(text, { nowIso: '2027-04-15T11:30:00Z', ...overrides });
 }
 
 /** Returns a model answer with one entry for each argument, which overrides fields of an expense of 20. */

@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { setEmulatorEnvironment } from '../../dev/scripts/emulatorEnvironment';
 import { createEmulatorAccount } from './emulatorAccounts';
-import { createEntriesAnswer, createParseRequest, createTranscribeRequest, TEXT_BY_CERTAINTY } from './fixtures';
+import { createEntriesAnswer, createHandlerRequest, createTranscribeRequest, TEXT_BY_CERTAINTY } from './fixtures';
 import { postJson, respondWithCompletion, respondWithJson, serveHandler, startRecordingServer } from './loopbackServer';
 
 jest.mock('firebase-functions/logger');
@@ -42,7 +42,7 @@ it('asks the configured chat model and counts the call', async () => {
   process.env.CHAT_BASE_URL = model.url;
   const { uid, idToken } = await createEmulatorAccount();
 
-  const request = createParseRequest(TEXT_BY_CERTAINTY.uncertain);
+  const request = createHandlerRequest(TEXT_BY_CERTAINTY.uncertain);
   const { body } = await postJson(await serveHandler(functions.parseMessage), request, idToken);
 
   expect(body).toMatchObject({ intent: 'expense', amount: 20, parser: 'model' });

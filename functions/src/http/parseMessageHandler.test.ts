@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import { createEntriesAnswer, createParseRequest, TEXT_BY_CERTAINTY } from '../../../tests/functions/fixtures';
+import { createEntriesAnswer, createHandlerRequest, TEXT_BY_CERTAINTY } from '../../../tests/functions/fixtures';
 import { postJson, serveHandler } from '../../../tests/functions/loopbackServer';
 import { createParseMessageHandler } from './parseMessageHandler';
 
@@ -17,7 +17,7 @@ async function startHandler({
   const url = await serveHandler(
     createParseMessageHandler({ verifyToken: async () => 'uid', modelClient, usageQuota })
   );
-  return { url, usageQuota, modelClient, postText: (text) => postJson(url, createParseRequest(text)) };
+  return { url, usageQuota, modelClient, postText: (text) => postJson(url, createHandlerRequest(text)) };
 }
 
 describe('request validation', () => {
@@ -51,7 +51,7 @@ describe('request validation', () => {
   ])('returns status 400 that names %s for the value %j', async (field, value) => {
     const { url } = await startHandler();
 
-    const { status, body } = await postJson(url, createParseRequest('coffee 4', { [field]: value }));
+    const { status, body } = await postJson(url, createHandlerRequest('coffee 4', { [field]: value }));
 
     expect(status).toBe(400);
     expect(body.error).toEqual({ code: 'invalid_input', message: expect.stringMatching(`^${field}: `) });

@@ -2,6 +2,7 @@ import { SELF_NAME, type ParseRequest } from '../../../domain/api/parseMessage';
 import type { LocalDate } from '../../../domain/calendar';
 import { SEEDED_CATEGORY_IDS } from '../../../domain/category';
 import { createAmount, roundAmount } from '../../../domain/money';
+import { isSameName } from '../../../domain/groupNames';
 import { normalizeText } from '../../../domain/text';
 import { listCandidateAmounts } from '../parser/candidateAmounts';
 import { getLocalNow } from '../parser/timeZone';
@@ -12,8 +13,7 @@ function listMessageTexts({ text, previousMessage }: ParseRequest): string[] {
 
 /** Returns the element of `names` that equals `name`, ignoring case and spelling variants. */
 export function findName(names: readonly string[], name: string): string | undefined {
-  const nameKey = normalizeText(name);
-  return names.find((candidate) => normalizeText(candidate) === nameKey);
+  return names.find((candidate) => isSameName(candidate, name));
 }
 
 export function findCategory(category: string, request: ParseRequest): string | undefined {

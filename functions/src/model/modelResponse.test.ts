@@ -1,15 +1,15 @@
 import { parseResponseSchema } from '../../../domain/api/parseMessage';
-import { createEntriesAnswer, createParseRequest } from '../../../tests/functions/fixtures';
+import { createEntriesAnswer, createHandlerRequest } from '../../../tests/functions/fixtures';
 import { createModelResponse } from './modelResponse';
 
 function convertEntry(entryOverrides, text = 'gadget 20', requestOverrides = {}) {
-  return createModelResponse(createEntriesAnswer(entryOverrides), createParseRequest(text, requestOverrides));
+  return createModelResponse(createEntriesAnswer(entryOverrides), createHandlerRequest(text, requestOverrides));
 }
 
 function convertAction(action, text) {
   const nullFields = { note: null, amount: null, date: null, time: null, category: null, excluded: null, period: null };
   const answer = { entries: [], action: { ...nullFields, ...action }, unclearReason: null };
-  return createModelResponse(answer, createParseRequest(text, { memberNames: ['Me', 'Sam'] }));
+  return createModelResponse(answer, createHandlerRequest(text, { memberNames: ['Me', 'Sam'] }));
 }
 
 it('returns a response that matches the API schema', () => {
@@ -29,13 +29,13 @@ it.each([
   ['a date that does not exist', createEntriesAnswer({ date: '2027-02-30' })],
   ['an answer with no part filled', createEntriesAnswer()],
 ])('rejects %s', (_description, answer) => {
-  expect(createModelResponse(answer, createParseRequest('gadget 20'))).toBeNull();
+  expect(createModelResponse(answer, createHandlerRequest('gadget 20'))).toBeNull();
 });
 
 it('returns unclear when the answer has both entries and an unclear reason', () => {
   const answer = { ...createEntriesAnswer({}), unclearReason: 'plan' };
 
-  expect(createModelResponse(answer, createParseRequest('gadget 20'))).toMatchObject({ unclearReason: 'plan' });
+  expect(createModelResponse(answer, createHandlerRequest('gadget 20'))).toMatchObject({ unclearReason: 'plan' });
 });
 
 describe('amounts', () => {
@@ -64,7 +64,7 @@ describe('amounts', () => {
   it('rejects every entry when one amount is invented', () => {
     const answer = createEntriesAnswer({ amount: 20 }, { amount: 99 });
 
-    expect(createModelResponse(answer, createParseRequest('gadget 20 and a cable'))).toBeNull();
+    expect(createModelResponse(answer, createHandlerRequest('gadget 20 and a cable'))).toBeNull();
   });
 });
 
