@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { BudgetAmountField, BudgetFormError } from '../../../domain/budgetForm';
 import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGroupedAmountText } from '../../hooks/useGroupedAmountText';
 import { AmountField } from '../common/AmountField';
 import { Card } from '../ui/Card';
 import { TextField } from '../ui/TextField';
@@ -51,6 +52,7 @@ export function BudgetAmountCard({ form, name, placeholder }: BudgetAmountProps 
 export function BudgetAmountInput({ form, name, hint }: BudgetAmountProps & { hint: string }): ReactNode {
   const { t } = useTranslation();
   const { currencySymbol } = useFormatters();
+  const textProps = useGroupedAmountText(useWatch({ control: form.control, name }));
 
   return (
     <Controller
@@ -63,7 +65,7 @@ export function BudgetAmountInput({ form, name, hint }: BudgetAmountProps & { hi
           hint={hint}
           suffix={currencySymbol}
           inputMode="decimal"
-          value={field.value}
+          {...textProps}
           onChangeText={field.onChange}
           error={translateError(t, fieldState.error)}
         />

@@ -1,8 +1,8 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { groupAmountText } from '../../locales/formatAmount';
+import { useGroupedAmountText } from '../../hooks/useGroupedAmountText';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '../../theme/tokens';
@@ -28,10 +28,7 @@ interface AmountFieldProps {
   ref?: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
-/**
- * A large, centred amount input with the currency symbol beside it. A prefilled `value` has digit groups until the
- * first focus. They are not editable, because deleting a digit of "375,000" would leave a decimal comma.
- */
+/** A large, centred amount input with the currency symbol beside it. */
 export function AmountField({
   label,
   value,
@@ -43,10 +40,9 @@ export function AmountField({
   ...inputProps
 }: AmountFieldProps): ReactNode {
   const { colors, isRtl } = useTheme();
-  const { currency, currencySymbol } = useFormatters();
+  const { currencySymbol } = useFormatters();
   const inputRef = useRef<NativeTextInput>(null);
-  const [hasBeenFocused, setHasBeenFocused] = useState(false);
-  const text = hasBeenFocused ? value : groupAmountText(value, currency);
+  const { value: text, onFocus } = useGroupedAmountText(value);
   const { fontSize, onLayout } = useFittedFontSize(
     (text || placeholder).length + currencySymbol.length + 1,
     TEXT_VARIANTS.hero.fontSize
@@ -89,7 +85,7 @@ export function AmountField({
             ref={inputRef}
             accessibilityLabel={label}
             value={text}
-            onFocus={() => setHasBeenFocused(true)}
+            onFocus={onFocus}
             placeholder={placeholder}
             inputMode="decimal"
             allowFontScaling={false}
