@@ -34,14 +34,16 @@ async function importDatabase(databaseBase64: string): Promise<SQLiteDatabase> {
   return destDatabase;
 }
 
-async function openFixtureDatabase({ databaseBase64, databaseFault }: SceneFixture): Promise<SqliteConnection> {
-  if (databaseFault === 'openError') throw new Error('databaseFault=openError');
-  if (databaseFault === 'openStall') return new Promise(() => undefined);
-  const connection = createConnection(await importDatabase(databaseBase64));
+async function openFixtureDatabase(fixture: SceneFixture): Promise<SqliteConnection> {
+  if (fixture.databaseFault === 'openError') throw new Error('databaseFault=openError');
+  if (fixture.databaseFault === 'openStall') return new Promise(() => undefined);
+  const connection = createConnection(await importDatabase(fixture.databaseBase64));
 
   return {
     ...connection,
     executeStatement(sql, parameters) {
+      // A scene can set the fault after it has opened a screen.
+      const { databaseFault } = fixture;
       // Opening the session reads the undo log, and has to succeed for any screen to show.
       const isScreenQuery = sql.startsWith('select') && !sql.includes('settings_undo_log');
       if (!isScreenQuery || databaseFault === undefined) return connection.executeStatement(sql, parameters);

@@ -7,6 +7,7 @@ import { MAX_NOTE_LENGTH } from '../../../domain/transaction';
 import { enqueueMessage } from '../../../src/services/chat/enqueueMessage';
 import { appendReply } from '../../../src/services/chat/replies';
 import { addTransaction } from '../../../tests/support/builders';
+import { createFaultScenes } from '../faultScenes';
 import { pressButton } from '../pressButton';
 import type { Scene, SceneContext } from '../scene';
 import { setDailyCap } from '../setDailyCap';
@@ -137,8 +138,5 @@ export const chatScenes: Scene[] = [
       await capture('chat-long-text');
     },
   },
-  ...(['readStall', 'readError'] as const).map((databaseFault): Scene => {
-    const name = databaseFault === 'readStall' ? 'chat-loading' : 'chat-error';
-    return { name, databaseFault, run: ({ openTab, capture }) => openTab('Chat').then(() => capture(name)) };
-  }),
+  ...createFaultScenes('chat', ({ openTab }) => openTab('Chat')),
 ];

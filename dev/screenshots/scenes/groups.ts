@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 import type { Language } from '../../../domain/text';
 import type { Session } from '../../../src/services/session';
 import { addGroup, addSplitExpense, payTransfer } from '../../../tests/support/groupBuilders';
+import { createFaultScenes } from '../faultScenes';
 import { pressButton } from '../pressButton';
 import type { Scene, SceneContext } from '../scene';
 
@@ -75,20 +76,15 @@ async function sendMessage(context: SceneContext, text: string, expectedButton: 
   await waitForButton(context, expectedButton);
 }
 
-function createFaultScene(name: string, databaseFault: Scene['databaseFault']): Scene {
-  return {
-    name,
-    databaseFault,
-    async run({ openTab, capture }) {
-      await openTab('Groups');
-      await capture(name);
-    },
-  };
-}
-
 export const groupScenes: Scene[] = [
-  createFaultScene('groups-loading', 'readStall'),
-  createFaultScene('groups-error', 'readError'),
+  ...createFaultScenes('groups', ({ openTab }) => openTab('Groups')),
+  ...createFaultScenes('groups-detail', (context) => pressButton(context, SAMPLES[context.language].trip), {
+    seed: seedTrip,
+    async prepare(context) {
+      await context.openTab('Groups');
+      await waitForButton(context, SAMPLES[context.language].trip);
+    },
+  }),
   {
     name: 'groups-first',
     async run(context) {

@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { createFaultScenes } from '../faultScenes';
 import type { Scene, SceneContext } from '../scene';
 import { NOTES, seedLargeAmounts, seedMarkedEntries, seedOneEntry, seedTwentyCategories } from './ledgerSeeds';
 
@@ -141,19 +142,6 @@ async function runLargeAmountsScene(context: SceneContext): Promise<void> {
   await context.capture('ledger-edit-large');
 }
 
-function createFaultScene(state: string, databaseFault: Scene['databaseFault']): Scene {
-  return {
-    name: `ledger-${state}`,
-    databaseFault,
-    async run({ openTab, capture }) {
-      await openTab('Activity');
-      await capture(`ledger-list-${state}`);
-      await openTab('Reports');
-      await capture(`ledger-reports-${state}`);
-    },
-  };
-}
-
 export const ledgerScenes: Scene[] = [
   { name: 'ledger-activity', seed: seedMarkedEntries, run: runActivityScene },
   { name: 'ledger-reports', seed: seedMarkedEntries, run: runReportsScene },
@@ -162,6 +150,10 @@ export const ledgerScenes: Scene[] = [
   { name: 'ledger-one-entry', seed: seedOneEntry, run: (context) => captureReports(context, '-one-entry') },
   { name: 'ledger-twenty-categories', seed: seedTwentyCategories, run: runTwentyCategoriesScene },
   { name: 'ledger-large-amounts', seed: seedLargeAmounts, run: runLargeAmountsScene },
-  createFaultScene('loading', 'readStall'),
-  createFaultScene('error', 'readError'),
+  ...createFaultScenes('ledger-list', ({ openTab }) => openTab('Activity')),
+  ...createFaultScenes('ledger-reports', ({ openTab }) => openTab('Reports')),
+  ...createFaultScenes('ledger-edit', (context) => findButton(context, NOTES[context.language].long).click(), {
+    seed: seedLargeAmounts,
+    prepare: (context) => findButton(context, NOTES[context.language].long).waitFor(),
+  }),
 ];

@@ -4,6 +4,7 @@ import { createAmount } from '../../../domain/money';
 import { addCategory } from '../../../src/services/categories/editCategories';
 import { NOTIFICATION_DENIAL_KEY } from '../../browser/browserNotifier';
 import { seedDemoData } from '../../demo/demoData';
+import { createFaultScenes } from '../faultScenes';
 import { pressButton } from '../pressButton';
 import type { Scene, SceneContext } from '../scene';
 
@@ -134,20 +135,13 @@ const backupScene: Scene = {
   },
 };
 
-const faultScenes = (['readStall', 'readError'] as const).map((databaseFault): Scene => {
-  const stateName = databaseFault === 'readStall' ? 'loading' : 'error';
-  return {
-    name: `settings-${stateName}`,
-    databaseFault,
-    async run(context) {
-      const { t, capture } = context;
-      await openSettingsRow(context, t('settings.categories.title'));
-      await capture(`settings-categories-${stateName}`);
-      await pressButton(context, t('common.back'));
-      await pressButton(context, t('data.title'));
-      await capture(`settings-backup-${stateName}`);
-    },
-  };
-});
-
-export const settingsScenes: Scene[] = [mainScene, accountScene, categoriesScene, backupScene, ...faultScenes];
+export const settingsScenes: Scene[] = [
+  mainScene,
+  accountScene,
+  categoriesScene,
+  backupScene,
+  ...createFaultScenes('settings-categories', (context) =>
+    openSettingsRow(context, context.t('settings.categories.title'))
+  ),
+  ...createFaultScenes('settings-backup', (context) => openSettingsRow(context, context.t('data.title'))),
+];

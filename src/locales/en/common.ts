@@ -56,7 +56,7 @@ export default {
   errors: {
     generic: 'Something went wrong. Please try again.',
     loadTitle: 'I couldn’t load this',
-    loadMessage: 'Nothing was deleted. Let’s give it another go.',
+    loadMessage: 'Nothing was deleted. Let’s try again.',
     save: 'That wasn’t saved. Please try again.',
     offline: 'No connection. Check your internet and try again.',
   },
