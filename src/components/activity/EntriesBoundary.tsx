@@ -9,7 +9,7 @@ interface EntriesBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A `QueryBoundary` for a screen that does not scroll, because its `EntryList` does. */
+/** A `QueryBoundary` whose loading and error states scroll. The loaded `EntryList` has its own scroll view. */
 export function EntriesBoundary<Data>(props: EntriesBoundaryProps<Data>): ReactNode {
   const content = <QueryBoundary {...props} />;
   return props.query.isSuccess ? content : <ScrollContent>{content}</ScrollContent>;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { ChatAttachment } from '../../../domain/chat';
@@ -12,14 +12,13 @@ import { GroupAttachmentView } from '../groupChat/GroupAttachmentView';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { MascotBubble } from '../ui/MascotBubble';
+import { useRowWidthClass } from '../ui/useRowWidthClass';
 import { CoinBurst } from './CoinBurst';
 import { EntryCard } from './EntryCard';
 import { MessageText } from './MessageText';
 
 /** The avatar's width and its gap, so that cards align with the bubble. */
 const ATTACHMENT_INSET = 46;
-/** The window width, at the default text size, below which a card takes the whole row. */
-const INSET_CARD_MIN_WIDTH = 360;
 const ENTERING = FadeInDown.duration(DURATIONS_MS.medium);
 
 function RetryButton({ replyId }: { replyId: string }): ReactNode {
@@ -67,9 +66,8 @@ function renderAttachment(
 export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useRowWidthClass() !== 'regular';
   const { message, quotedText, supersededIndexes } = row;
-  const isNarrow = width / fontScale < INSET_CARD_MIN_WIDTH;
   const hasCard = message.attachments.some(({ kind }, index) => kind !== 'retry' && !supersededIndexes.includes(index));
   const quoteLabel = quotedText === null ? null : t('chat.message.replyTo', { text: quotedText });
   const label = [t(`chat.moods.${message.mood}`), quoteLabel, message.text].filter(Boolean).join('. ');

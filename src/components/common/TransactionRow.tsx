@@ -12,12 +12,11 @@ import { Icon } from '../ui/Icon';
 import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { AmountLine } from './AmountLine';
 import { AmountText, toSignedAmount } from './AmountText';
 import { CategoryTile } from './CategoryTile';
 
 const SOURCE_ICONS = { voice: 'mic', split: 'people' } as const;
-/** An amount that would leave the title less than this wraps under it. */
-const MIN_TITLE_WIDTH = 104;
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -59,12 +58,7 @@ export const TransactionRow = memo(function TransactionRow({
     <>
       <CategoryTile category={category} />
       <View style={styles.labels}>
-        <View style={styles.titleLine}>
-          <Text variant="label" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <AmountText amount={amount} maxFontSizeMultiplier={1.3} />
-        </View>
+        <AmountLine title={title} amount={<AmountText amount={amount} maxFontSizeMultiplier={1.3} />} />
         <View style={styles.line}>
           <Text variant="caption" color="textSecondary" style={styles.subtitle}>
             {subtitle}
@@ -103,8 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
   badgeLine: { flexDirection: 'row', marginTop: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   subtitle: { flexShrink: 1 },

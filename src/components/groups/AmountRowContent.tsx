@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { AmountLine } from './AmountLine';
-import { useRowWidthClass } from './useRowWidthClass';
+import { AmountLine } from '../common/AmountLine';
+import { useRowWidthClass } from '../ui/useRowWidthClass';
 
 interface AmountRowContentProps {
   /** Omitted when the text needs the whole row. */

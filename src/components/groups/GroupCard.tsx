@@ -14,7 +14,7 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { BALANCE_COLORS, getBalanceStatus } from './balanceStatus';
 import { MemberAvatar } from './MemberAvatar';
-import { useRowWidthClass } from './useRowWidthClass';
+import { useRowWidthClass } from '../ui/useRowWidthClass';
 
 const MAX_AVATAR_COUNT = 3;
 

@@ -15,9 +15,9 @@ import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Pressable } from '../ui/Pressable';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-import { AmountLine } from './AmountLine';
+import { AmountLine } from '../common/AmountLine';
 import { MemberAvatar } from './MemberAvatar';
-import { useRowWidthClass } from './useRowWidthClass';
+import { useRowWidthClass } from '../ui/useRowWidthClass';
 
 interface ParticipantRowProps {
   member: Member;

@@ -10,7 +10,7 @@ import { LIST_ROW_INSET } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MemberAvatar } from './MemberAvatar';
 import { TransferAction } from './TransferAction';
-import { useRowWidthClass } from './useRowWidthClass';
+import { useRowWidthClass } from '../ui/useRowWidthClass';
 
 interface TransferRowProps {
   transfer: SettlementDetail;

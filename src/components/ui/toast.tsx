@@ -9,6 +9,7 @@ import { createStyles } from '../../theme/createStyles';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useChromeFontScaleLimit } from './useChromeFontScaleLimit';
 
 interface ToastOptions {
   message: string;
@@ -43,13 +44,14 @@ const TOAST_RENDERERS = { default: ({ props }: { props: ToastOptions }) => <Toas
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const headerScale = Math.min(Math.max(fontScale, 1), useChromeFontScaleLimit());
   return (
     <ToastManager
       config={TOAST_RENDERERS}
       useModal={false}
       showProgressBar={false}
       position="top"
-      topOffset={insets.top + HEADER_CLEARANCE * Math.max(fontScale, 1)}
+      topOffset={insets.top + HEADER_CLEARANCE * headerScale}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+export const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 740;
 
 /** Tells a screen when to shrink its decoration, so that its content fits a small phone. */

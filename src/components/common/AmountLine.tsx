@@ -7,6 +7,8 @@ import { Text } from '../ui/Text';
 
 /** Fits one long word, such as "Abdulrahman", at the default text size. */
 const MIN_TITLE_WIDTH = 100;
+/** A larger basis would exceed the line on a narrow phone. */
+const MAX_BASIS_SCALE = 1.5;
 
 interface AmountLineProps {
   title: string;
@@ -24,7 +26,7 @@ export function AmountLine({ title, titleColor, amount }: AmountLineProps): Reac
         variant="label"
         color={titleColor}
         numberOfLines={2}
-        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_BASIS_SCALE) }]}
       >
         {title}
       </Text>
@@ -35,5 +37,6 @@ export function AmountLine({ title, titleColor, amount }: AmountLineProps): Reac
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would ignore the basis of the only flexible child, and the line would never wrap.
+  title: { flexGrow: 1 },
 });

@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Window widths at the default text size. */
-const MIN_REGULAR_WIDTH = 360;
+import { MIN_REGULAR_WIDTH } from './useWindowSizeClass';
+
+/** A window width at the default text size. */
 const MIN_NARROW_WIDTH = 290;
 
 /** Classifies the width that a full-width row has for its text, taking the font scale into account. */
