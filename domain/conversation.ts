@@ -40,7 +40,7 @@ function isAboutOwnMessage(attachment: ChatAttachment): boolean {
 }
 
 /** A message that was not understood counts only when it has a number. */
-function mayBePayment({ reason, text }: OpenQuestion): boolean {
+export function mayBePayment({ reason, text }: OpenQuestion): boolean {
   return reason !== 'notUnderstood' || /\d/.test(normalizeText(text));
 }
 

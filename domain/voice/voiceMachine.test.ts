@@ -197,7 +197,7 @@ describe('unsent clips', () => {
     expect(applyEvents(...SENDING, DISCARD).state.clipQueue).toHaveLength(1);
   });
 
-  it('submits no restored clip before the user asks', () => {
+  it('submits no restored clip before a retry event', () => {
     expect(applyEvents({ type: 'clipsRestored', clips: [CLIP, SECOND_CLIP] }, RETRY, ENQUEUED)).toMatchObject({
       state: { clipQueue: [{ clip: SECOND_CLIP, unsentReason: 'restored' }] },
       submittedClips: [CLIP],
@@ -223,21 +223,21 @@ describe('clip order', () => {
   it.each([
     ['before', [...SENDING, ...SENDING_SECOND, UPLOAD_FAILED]],
     ['after', [...SENDING, UPLOAD_FAILED, ...SENDING_SECOND]],
-  ])('holds a clip that was recorded %s the failure of the first', (_order, events) => {
+  ])('queues a clip that was recorded %s the failure of the first', (_order, events) => {
     expect(applyEvents(...events)).toMatchObject({ phase: 'idle', submittedClips: [CLIP] });
   });
 
-  it('holds a clip behind an interrupted one', () => {
+  it('queues a clip behind an interrupted one', () => {
     expect(applyEvents(...RECORDING, INTERRUPT, createStopEvent(), ...SENDING_SECOND).submittedClips).toEqual([]);
   });
 
-  it('submits a held clip after the retry of the first succeeds', () => {
+  it('submits a queued clip after the retry of the first succeeds', () => {
     const { submittedClips } = applyEvents(...SENDING, UPLOAD_FAILED, ...SENDING_SECOND, RETRY, ENQUEUED);
 
     expect(submittedClips).toEqual([CLIP, CLIP, SECOND_CLIP]);
   });
 
-  it('submits a held clip after the first is discarded', () => {
+  it('submits a queued clip after the first is discarded', () => {
     const { submittedClips } = applyEvents(...SENDING, UPLOAD_FAILED, ...SENDING_SECOND, DISCARD);
 
     expect(submittedClips).toEqual([CLIP, SECOND_CLIP]);

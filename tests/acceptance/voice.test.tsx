@@ -219,3 +219,19 @@ it('re-renders no message row while the recording timer runs', async () => {
 
   expect(listRowProps().filter((props, index) => props !== propsBefore[index])).toHaveLength(0);
 });
+
+it('discards one of two unsent clips on a double tap', async () => {
+  const chat = await openChat();
+  chat.transcribe.mockResolvedValue({ isOk: false, failure: 'timeout' });
+  await chat.record();
+  await screen.findByRole('button', { name: 'Discard' });
+  await chat.record();
+  await screen.findByText(chat.t('voice.laterClipCount', { count: 1 }));
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+  performance.now.mockRestore();
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ import { MascotBubble } from '../ui/MascotBubble';
 import { Text } from '../ui/Text';
 
 const HINT_TIMEOUT_MS = 8000;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 const MOOD_BY_HINT: Partial<Record<VoiceHint, MascotMood>> = { permissionGranted: 'happy', tooShort: 'neutral' };
 
 interface NoticeBubbleProps {
@@ -79,7 +80,13 @@ function HintNotice({ hint }: { hint: VoiceHint }): ReactNode {
   );
 }
 
-function UnsentNotice({ clip, reason }: { clip: Clip; reason: UnsentReason }): ReactNode {
+interface UnsentNoticeProps {
+  clip: Clip;
+  reason: UnsentReason;
+  onDiscard: () => void;
+}
+
+function UnsentNotice({ clip, reason, onDiscard }: UnsentNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { dispatch } = useVoiceController();
   const { formatDate } = useFormatters();
@@ -101,12 +108,7 @@ function UnsentNotice({ clip, reason }: { clip: Clip; reason: UnsentReason }): R
         label={t(isFailure ? 'voice.retry' : 'voice.sendClip')}
         onPress={() => dispatch({ type: 'retry' })}
       />
-      <Button
-        size="small"
-        variant="secondary"
-        label={t('common.discard')}
-        onPress={() => dispatch({ type: 'discard' })}
-      />
+      <Button size="small" variant="secondary" label={t('common.discard')} onPress={onDiscard} />
     </NoticeBubble>
   );
 }
@@ -118,10 +120,21 @@ export function VoiceNotice(): ReactNode {
   const firstClip = useVoiceState((state) => (state.capture.status === 'idle' ? state.clipQueue[0] : undefined));
   const unsentReason = firstClip?.unsentReason;
   const isHintInUnsentNotice = hint === 'queueFull' && Boolean(unsentReason);
+  const { dispatch } = useVoiceController();
+  const lastDiscardMs = useRef(-Infinity);
+
+  /** The next clip's notice appears at the same position, where the second tap of a double tap would discard it. */
+  function discardClip(): void {
+    if (performance.now() - lastDiscardMs.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastDiscardMs.current = performance.now();
+    dispatch({ type: 'discard' });
+  }
 
   return (
     <ScrollView style={styles.container} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-      {unsentReason && <UnsentNotice key={firstClip.clip.id} clip={firstClip.clip} reason={unsentReason} />}
+      {unsentReason && (
+        <UnsentNotice key={firstClip.clip.id} clip={firstClip.clip} reason={unsentReason} onDiscard={discardClip} />
+      )}
       {hint && !isHintInUnsentNotice && <HintNotice hint={hint} />}
     </ScrollView>
   );

@@ -201,6 +201,17 @@ describe('storage', () => {
     expect(await restartedVoice.listEntries()).toEqual(['taxi 30']);
   });
 
+  it('keeps the stored clips when a new clip follows a failed read', async () => {
+    const voice = await createVoiceWithUnsentClip();
+    const session = await restartSession(voice.session);
+    jest.spyOn(voice.dependencies.storage, 'getItem').mockRejectedValueOnce(new Error('read failed'));
+    const unreadVoice = await openTestVoice(session);
+
+    await unreadVoice.recordClip('tea 2');
+
+    expect((await restartVoice(unreadVoice)).getClipQueue()).toMatchObject([{ clip: { audio: 'taxi 30' } }]);
+  });
+
   it('leaves a stored clip out of the backup', async () => {
     const voice = await createVoiceWithUnsentClip();
 

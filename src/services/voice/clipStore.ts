@@ -27,15 +27,26 @@ export interface ClipStore {
   waitForWrites(): Promise<unknown>;
 }
 
+function parseClips(json: string | null): Clip[] {
+  try {
+    return storedClipsSchema.parse(JSON.parse(json ?? '[]'));
+  } catch {
+    return [];
+  }
+}
+
 function createClipStore({ dependencies: { storage }, user }: Session): ClipStore {
   const key = getUserStorageKey(user.uid, 'clips');
-  let clipsPromise: Promise<Clip[]> = storage
-    .getItem(key)
-    .then((json) => storedClipsSchema.parse(JSON.parse(json ?? '[]')))
-    .catch(() => []);
+  let hasReadFailed = false;
+  let clipsPromise = storage.getItem(key).then(parseClips, () => {
+    hasReadFailed = true;
+    return [];
+  });
 
-  function writeClips(clips: Clip[]): Promise<void> {
-    return clips.length === 0 ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(clips));
+  /** Writes nothing after a failed read, because that would overwrite the clips that could not be read. */
+  async function writeClips(clips: Clip[]): Promise<void> {
+    if (hasReadFailed) return;
+    await (clips.length === 0 ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(clips)));
   }
 
   function updateClips(applyChange: (clips: Clip[]) => Clip[]): void {

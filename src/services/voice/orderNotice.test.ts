@@ -184,3 +184,38 @@ it('adds one notice for several messages typed after an unsent clip', async () =
 
   expect((await voice.listRows()).filter(({ message }) => message.text === UNSENT_NOTICE)).toHaveLength(1);
 });
+
+describe('a question whose spoken answer is unsent', () => {
+  async function createVoiceWithUnsentAnswer() {
+    const voice = await createVoiceWithRent();
+    await voice.typeMessage('bought a charger');
+    voice.failNextUpload();
+    await voice.recordClip('45');
+    return voice;
+  }
+
+  it('is answered by a typed message', async () => {
+    const voice = await createVoiceWithUnsentAnswer();
+
+    await voice.typeMessage('45');
+
+    expect(await voice.listEntries()).toEqual(['rent 900', 'charger 45']);
+  });
+
+  it('is answered by a second clip after the first is discarded', async () => {
+    const voice = await createVoiceWithUnsentAnswer();
+    await voice.recordClip('46');
+
+    await voice.dispatchEvent(DISCARD);
+
+    expect(await voice.listEntries()).toEqual(['rent 900', 'charger 46']);
+  });
+
+  it('keeps a typed undo from the entry before it', async () => {
+    const voice = await createVoiceWithUnsentAnswer();
+
+    await voice.typeMessage('undo');
+
+    expect(await voice.listEntries()).toEqual(['rent 900']);
+  });
+});

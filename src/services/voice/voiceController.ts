@@ -65,8 +65,8 @@ export function createVoiceController(
   }
 
   async function stopRecorder(): Promise<VoiceEvent> {
-    const details = { id: createId(), recordedAt: clock.getNow().toISOString(), tz: clock.getTimeZone() };
-    return { type: 'recorderStopped', clip: { ...(await microphone.stop()), ...details, previousClipId } };
+    const clipMetadata = { id: createId(), recordedAt: clock.getNow().toISOString(), tz: clock.getTimeZone() };
+    return { type: 'recorderStopped', clip: { ...(await microphone.stop()), ...clipMetadata, previousClipId } };
   }
 
   async function submitClip(clip: Clip): Promise<void> {
