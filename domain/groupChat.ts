@@ -26,6 +26,10 @@ const splitDraftSchema = expenseFieldsSchema.extend({
 });
 export type SplitDraft = z.infer<typeof splitDraftSchema>;
 
+export function listDraftNames({ payerName, sharedByNames }: SplitDraft): string[] {
+  return [payerName, ...sharedByNames];
+}
+
 /** One button under a question. */
 const splitChoiceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('selectGroup'), groupId: z.string(), groupName: z.string() }),

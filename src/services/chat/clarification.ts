@@ -14,8 +14,9 @@ export function formatClarification(
   const item = formatNote(note, language);
   const text = normalizeDigits(queued.message.text);
   if (reason === 'missingAmount' && item !== null) {
-    // A number in the message can be the amount of another entry, which waits for the answer too.
-    return t(/\d/.test(text) ? 'chat.unclear.missingAmountInList' : 'chat.unclear.missingAmountWithItem', { item });
+    // A number outside the note is the amount of another entry, which waits for the answer too.
+    const hasOtherEntry = /\d/.test(text.replace(normalizeDigits(note), ''));
+    return t(hasOtherEntry ? 'chat.unclear.missingAmountInList' : 'chat.unclear.missingAmountWithItem', { item });
   }
 
   const [, integerPart, lastDigits] = AMBIGUOUS_NUMBER.exec(text) ?? [];

@@ -7,6 +7,7 @@ import {
   respondWithEntries,
   respondWithFailure,
 } from '../../../tests/support/parseResults';
+import { respondWithRules } from '../../../tests/support/respondWithRules';
 import { createTestChat, waitForMicrotasks } from '../../../tests/support/testChat';
 
 const respondWithAmountQuestion = respondUnclear('missingAmount', 'charger');
@@ -50,16 +51,31 @@ it('says that the other entries of a message wait for the missing amount', async
   expect(reply.text).toBe('Lunch: how much was it? I’ll log the whole message once I know.');
 });
 
-it('logs no repayment while the question about a split is open', async () => {
-  const chat = await createTestChat();
-  const split = { intent: 'split', amount: 60, payer: 'Me', sharedBy: ['Me', 'Sam'] };
-  await chat.send('I paid 60 for pizza, split with Sam', respondWithEntries(split));
-  const repayment = { kind: 'repayment', fromName: 'Sam', toName: 'Me', amount: 30, date: null };
+describe('while the question about a split is open', () => {
+  async function createChatWithOpenSplit() {
+    const chat = await createTestChat();
+    chat.parseMessage.mockImplementation(respondWithRules);
+    await chat.send('I paid 60 for dinner, split with Sam and Lina');
+    return chat;
+  }
 
-  const reply = await chat.send('Sam paid me back 30', respondWithAction(repayment));
+  it('logs no repayment by one of its people, also when it is repeated', async () => {
+    const chat = await createChatWithOpenSplit();
+    await chat.send('Sam paid me back 20');
 
-  expect(reply.text).toContain('Answer my question');
-  expect(await chat.listTransactions()).toEqual([]);
+    const reply = await chat.send('Sam paid me back 20');
+
+    expect(reply.text).toContain('Answer my question');
+    expect(await chat.listTransactions()).toEqual([]);
+  });
+
+  it('logs a repayment by someone else as income', async () => {
+    const chat = await createChatWithOpenSplit();
+
+    await chat.send('Omar paid me back 20');
+
+    expect(await chat.listTransactions()).toMatchObject([{ type: 'income' }]);
+  });
 });
 
 describe('the previous message of a request', () => {

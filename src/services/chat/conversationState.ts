@@ -8,6 +8,7 @@ import {
   rankReplies,
   type CorrectionTarget,
 } from '../../../domain/conversation';
+import type { SplitDraft } from '../../../domain/groupChat';
 
 /** How far back "undo" and "make that 25" look for an entry. */
 const MAX_REPLY_LOOKBACK = 20;
@@ -19,6 +20,8 @@ export interface ConversationState {
   openQuestion: OpenQuestion | null;
   /** The last one comes first. */
   correctionTargets: CorrectionTarget[];
+  /** The splits whose question has no answer yet. */
+  openSplitDrafts: SplitDraft[];
   isAnswerBlocked: boolean;
   isCorrectionBlocked: boolean;
   /** Any pending message may be the split that a repayment settles. */
@@ -40,6 +43,9 @@ export async function loadConversationState(executor: Executor, { sequence }: Ch
     previousReply: adjacentReply !== undefined && adjacentReply.sequence < sequence ? adjacentReply : null,
     openQuestion: findAnswerableQuestion(adjacentReply),
     correctionTargets,
+    openSplitDrafts: replies.flatMap(({ reply }) =>
+      reply.attachments.flatMap((attachment) => (attachment.kind === 'splitQuestion' ? attachment.draft : []))
+    ),
     isAnswerBlocked: hasPendingMessageAfter(lastReplyTurn),
     isCorrectionBlocked: hasPendingMessageAfter(target?.turnSequence ?? 0),
     isRepaymentBlocked: hasPendingMessageAfter(0),

@@ -11,7 +11,6 @@ const INITIAL_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
 export interface ReplyEvent {
-  userMessageId: string;
   isVoice: boolean;
   text: string;
   language: Language;
@@ -65,7 +64,7 @@ export function createMessageQueue(session: Session): MessageQueue {
 
   function publishReply(message: ChatMessage, { text, mood }: ReplyDraft): void {
     const isVoice = message.audioDurationSec !== null;
-    const event = { userMessageId: message.id, isVoice, text, language: message.language, mood };
+    const event = { isVoice, text, language: message.language, mood };
     setState({ answeredMessageId: message.id });
     replyListeners.forEach((listener) => listener(event));
   }

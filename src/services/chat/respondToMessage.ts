@@ -11,6 +11,8 @@ import { toInstant, toLocalTime } from '../../../domain/calendar';
 import { OTHER_CATEGORY_ID } from '../../../domain/category';
 import type { ReplyDraft } from '../../../domain/chat';
 import { createOpenQuestion, isUnloggedPayment } from '../../../domain/conversation';
+import { listDraftNames, type SplitDraft } from '../../../domain/groupChat';
+import { includesName } from '../../../domain/groupNames';
 import { createAmount, roundAmount } from '../../../domain/money';
 import { isolateName } from '../../locales/formatMembers';
 import { answerDebtQuery } from '../groupChat/answerDebtQuery';
@@ -42,6 +44,11 @@ function markAsNotLogged({ queued: { message, nowIso } }: MessageContext, reply:
   return { ...reply, openQuestion: { text: message.text, nowIso, reason: 'notLogged' } };
 }
 
+/** An empty `sharedByNames` means everyone. */
+function mayIncludePerson(draft: SplitDraft, name: string): boolean {
+  return draft.sharedByNames.length === 0 || includesName(listDraftNames(draft), name);
+}
+
 /** Without an open transfer between the two people, a repayment is ordinary income or an ordinary expense. */
 async function respondToRepayment(
   context: MessageContext,
@@ -51,12 +58,14 @@ async function respondToRepayment(
   const { session, executor, language, queued } = context;
   const groupReply = await applyRepayment(session, executor, { action, language });
   if (groupReply !== null) return groupReply;
-  if (state.correctionTargets[0]?.attachment.kind === 'splitQuestion') {
+
+  const isIncome = action.toName === SELF_NAME;
+  const otherName = isIncome ? action.fromName : action.toName;
+  if (state.openSplitDrafts.some((draft) => mayIncludePerson(draft, otherName))) {
     return createNeutralReply(context.t('chat.reply.splitUnanswered'));
   }
   if (action.amount === null) return askForClarification(context, state, 'missingAmount');
 
-  const isIncome = action.toName === SELF_NAME;
   const sentAt = new Date(queued.nowIso);
   return logEntries(context, [
     {
@@ -64,7 +73,7 @@ async function respondToRepayment(
       amount: action.amount,
       category: OTHER_CATEGORY_ID,
       occurredAt: dayjs(action.date ? toInstant(action.date, toLocalTime(sentAt)) : sentAt).format(),
-      note: isIncome ? action.fromName : action.toName,
+      note: otherName,
       excluded: false,
     },
   ]);
