@@ -10,7 +10,7 @@ export default {
   signInNote: 'No bank connection. Your entries stay on this phone.',
   privacy: {
     onDevice: 'Your entries, chat and groups live only on this phone. A backup moves them to a new one.',
-    processing: 'Message text and recordings are sent for processing. Qirsh doesn’t store them.',
+    processing: 'Message text and recordings are sent for processing. Our servers don’t store them.',
   },
   reset: {
     title: 'Reset your password',

@@ -28,7 +28,7 @@ export default {
   notificationsDenied: 'Notifications are off for Qirsh on this phone.',
   exportCsv: 'Export CSV',
   dataFootnote:
-    'Entries, chat and groups stay on this phone. Message text and recordings are sent for processing, and Qirsh doesn’t store them.',
+    'Entries, chat and groups stay on this phone. Message text and recordings are sent for processing, and our servers don’t store them.',
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
