@@ -24,8 +24,6 @@ import { MAX_COUNT, readInteger } from './parseNumbers';
 /** Up to this, a number before an item is a count even with little other evidence. */
 const MAX_SMALL_COUNT = 4;
 const MAX_DURATION_COUNT = 120;
-/** Up to this, a number before a countable plural is a count unless money is expected. */
-export const MAX_UNMARKED_COUNT = 12;
 const PLURAL_ENDING = /([^s']s|..ات)$/;
 
 export function isPlural(token: Token | undefined): boolean {
@@ -109,7 +107,7 @@ export function isItemCount(candidate: Candidate): boolean {
   const count = readInteger(tokens[index], 1, Infinity);
   const isMoneyExpected = hasRole(previous, 'payVerb', 'incomeVerb') || hasRole(next, 'incomeNoun', 'surcharge');
   if (count === null || !isNoun(next) || hasRole(previous, 'pricePrefix')) return false;
-  const countsPlural = count <= MAX_UNMARKED_COUNT && isCountablePlural(next);
+  const countsPlural = count <= MAX_COUNT && isCountablePlural(next);
   // "got 3 refunds" and "paid 2 phone bills".
   const countsCompound = count <= MAX_SMALL_COUNT && !isArabic(next) && isCountablePlural(tokens[index + 2]);
   if (isMoneyExpected) return (countsPlural || countsCompound) && isMoneyVerb(previous);

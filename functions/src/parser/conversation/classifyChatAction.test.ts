@@ -60,6 +60,10 @@ describe('budget changes', () => {
     expect(parseAction(text)).toEqual({ kind: 'budgetChange' });
   });
 
+  it('reads "is my budget set?" as a question', () => {
+    expect(parseAction('is my budget set?')).toMatchObject({ kind: 'remainingQuery' });
+  });
+
   it('logs an entry that mentions the budget', () => {
     expect(parseText('spent 80 on a budget hotel').amount).toBe(80);
   });

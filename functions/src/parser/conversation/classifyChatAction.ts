@@ -47,7 +47,10 @@ function readBudgetChange(tokens: Tokens): ChatAction | null {
       hasRole(token, 'remaining', 'affordability', 'account', 'workCost', 'negator'));
   if (!containsRole(tokens, 'budget') || tokens.some(isOtherSubject)) return null;
   const statesBudget = containsAmount(tokens) && !isAsked(tokens) && !tokens.some(isUnknownWord);
-  return statesBudget || containsRole(tokens, 'budgetChange') ? { kind: 'budgetChange' } : null;
+  // In "is my budget set?", the verb closes the question and asks for no change.
+  const lastWord = tokens.findLast((token) => !hasRole(token, 'questionMark'));
+  const asksAboutState = isAsked(tokens) && hasRole(lastWord, 'budgetChange');
+  return statesBudget || (containsRole(tokens, 'budgetChange') && !asksAboutState) ? { kind: 'budgetChange' } : null;
 }
 
 function findPeriod(tokens: Tokens): Definition['period'] {

@@ -1,7 +1,8 @@
 import { OTHER_CATEGORY_ID } from '../../../../domain/category';
 import { toMajorUnits } from '../../../../domain/money';
 import { isItem } from '../amounts/candidate';
-import { isCountablePlural, isPlural, MAX_UNMARKED_COUNT } from '../amounts/quantities';
+import { MAX_COUNT } from '../amounts/parseNumbers';
+import { isCountablePlural, isPlural } from '../amounts/quantities';
 import { hasAttachedConjunction } from '../splits/nameLists';
 import {
   containsRole,
@@ -49,7 +50,7 @@ function canBeCount(count: number, { tokens, amountIndex }: Segment, next: Segme
   const [item, counted] = [tokens[amountIndex - 1]?.term, next.tokens[0]];
   const isServiceObject = item?.category === OTHER_CATEGORY_ID && isPlural(counted);
   const isCountedNoun = isUnknownWord(counted) || isCountablePlural(counted) || counted?.term?.evidence === 'hint';
-  return count <= MAX_UNMARKED_COUNT && (isServiceObject || (isCountedNoun && ratio >= MIN_PRICE_TO_COUNT_RATIO));
+  return count <= MAX_COUNT && (isServiceObject || (isCountedNoun && ratio >= MIN_PRICE_TO_COUNT_RATIO));
 }
 
 /** True when the number of `segment` may be part of the entry of `next`. */

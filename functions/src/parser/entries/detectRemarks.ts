@@ -75,7 +75,7 @@ function hasUnknownNonPastVerb({ tokens, amountIndex }: Segment): boolean {
  * Returns the tokens without the aside that follows an item and its amount: "latte 6" for "latte 6 too much sugar".
  * A stated price, as in "the coat was 90" and "الجاكيت ب 400", keeps the words after it.
  */
-function dropAside({ tokens, amountIndex }: Segment): Tokens {
+function dropTrailingComment({ tokens, amountIndex }: Segment): Tokens {
   const previous = tokens[amountIndex - 1];
   const isStatedPrice = hasRole(previous, 'copula') || (isDefiniteNoun(tokens[0]) && hasRole(previous, 'pricePrefix'));
   const head = tokens.slice(0, amountIndex + 1);
@@ -84,7 +84,7 @@ function dropAside({ tokens, amountIndex }: Segment): Tokens {
 
 function isUnknownSentence(segment: Segment): boolean {
   const isPriced = hasRole(segment.tokens[segment.amountIndex - 1], 'pricePrefix', 'copula');
-  return !isPriced && dropAside(segment).filter(isUnknownWord).length > MAX_UNKNOWN_WORD_COUNT;
+  return !isPriced && dropTrailingComment(segment).filter(isUnknownWord).length > MAX_UNKNOWN_WORD_COUNT;
 }
 
 /** True when a verb that is not in the past tense follows a word that may mark a plan: "itching to buy a couch". */
@@ -102,7 +102,7 @@ function hasRemarkWord(segment: Segment): boolean {
   if (money.problem) return false;
   const lastWord = tokens.findLast((token) => !isSeparator(token));
   const saysUnpaid = containsRole(tokens, 'nonPayment') || hasRole(lastWord, 'hedge');
-  return saysUnpaid || containsRole(dropAside(segment), 'remark', 'hedge');
+  return saysUnpaid || containsRole(dropTrailingComment(segment), 'remark', 'hedge');
 }
 
 /** True for "search coffee 4" and "show the last 5", but not for "show tickets 40". */

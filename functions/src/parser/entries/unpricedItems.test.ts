@@ -25,6 +25,7 @@ describe('an item with no amount beside priced ones', () => {
     ['the details of a general item', 'groceries 40, milk and eggs', [40]],
     ['a heading', 'groceries\nmilk 3\neggs 4', [3, 4]],
     ['a comment', 'taxi 9, no lunch today', [9]],
+    ['an included item', 'hotel 200, breakfast included, taxi 30', [200, 30]],
     ['an Arabic list', 'قهوة 15، خبز وحليب 12', [15, 12]],
   ])('does not ask about %s', (_, text, amounts) => {
     expect(parseEntryAmounts(text)).toEqual(amounts);

@@ -32,6 +32,7 @@ const COMMENT_ROLES: readonly Role[] = [
   'hesitation',
   'remark',
   'hedge',
+  'includedPrefix',
   'nonPayment',
   'split',
   'workCost',
@@ -56,7 +57,7 @@ function isMeal(item: Token | undefined): boolean {
 }
 
 /** True for "the croissant looked sad" and "الفلم طلع خايس": a definite item with a predicate. */
-function isAside(tokens: Tokens, itemIndex: number): boolean {
+function hasPredicate(tokens: Tokens, itemIndex: number): boolean {
   if (tokens.some(isMoneyVerb)) return false;
   const predicate = tokens.slice(itemIndex + 1).find((token) => !hasRole(token, 'pricePrefix'));
   // An Arabic adjective repeats the article of its noun, so a word without one is a predicate.
@@ -68,7 +69,7 @@ function isAside(tokens: Tokens, itemIndex: number): boolean {
 function isUnpriced({ tokens }: Clause): boolean {
   const itemIndex = tokens.findIndex(isNoun);
   if (!isItem(tokens[itemIndex]) || containsAmount(tokens) || containsRole(tokens, ...COMMENT_ROLES)) return false;
-  if (isAside(tokens, itemIndex)) return false;
+  if (hasPredicate(tokens, itemIndex)) return false;
   const canOpenEntry = (token: Token): boolean =>
     Boolean(token.dateTime ?? token.number) || isPastVerb(token) || hasRole(token, 'self', 'article', 'determiner');
   return (
