@@ -22,7 +22,7 @@ test('pressing a chart shows the value under the pointer', async ({ page }) => {
   // Only the current month has a point, so the first month is selected through its label.
   const trend = page.getByRole('img', { name: /^Income and expenses/ });
   await page.getByText(dayjs().subtract(5, 'month').format('MMM'), { exact: true }).click();
-  await expect(page.getByText(/^\w+ \d{4}\$0.00\$0.00$/)).toBeVisible();
+  await expect(page.getByText(/^\w+ \d{4}No entries$/)).toBeVisible();
   await trend.click({ position: { x: (await trend.boundingBox()).width - 20, y: 60 } });
-  await expect(page.getByText(/^\w+ \d{4}\$0.00−\$7.40$/)).toBeVisible();
+  await expect(page.getByText(/^\w+ \d{4}−\$7.40$/)).toBeVisible();
 });
