@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,10 +35,7 @@ export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const { isFollowingEnd, scrollToEnd, listProps } = useAutoScroll(listRef);
-  const lastId = rows.at(-1)?.message.id;
-
-  useEffect(scrollToEnd, [lastId, scrollToEnd]);
+  const { isFollowingEnd, pinToEnd, listProps } = useAutoScroll(listRef, rows.at(-1)?.message.id);
 
   return (
     <View style={styles.container}>
@@ -59,12 +56,7 @@ export function MessageList({ rows, onLoadOlderRows }: MessageListProps): ReactN
       />
       {!isFollowingEnd && (
         <View style={styles.scrollButton}>
-          <IconButton
-            variant="text"
-            icon="chevron-down"
-            label={t('chat.message.scrollToLatest')}
-            onPress={scrollToEnd}
-          />
+          <IconButton variant="text" icon="chevron-down" label={t('chat.message.scrollToLatest')} onPress={pinToEnd} />
         </View>
       )}
     </View>

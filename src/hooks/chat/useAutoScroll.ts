@@ -1,29 +1,44 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const END_THRESHOLD = 48;
+/** The list corrects its offset for up to this long after a jump, or after a new row displaces the page's oldest. */
+const OFFSET_CORRECTION_MS = 1000;
 
 interface AutoScroll {
   /** False once the user has scrolled up, until the list is at its end again. */
   isFollowingEnd: boolean;
-  scrollToEnd(): void;
+  /** Scrolls to the end, and undoes the list's own offset corrections for `OFFSET_CORRECTION_MS` or until a drag. */
+  pinToEnd(): void;
   listProps: {
     onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+    onScrollBeginDrag(): void;
     onContentSizeChange(): void;
     onLayout(): void;
   };
 }
 
 /** Keeps the list at its end while rows arrive, cards load and the keyboard opens, unless the user has scrolled up. */
-export function useAutoScroll<Row>(listRef: RefObject<FlashListRef<Row> | null>): AutoScroll {
+export function useAutoScroll<Row>(
+  listRef: RefObject<FlashListRef<Row> | null>,
+  lastRowId: string | undefined
+): AutoScroll {
   const [isFollowingEnd, setIsFollowingEnd] = useState(true);
   const lastScroll = useRef({ offset: 0, maxOffset: 0 });
+  const correctionDeadlineMs = useRef(0);
 
+  // The scroll event that follows sets `isFollowingEnd`.
   const scrollToEnd = useCallback(() => {
-    setIsFollowingEnd(true);
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [listRef]);
+
+  const pinToEnd = useCallback(() => {
+    correctionDeadlineMs.current = performance.now() + OFFSET_CORRECTION_MS;
+    scrollToEnd();
+  }, [scrollToEnd]);
+
+  useEffect(pinToEnd, [lastRowId, pinToEnd]);
 
   function followEnd(): void {
     if (isFollowingEnd) scrollToEnd();
@@ -37,8 +52,17 @@ export function useAutoScroll<Row>(listRef: RefObject<FlashListRef<Row> | null>)
     lastScroll.current = { offset, maxOffset };
 
     if (maxOffset - offset <= END_THRESHOLD) setIsFollowingEnd(true);
+    else if (performance.now() < correctionDeadlineMs.current) scrollToEnd();
     else if (isUserScrollingUp) setIsFollowingEnd(false);
   }
 
-  return { isFollowingEnd, scrollToEnd, listProps: { onScroll, onContentSizeChange: followEnd, onLayout: followEnd } };
+  function onScrollBeginDrag(): void {
+    correctionDeadlineMs.current = 0;
+  }
+
+  return {
+    isFollowingEnd,
+    pinToEnd,
+    listProps: { onScroll, onScrollBeginDrag, onContentSizeChange: followEnd, onLayout: followEnd },
+  };
 }
