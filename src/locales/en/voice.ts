@@ -43,6 +43,6 @@ export default {
   laterClipCount_other: '{{count}} newer notes wait behind it.',
   order: {
     unsentClip: 'Your last voice note isn’t logged yet.',
-    lateClip: 'Here’s a voice note that was waiting. I’ll take it on its own.',
+    lateClip: 'Here’s the voice note you recorded earlier.',
   },
 };

@@ -28,6 +28,16 @@ it('puts a separator on the first message of each local day', async () => {
   ]);
 });
 
+it('puts no separator around a voice note from an earlier day', async () => {
+  const chat = await createTestChat({ now: '2027-04-02T10:00:00+03:00' });
+  await chat.send('tea');
+
+  await chat.queue.send({ text: 'taxi', audioDurationSec: 3, sentAt: new Date('2027-04-01T10:00:00+03:00') });
+  await chat.queue.flush();
+
+  expect((await chat.listRows()).map(({ separatorDate }) => separatorDate)).toEqual(['2027-04-02', null, null, null]);
+});
+
 it('shows an entry as it is after an edit', async () => {
   const chat = await createTestChat();
   const [{ transactionId }] = (await chat.send('tea')).attachments;

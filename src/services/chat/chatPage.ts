@@ -58,8 +58,14 @@ function listSupersededIndexes(
     .flatMap((subjectId, index) => (subjectId !== null && newestMessageIds.get(subjectId) !== id ? index : []));
 }
 
-function getMessageDate({ createdAt }: ChatMessage): LocalDate {
-  return toLocalDate(new Date(createdAt));
+/** Returns the day of each of `messages` (oldest first). A voice note that was sent late takes the day above it. */
+function listMessageDates(messages: readonly ChatMessage[]): LocalDate[] {
+  let previousDate = '';
+  return messages.map(({ createdAt, audioDurationSec }) => {
+    const date = toLocalDate(new Date(createdAt));
+    if (audioDurationSec === null || date > previousDate) previousDate = date;
+    return previousDate;
+  });
 }
 
 async function loadCardEntries(executor: Executor, messages: ChatMessage[]): Promise<Map<string, CardEntry>> {
@@ -79,14 +85,14 @@ export async function loadChatPage(executor: Executor, rowLimit: number): Promis
   const messages = history.map(({ message }) => message).reverse();
   const entryById = await loadCardEntries(executor, messages);
   const newestMessageIds = mapSubjectsToNewestMessage(messages);
+  const dates = listMessageDates(messages).reverse();
 
   const rows = history.slice(0, rowLimit).map(({ message, queueStatus, replyToText }, index): ChatRow => {
     const previousMessage = history[index + 1]?.message;
-    const date = getMessageDate(message);
     return {
       message,
       queueStatus,
-      separatorDate: previousMessage !== undefined && getMessageDate(previousMessage) === date ? null : date,
+      separatorDate: dates[index] === dates[index + 1] ? null : (dates[index] ?? null),
       quotedText: previousMessage?.id === message.replyToId ? null : replyToText,
       entries: listTransactionIds(message).flatMap((id) => entryById.get(id) ?? []),
       supersededIndexes: listSupersededIndexes(message, newestMessageIds),
