@@ -74,6 +74,8 @@ export default {
     overspentToday: 'تجاوزت المتاح اليوم بمقدار {{amount}}.',
     overBudget: 'تجاوزت الميزانية بمقدار {{amount}}.',
     savedPortion: 'منها {{amount}} للادخار.',
+    capUnchanged: 'حدّك اليومي لا يتغيّر.',
+    belowExpectedIncome: 'تبقى ميزانيتك على دخلك المتوقع.',
     categoryChanged: 'صارت في فئة {{category}}.',
     dateChanged: 'تاريخها الآن: {{date}}.',
     excluded: 'لم أحسبها من ميزانيتك.',

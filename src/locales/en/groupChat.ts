@@ -27,7 +27,7 @@ export default {
     accepted: 'Marked as paid. I love a clean slate.',
     undone: 'Undone. That payment is no longer on the books.',
     declined: 'Okay, that transfer stays as it is.',
-    otherAmount: 'No open transfer matches that exactly, so I changed nothing.',
+    otherAmount: 'No open transfer matches that exactly, so I changed nothing. Tell me once it’s paid in full.',
     noTransfer: 'Nothing is open between {{names}}, so I changed nothing.',
     outdated: 'This transfer has changed. Open the group to see what’s due now.',
   },

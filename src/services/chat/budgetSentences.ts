@@ -1,4 +1,4 @@
-import type { BudgetStatus } from '../../../domain/budget';
+import type { BudgetSource, BudgetStatus } from '../../../domain/budget';
 import { removeInvisibleCharacters } from '../../../domain/text';
 import type { Transaction } from '../../../domain/transaction';
 import { MAX_SPEECH_LENGTH } from '../../locales/formatSpeech';
@@ -10,6 +10,12 @@ export function loadTodayStatus({ session, executor }: ReplyContext): Promise<Bu
   return loadBudgetStatus(executor, session.settingsStore.getState(), getToday(session));
 }
 
+/** Users expect income, such as a refund, to raise the budget, so the reply says when it does not. */
+function describeIncomeEffect({ t }: ReplyContext, source: BudgetSource): string | null {
+  if (source === 'loggedIncome') return null;
+  return t(source === 'dailyCap' ? 'chat.reply.capUnchanged' : 'chat.reply.belowExpectedIncome');
+}
+
 /** Returns a sentence on what the logged entry means for the budget, or null when there is nothing to add. */
 export async function describeEntryEffect(context: ReplyContext, transaction: Transaction): Promise<string | null> {
   const { t, formatMoney } = context;
@@ -17,10 +23,10 @@ export async function describeEntryEffect(context: ReplyContext, transaction: Tr
   if (transaction.savedPortion > 0) {
     return t('chat.reply.savedPortion', { amount: formatMoney(transaction.savedPortion) });
   }
-  if (transaction.type === 'income') return null;
 
   const status = await loadTodayStatus(context);
   if (status.kind !== 'active') return null;
+  if (transaction.type === 'income') return describeIncomeEffect(context, status.source);
   if (status.level === 'overBudget') return t('chat.reply.overBudget', { amount: formatMoney(-status.remainingMonth) });
   if (status.level === 'stopSpending') {
     return t('chat.reply.overspentToday', { amount: formatMoney(-status.remainingToday) });

@@ -20,6 +20,14 @@ it('replies to 20 on groceries with a happy card and the 30 left today', async (
   expect(reply.text).toMatch(/\$30 left today\.$/);
 });
 
+it('says that a refund leaves a daily cap unchanged', async () => {
+  const chat = await createTestChat({ settings: createDailyCapSettings(50) });
+
+  const reply = await chat.send('refund 100', respondWithEntries({ intent: 'income', category: 'other' }));
+
+  expect(reply.text).toMatch(/Your daily cap stays the same\.$/);
+});
+
 it('gives each of 3 entries its own card, in text order, equal entries included', async () => {
   const chat = await createTestChat();
   const entries = [{ note: 'tea' }, { note: 'tea' }, { note: 'gift', intent: 'income', category: 'other' }];

@@ -28,7 +28,7 @@ it.each([
 ])('states the open amount when %s', async (_condition, fromName, toName, amount) => {
   const reply = await reportRepayment(fromName, toName, amount);
 
-  expect(reply.text).toContain('so I changed nothing.\n\nIn Trip:\nSam owes you $15.');
+  expect(reply.text).toContain('so I changed nothing. Tell me once it’s paid in full.\n\nIn Trip:\nSam owes you $15.');
   expect(reply.attachments).toEqual([{ kind: 'groupLink', groupId: group.id }]);
 });
 
