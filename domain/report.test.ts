@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { MAX_AMOUNT } from './money';
-import { calculatePercentages, collapseCategoryShares, roundHeadlineAmount } from './report';
+import { createAmount, MAX_AMOUNT } from './money';
+import { calculatePercentages, collapseCategoryShares, roundHeadlineAmount, roundHeadlineFigures } from './report';
 
 const amountsArbitrary = fc.array(fc.integer({ min: 1, max: MAX_AMOUNT }), { minLength: 1, maxLength: 30 });
 
@@ -53,4 +53,10 @@ describe('collapseCategoryShares', () => {
       remainder: { count: 2, amount: 30_000, percentage: 30 },
     });
   });
+});
+
+it('shows a net of 2,179 beside an income of 4,207 and expenses of 2,028', () => {
+  const { net } = roundHeadlineFigures({ income: createAmount(4207.4), expense: createAmount(2027.6) });
+
+  expect(net).toBe(createAmount(2179));
 });

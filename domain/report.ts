@@ -165,3 +165,10 @@ export function calculateMonthReport(input: MonthReportInput): MonthReport {
     ),
   };
 }
+
+/** The net is the difference of the rounded figures, so that the three agree on screen. */
+export function roundHeadlineFigures(cashFlow: CashFlow): CashFlow & { net: Amount } {
+  const income = roundHeadlineAmount(cashFlow.income);
+  const expense = roundHeadlineAmount(cashFlow.expense);
+  return { income, expense, net: roundHeadlineAmount(income - expense) };
+}

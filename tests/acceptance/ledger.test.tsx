@@ -34,7 +34,7 @@ it('check 9: excluding an expense raises the allowance and keeps it in the repor
   await openTab('Reports');
   expect(await screen.findByLabelText('Expenses, $200')).toBeOnTheScreen();
   expect(screen.getByLabelText('Net, −$200')).toBeOnTheScreen();
-  expect(screen.getByText('Outside budget')).toBeOnTheScreen();
+  expect(screen.getByText('Not in budget')).toBeOnTheScreen();
 });
 
 it('check 10: searching "coffee" lists only matching notes and categories', async () => {

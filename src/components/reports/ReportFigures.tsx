@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDayOfMonth, getMonth } from '../../../domain/calendar';
 import type { Amount } from '../../../domain/money';
-import { roundHeadlineAmount, type MonthReport } from '../../../domain/report';
+import { roundHeadlineFigures, type MonthReport } from '../../../domain/report';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import type { AmountStyle } from '../../locales/formatAmount';
@@ -20,10 +20,15 @@ export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
   const startDate = useSettings((settings) => settings.startDate);
   const isPartialMonth = getMonth(startDate) === report.month && getDayOfMonth(startDate) > 1;
   const { expense, income, net, savedIncome, excludedExpense } = report;
+  const headline = roundHeadlineFigures(report);
 
-  function formatFigure(amount: Amount, sign?: AmountStyle['sign']): { value: string; exactValue: string } {
+  function formatFigure(
+    amount: Amount,
+    headlineAmount: Amount,
+    sign?: AmountStyle['sign']
+  ): { value: string; exactValue: string } {
     return {
-      value: formatAmount(roundHeadlineAmount(amount), { ...FIGURE_STYLE, sign }),
+      value: formatAmount(headlineAmount, { ...FIGURE_STYLE, sign }),
       exactValue: formatAmount(amount, { trimZeros: true, sign }),
     };
   }
@@ -32,9 +37,17 @@ export function ReportFigures({ report }: { report: MonthReport }): ReactNode {
     <>
       <FigureCards
         figures={[
-          { label: t('reports.expenses'), ...formatFigure(expense), color: expense > 0 ? 'negative' : 'textSecondary' },
-          { label: t('reports.income'), ...formatFigure(income), color: income > 0 ? 'positive' : 'textSecondary' },
-          { label: t('reports.net'), ...formatFigure(net, 'always'), color: 'text' },
+          {
+            label: t('reports.expenses'),
+            ...formatFigure(expense, headline.expense),
+            color: expense > 0 ? 'negative' : 'textSecondary',
+          },
+          {
+            label: t('reports.income'),
+            ...formatFigure(income, headline.income),
+            color: income > 0 ? 'positive' : 'textSecondary',
+          },
+          { label: t('reports.net'), ...formatFigure(net, headline.net, 'always'), color: 'text' },
         ]}
       />
       {isPartialMonth && (

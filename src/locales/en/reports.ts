@@ -3,7 +3,7 @@ export default {
   income: 'Income',
   net: 'Net',
   saved: 'Saved automatically',
-  excluded: 'Outside budget',
+  excluded: 'Not in budget',
   firstMonth: 'You started on {{date}}. Earlier days show only what you logged for them.',
   empty: {
     title: 'Nothing to chart in {{month}}',
