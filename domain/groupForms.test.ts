@@ -1,4 +1,4 @@
-import { createGroupFormSchema, createNameFormSchema } from './groupForms';
+import { appendMemberNames, createGroupFormSchema, createNameFormSchema } from './groupForms';
 
 function parseGroupForm(values) {
   return createGroupFormSchema(['Trip']).safeParse({ name: 'Flat', memberNames: [], memberText: '', ...values });
@@ -33,4 +33,12 @@ describe('createNameFormSchema', () => {
   ])('rejects the member name "%s" as %s', (name, message) => {
     expect(createNameFormSchema('member', ['أحمد']).safeParse({ name }).error.issues).toMatchObject([{ message }]);
   });
+});
+
+it.each([
+  ['Sandy, Tom and Jess', ['Sandy', 'Tom', 'Jess']],
+  ['Sandy, Tom, and Jess', ['Sandy', 'Tom', 'Jess']],
+  ['وليد و سامي', ['وليد', 'سامي']],
+])('splits "%s" into its names', (text, memberNames) => {
+  expect(appendMemberNames([], text)).toEqual({ isValid: true, memberNames });
 });

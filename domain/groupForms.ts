@@ -9,12 +9,13 @@ export interface GroupFormOutput {
 }
 
 export interface GroupFormValues extends GroupFormOutput {
-  /** Text that is typed and not yet added to `memberNames`. It may hold several names, separated by commas. */
+  /** Text that is typed and not yet added to `memberNames`. It may hold several names, separated by commas or "and". */
   memberText: string;
 }
 
 export type NameKind = 'group' | 'member';
 
+const NAME_SEPARATOR = /[,،&\n]|\s(?:and|و)\s/i;
 const NAME_ERROR_FINDERS = { group: findGroupNameError, member: findMemberNameError };
 
 /** The message of an issue is a `NameError`. */
@@ -38,10 +39,7 @@ export function appendMemberNames(
   memberText: string
 ): { isValid: true; memberNames: string[] } | { isValid: false; error: NameError } {
   const allNames = [...memberNames];
-  for (const name of memberText
-    .split(/[,،\n]/)
-    .map(collapseWhitespace)
-    .filter(Boolean)) {
+  for (const name of memberText.split(NAME_SEPARATOR).map(collapseWhitespace).filter(Boolean)) {
     const error = findMemberNameError(name, allNames);
     if (error !== null) return { isValid: false, error };
     allNames.push(name);

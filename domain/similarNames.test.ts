@@ -5,6 +5,7 @@ const MEMBER_NAMES = ['Sarah', 'Omar', 'Mohammed', 'Lina', 'Alexander', 'B', 'خ
 it.each([
   ['Sara', 'Sarah'],
   ['omer', 'Omar'],
+  ['Lnia', 'Lina'],
   ['Muhammad', 'Mohammed'],
   ['Alex', 'Alexander'],
   ['يوسيف', 'يوسف'],

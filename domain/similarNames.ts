@@ -26,6 +26,12 @@ function getConsonantKey(name: string): string {
     .replace(/h$/, '');
 }
 
+/** True for "mkie" and "mike". The edit distance counts a swap as 2 edits, which a short name does not allow. */
+function hasSwappedLetters(first: string, second: string): boolean {
+  const sortLetters = (name: string): string => [...name].sort().join('');
+  return distance(first, second) === 2 && sortLetters(first) === sortLetters(second);
+}
+
 /** Both names must be normalized. */
 function isSimilarName(first: string, second: string): boolean {
   if (detectLanguage(first, 'en') !== detectLanguage(second, 'en')) {
@@ -33,6 +39,7 @@ function isSimilarName(first: string, second: string): boolean {
   }
   const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
   if (shorter.length >= MIN_PREFIX_LENGTH && longer.startsWith(shorter)) return true;
+  if (hasSwappedLetters(first, second)) return true;
   return distance(first, second) <= Math.min(Math.floor(longer.length / CHARACTERS_PER_EDIT), MAX_EDIT_DISTANCE);
 }
 
