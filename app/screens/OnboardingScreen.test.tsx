@@ -90,3 +90,18 @@ describe('OnboardingScreen', () => {
     expect(await card.findByText('TND 7.500')).toBeOnTheScreen();
   });
 });
+
+it('clears the error of a savings goal when the income is raised above it', async () => {
+  await startOnboarding();
+  await pressButton('Continue');
+  await pressButton('Continue');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Savings goal/ }));
+  fireEvent.changeText(screen.getByLabelText('Save each month'), '600');
+  fireEvent.changeText(screen.getByLabelText('Expected monthly income'), '420');
+  await pressButton('Continue');
+  await screen.findByRole('alert');
+
+  fireEvent.changeText(screen.getByLabelText('Expected monthly income'), '4200');
+
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+});

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { Controller, useWatch, type FieldError } from 'react-hook-form';
+import { Controller, useWatch, type ControllerRenderProps, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { BudgetAmountField, BudgetFormError } from '../../../domain/budgetForm';
+import type { BudgetAmountField, BudgetFormError, BudgetFormValues } from '../../../domain/budgetForm';
 import type { BudgetFormApi } from '../../hooks/budget/useBudgetForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGroupedAmountText } from '../../hooks/useGroupedAmountText';
@@ -24,6 +24,12 @@ function translateError(t: TFunction, error: FieldError | undefined): string | u
     : t(`common.amountErrors.${code}`);
 }
 
+/** An edit clears the field's error, and the savings goal's, which also depends on the income. */
+function changeText(form: BudgetFormApi, field: ControllerRenderProps<BudgetFormValues>, text: string): void {
+  form.clearErrors([field.name, 'savingsGoalMonthly']);
+  field.onChange(text);
+}
+
 /** The main amount of a step, in large type. */
 export function BudgetAmountCard({ form, name, placeholder }: BudgetAmountProps & { placeholder?: string }): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +46,7 @@ export function BudgetAmountCard({ form, name, placeholder }: BudgetAmountProps 
             label={t(`budget.fields.${name}`)}
             value={field.value}
             placeholder={placeholder}
-            onChangeText={field.onChange}
+            onChangeText={(text) => changeText(form, field, text)}
             error={translateError(t, fieldState.error)}
           />
         </Card>
@@ -66,7 +72,7 @@ export function BudgetAmountInput({ form, name, hint }: BudgetAmountProps & { hi
           suffix={currencySymbol}
           inputMode="decimal"
           {...textProps}
-          onChangeText={field.onChange}
+          onChangeText={(text) => changeText(form, field, text)}
           error={translateError(t, fieldState.error)}
         />
       )}
@@ -91,7 +97,7 @@ export function SpendablePctInput({ form }: { form: BudgetFormApi }): ReactNode 
           inputMode="numeric"
           editable={!isDisabled}
           value={isDisabled ? '100' : field.value}
-          onChangeText={field.onChange}
+          onChangeText={(text) => changeText(form, field, text)}
           error={translateError(t, fieldState.error)}
         />
       )}
