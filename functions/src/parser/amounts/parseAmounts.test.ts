@@ -58,6 +58,7 @@ describe('a currency symbol as the decimal separator', () => {
 describe('"won"', () => {
   it.each([
     ['lunch 9000 won', ['expense']],
+    ['taxi 5000 won 9000 lunch', ['expense', 'expense']],
     ['won 9000 at bingo', ['income']],
     ['bet 2000 won 9000', ['expense', 'income']],
   ])('gives "%s" the intents %j', (text, intents) => {

@@ -1,4 +1,5 @@
 import type { Rejection } from '../entries/rejection';
+import { hasSharingMarker } from '../splits/findBeneficiary';
 import {
   containsAmount,
   containsRole,
@@ -95,6 +96,9 @@ function completeParticipants(previous: AnalyzedText, answer: AnalyzedText): str
   const namesPerson = (token: Token): boolean =>
     readKnownName(token) !== null || hasRole(token, 'everyone') || isUnknownWord(token);
   if (!answer.tokens.some(namesPerson) || answer.tokens.some(hasCategory)) return null;
+  // After "I paid 25 for Sarah's ticket", the answer "Sarah" does not say that the user shares the cost.
+  const listsSharers = hasSharingMarker(answer.tokens) || answer.tokens.filter(namesPerson).length > 1;
+  if (!listsSharers && !hasSharingMarker(previous.tokens)) return null;
   const isVague = (token: Token): boolean =>
     (token.number !== undefined && !token.money) || hasRole(token, 'person', 'halves');
   return `${replaceTokens(previous.text, previous.tokens.filter(isVague), '')}, split with ${answer.text}`;

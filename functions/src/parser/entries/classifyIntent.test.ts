@@ -45,7 +45,8 @@ describe('direction', () => {
 
   it.each([
     '45',
-    'withdrew 200 from the atm',
+    'deposited 200',
+    'دفعة العميل 60',
     'lent Sam 50',
     'my wife paid 50 for groceries',
     'اخوي زبطني ب 100',
@@ -74,4 +75,30 @@ describe('something from a person', () => {
   it('is income when the object is money', () => {
     expect(parseText('pocket money from dad 20')).toMatchObject({ intent: 'income', amount: 20 });
   });
+});
+
+describe('a noun that is spelled like a verb', () => {
+  it.each([
+    'استلمت دفعة 100',
+    'استلمت اول دفعه 100',
+    'جاتني دفعة أولى 80',
+    'دفعة من العميل 60',
+    'استرداد حجز الفندق 300',
+    'تم صرف الراتب 500',
+    'refund for my purchase 30',
+  ])('does not make "%s" an expense', (text) => {
+    expect(parseText(text).intent).toBe('income');
+  });
+
+  it.each(['دفعت دفعة أولى 500', 'دفعة السيارة 500'])('leaves "%s" an expense', (text) => {
+    expect(parseText(text).intent).toBe('expense');
+  });
+});
+
+it.each([
+  ['مصروف من ابوي 100', 'income'],
+  ['allowance from dad 20', 'income'],
+  ['مصروف لابني 20', 'expense'],
+])('logs the pocket money of "%s" as %s', (text, intent) => {
+  expect(parseText(text).intent).toBe(intent);
 });

@@ -10,6 +10,7 @@ import {
 } from '../token';
 import { correctCategoryTypos } from '../words/correctTypos';
 import { classifyByNouns, isExpenseItem, isPerson, type Direction } from './nounDirection';
+import { isOwnTransfer } from './ownTransfers';
 import type { Segment } from './splitSegments';
 import { classifyByVerb } from './verbDirection';
 
@@ -46,7 +47,9 @@ function hasUndirectedVerb({ tokens, amountIndex }: Segment): boolean {
 function isTerseEntry({ tokens, amountIndex, money }: Segment): boolean {
   // "add money 200" may be either direction.
   if (!tokens.some(isNoun)) return containsRole(tokens, 'logCommand') && !containsRole(tokens, 'payment');
-  if (hasUnknownVerb(tokens)) return false;
+  // "دفعة العميل 60" may be from the client or to the client.
+  const isUndirectedPayment = hasRole(tokens[0], 'payment') && containsRole(tokens, 'incomeSource');
+  if (isUndirectedPayment || hasUnknownVerb(tokens)) return false;
   if (containsRole(tokens, 'pricePrefix', 'logCommand')) return true;
   // Only the nouns count in a list such as "zorbs and glue for Maya 48".
   const isItemList = amountIndex === tokens.length - 1 && containsRole(tokens, 'beneficiaryMarker', 'conjunction');
@@ -72,13 +75,6 @@ function classifyByPrevious({ tokens }: Segment, previous: ClassifiedSegment): D
   }
   if (containsRole(previous.segment.tokens, 'sellVerb') || containsRole(tokens, 'sourceMarker')) return 'income';
   return tokens.some(isExpenseItem) && !hasIncomeHeading(previous.segment) ? 'expense' : 'unclear';
-}
-
-/** True for money that stays the user's: a withdrawal, a loan, a move to savings. */
-function isOwnTransfer(tokens: Tokens): boolean {
-  const isExplained = (token: Token): boolean =>
-    hasCategory(token) || hasRole(token, 'completedVerb', 'incomeNoun', 'incomeVerb');
-  return containsRole(tokens, 'ownTransfer', 'ownAccount') && !tokens.some(isExplained);
 }
 
 function classifyIntent(segment: Segment, previous: ClassifiedSegment | undefined): Direction {

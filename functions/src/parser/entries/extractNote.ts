@@ -46,7 +46,8 @@ function canPrecedeItem(tokens: Tokens, index: number): boolean {
   const token = tokens[index];
   if (endsNote(tokens, index)) return false;
   if (hasRole(token, 'conjunction', 'article', 'unit', 'genitive') || token?.term?.durationMinutes) return true;
-  return isArabic(token) && !token?.number ? hasCategory(token) : canBoundNote(tokens, index);
+  const isItem = hasCategory(token) || (hasRole(token, 'payment') && isNoteWord(token));
+  return isArabic(token) && !token?.number ? isItem : canBoundNote(tokens, index);
 }
 
 function findFirstIndex(tokens: Tokens, itemIndex: number): number {

@@ -55,6 +55,9 @@ function classifyIncomeNoun(tokens: Tokens): Direction {
 /** Returns the direction that the segment's nouns and prepositions give, or null when they give none. */
 export function classifyByNouns(segment: Segment): Direction | null {
   const { tokens } = segment;
+  if (containsRole(tokens, 'pocketMoney') && hasPersonAfter(tokens, 'sourceMarker')) {
+    return containsRole(tokens, 'incomeSource') || tokens.some(isExpenseItem) ? 'unclear' : 'income';
+  }
   if (containsRole(tokens, 'expenseNoun')) return 'expense';
   if (containsRole(tokens, 'incomeNoun')) return classifyIncomeNoun(tokens);
   if (isFromOtherParty(segment)) return hasUnknownObject(tokens) ? 'unclear' : 'income';

@@ -28,6 +28,7 @@ export function createRejection(reason: UnclearReason, tokens: Tokens): Rejectio
 /** Explains a message that holds no amount. */
 export function rejectWithoutAmount(rawTokens: Tokens): Rejection {
   const tokens = correctCategoryTypos(rawTokens);
+  if (containsRole(tokens, 'ranking')) return { reason: 'notUnderstood', isCertain: true, tokens: [] };
   const isOtherRequest = containsRole(
     tokens,
     'question',

@@ -2,6 +2,7 @@ import { isItem } from '../amounts/candidate';
 import { isMoneyVerb, isSeparator } from '../token';
 import { isRemark } from './detectRemarks';
 import { findRestraint, type Restraint } from './findRestraint';
+import { isInternalTransfer } from './ownTransfers';
 import { createRejection, type Rejection } from './rejection';
 import type { Segment } from './splitSegments';
 
@@ -11,7 +12,10 @@ function rejectSegment(restraint: Restraint, { tokens }: Segment): Rejection {
   return tokens.slice(0, -1).some(isSeparator) ? { ...rejection, isCertain: false } : rejection;
 }
 
-/** Drops plans, negations and balances. A segment without a verb continues the plan or negation before it. */
+/**
+ * Drops plans, negations, balances and internal transfers.
+ * A segment without a verb continues the plan or negation before it.
+ */
 export function selectCompletedSegments(segments: readonly Segment[]): Segment[] | Rejection {
   const completed: Segment[] = [];
   let firstRejection: Rejection | undefined;
@@ -23,8 +27,9 @@ export function selectCompletedSegments(segments: readonly Segment[]): Segment[]
     if (restraint === 'notUnderstood' && (segment.tokens.some(isItem) || isRemark(segment))) {
       return rejectSegment(restraint, segment);
     }
-    if (restraint === null) completed.push(segment);
-    else firstRejection ??= rejectSegment(restraint, segment);
+    const reason = restraint ?? (isInternalTransfer(segment.tokens) ? 'negation' : null);
+    if (reason === null) completed.push(segment);
+    else firstRejection ??= rejectSegment(reason, segment);
   }
   return completed.length === 0 && firstRejection ? firstRejection : completed;
 }

@@ -24,14 +24,21 @@ import { findSubject, isThirdPartyTransaction } from './verbSubject';
 /** A transfer verb with more tokens than this before the amount may have another object: "sent me to the store…". */
 const MAX_TRANSFER_DISTANCE = 8;
 
+/** False for a verbal noun that describes income: "refund for my purchase", "استرجعت مبلغ حجز الفندق". */
+function isUsedAsVerb(token: Token, index: number, tokens: Tokens): boolean {
+  const describesIncome =
+    hasRole(token, 'verbalNoun') && containsRole(tokens.slice(0, index), 'incomeVerb', 'incomeNoun');
+  return isMoneyVerb(token) && !describesIncome;
+}
+
 /** Returns the verb that governs the amount: the last one before it, else the first one after it. */
 function findVerbIndex({ tokens, amountIndex }: Segment): number {
-  const beforeIndex = tokens.slice(0, amountIndex).findLastIndex(isMoneyVerb);
+  const beforeIndex = tokens.slice(0, amountIndex).findLastIndex(isUsedAsVerb);
   if (beforeIndex !== -1) return beforeIndex;
   // In "taxi 40, got reimbursed", the verb describes a later event.
   const namesExpense = tokens.slice(0, amountIndex).some(isExpenseItem);
   if (namesExpense && containsRole(tokens, 'reimbursement', 'repayment', 'workCost')) return -1;
-  return tokens.findIndex(isMoneyVerb);
+  return tokens.findIndex(isUsedAsVerb);
 }
 
 /** "got 450 for the logo" is income; "got a haircut for 20" and "got 20 of gas" are expenses. */

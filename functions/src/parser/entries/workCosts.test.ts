@@ -10,6 +10,8 @@ describe('work costs', () => {
     ['taxi 40 will claim from company', [true]],
     ['تاكسي 40 الشركة هتحاسبني عليه', [true]],
     ['حبر للمكتب 30 ورح يرجعولي', [true]],
+    ['دفعت عشرين طباعة للعميل وبيرجعها لي', [true]],
+    ['printing 20, the client will pay it back', [true]],
     ['غدا 50 واخوي بيرجعلي', [false]],
     ['uber to work 12', [false]],
     ['تاكسي للشغل 40', [false]],

@@ -1,7 +1,8 @@
 import { SELF_NAME } from '../../../../domain/api/parseMessage';
 import type { Segment } from '../entries/splitSegments';
 import { containsRole, hasRole, isArabic, isMoneyVerb, isNoun, readKnownName, type Token, type Tokens } from '../token';
-import { findPayer } from './findPayer';
+import { findBeneficiary } from './findBeneficiary';
+import { findPayer, hasSecondPayer } from './findPayer';
 import { findNameList, readNameList } from './nameLists';
 
 function namesMember(tokens: Tokens): boolean {
@@ -17,6 +18,14 @@ function listsSharersAfterAmount(tokens: Tokens): boolean {
   if (hasRole(first, 'exceptMarker')) return second?.term?.memberName !== undefined && third === undefined;
   const names = readNameList(tokens, startIndex, { payerName: SELF_NAME, needsKnownName: true });
   return names.includes(SELF_NAME) && new Set(names).size > 2;
+}
+
+/** True for "I paid 25 for Sarah's ticket" and "Tom and I paid 80", which may not be the user's cost alone. */
+function isPaidForOrWithMember(tokens: Tokens): boolean {
+  const isPayment = tokens.some((token) => hasRole(token, 'payVerb') && !hasRole(token, 'chargeVerb'));
+  if (!isPayment || !namesMember(tokens) || containsRole(tokens, 'gratuity')) return false;
+  const payer = findPayer(tokens, false) ?? { name: SELF_NAME, index: -1 };
+  return hasSecondPayer(tokens, payer) || (findBeneficiary(tokens, payer) ?? SELF_NAME) !== SELF_NAME;
 }
 
 /** True when the tokens describe a cost that is shared with other people. */
@@ -38,6 +47,7 @@ export function isSplit(tokens: Tokens, memberNames: readonly string[]): boolean
 
   const payer = findPayer(tokens, false);
   if (payer && payer.name !== SELF_NAME) return !hasRole(tokens[payer.index + 2], 'selfObject');
+  if (isPaidForOrWithMember(tokens)) return true;
   // A group name that is also an ordinary word ("Work") needs the word "split".
   const isForGroup = ({ term }: Token, index: number): boolean =>
     term?.groupName !== undefined &&

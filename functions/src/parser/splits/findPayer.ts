@@ -2,6 +2,7 @@ import {
   containsRole,
   findIndexes,
   hasRole,
+  isMoneyVerb,
   isSeparator,
   isUnknownWord,
   readKnownName,
@@ -9,7 +10,7 @@ import {
   type Tokens,
 } from '../token';
 import type { Role } from '../vocabulary/role';
-import { canBeNewName } from './nameLists';
+import { canBeNewName, isName } from './nameLists';
 
 export interface Mention {
   name: string;
@@ -76,6 +77,19 @@ export function findPayer(tokens: Tokens, acceptsNewName: boolean): Mention | nu
   return openingName !== undefined && isSubject ? { name: openingName, index: 0 } : null;
 }
 
+/** True for "Tom and Jess paid" and "paid by Tom and Jess", but not for "split with Tom and Jess paid". */
+export function hasSecondPayer(tokens: Tokens, { index }: Mention): boolean {
+  if (isMoneyVerb(tokens[index - 1])) {
+    const startsClause = isMoneyVerb(tokens[index + 3]) || hasRole(tokens[index + 3], 'absence', 'debt', 'split');
+    return hasRole(tokens[index + 1], 'conjunction') && readKnownName(tokens[index + 2]) !== null && !startsClause;
+  }
+  const clauseStart = tokens.slice(0, index).findLastIndex((token) => hasRole(token, 'separator', 'sentenceBreak')) + 1;
+  const followsSharers = containsRole(tokens.slice(clauseStart, index), ...SHARING_ROLES);
+  const opensClause = index - 2 === clauseStart;
+  const isOtherName = opensClause ? isName(tokens, index - 2) : readKnownName(tokens[index - 2]) !== null;
+  return hasRole(tokens[index - 1], 'conjunction') && isOtherName && !followsSharers;
+}
+
 /** Returns the index of the first token after `startIndex` that is not a separator or a copula: "sorry, it was Jun". */
 function findContentIndex(tokens: Tokens, startIndex: number): number {
   return tokens.findIndex((token, index) => index > startIndex && !isSeparator(token) && !hasRole(token, 'copula'));
@@ -85,8 +99,7 @@ function findContentIndex(tokens: Tokens, startIndex: number): number {
 function findCorrectedPayerIndex(tokens: Tokens, payerIndex: number): number {
   const markerIndex = tokens.findLastIndex((token, index) => {
     if (index <= payerIndex || !hasRole(token, 'correction', 'hesitation')) return false;
-    const nameIndex = findContentIndex(tokens, index);
-    return readKnownName(tokens[nameIndex]) !== null || canBeNewName(tokens, nameIndex);
+    return isName(tokens, findContentIndex(tokens, index));
   });
   if (markerIndex === -1) return -1;
   const nameIndex = findContentIndex(tokens, markerIndex);

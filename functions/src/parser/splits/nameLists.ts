@@ -26,6 +26,11 @@ export function canBeNewName(tokens: Tokens, index: number): boolean {
   return isUnknownWord(token) || isInitial(token) || isCapitalizedNoun;
 }
 
+/** True when the token at `index` is a member, the user, or a possible new name. */
+export function isName(tokens: Tokens, index: number): boolean {
+  return readKnownName(tokens[index]) !== null || canBeNewName(tokens, index);
+}
+
 /** An unknown Arabic word keeps the "و" that joins it to the previous word, because no lexicon entry splits it. */
 export function hasAttachedConjunction(token: Token): boolean {
   return token.key.startsWith('و') && token.key.length > 3;

@@ -135,3 +135,28 @@ describe('name lists', () => {
     expect(response).toMatchObject({ sharedBy: ['Me', 'Lucas'] });
   });
 });
+
+describe('two payers', () => {
+  it.each([
+    ['Sam and Mary Ann paid 80 for dinner', ENGLISH_MEMBERS],
+    ['Sam and I paid 80 for dinner', ENGLISH_MEMBERS],
+    ['dinner 80 paid by Sam and Mary Ann', ENGLISH_MEMBERS],
+    ['عبدالله ومنى دفعوا 80 عشا', ARABIC_MEMBERS],
+  ])('asks about "%s"', (text, members) => {
+    expect(parseText(text, members)).toMatchObject({ unclearReason: 'unclearParticipants' });
+  });
+});
+
+describe('a corrected sharer', () => {
+  it.each([
+    ['dinner 40 split with Sam, sorry, Jun', ENGLISH_MEMBERS, 'Jun'],
+    ['عشا 40 قسمها مع عبدالله، قصدي منى', ARABIC_MEMBERS, 'منى'],
+  ])('replaces the first name of "%s"', (text, members, name) => {
+    expect(parseText(text, members)).toMatchObject({ sharedBy: ['Me', name] });
+  });
+
+  it('is not a name that is added with "too"', () => {
+    const { sharedBy } = parseText('dinner 40 split with Sam, actually Mary Ann too', ENGLISH_MEMBERS);
+    expect(sharedBy).toEqual(['Me', 'Sam', 'Mary Ann']);
+  });
+});

@@ -1,6 +1,8 @@
 import { SELF_NAME, type ParsedEntry } from '../../../../domain/api/parseMessage';
 import { containsRole, discardToken, hasCategory, hasRole, isNoun, type Token, type Tokens } from '../token';
-import { applyPayerCorrection, findPayer, listMentions, type Mention } from './findPayer';
+import { applySharerCorrection } from './applySharerCorrection';
+import { findBeneficiary } from './findBeneficiary';
+import { applyPayerCorrection, findPayer, hasSecondPayer, listMentions, type Mention } from './findPayer';
 import { findNameList, readNameList } from './nameLists';
 
 export type Participants = Pick<ParsedEntry, 'sharedBy' | 'excludeNames' | 'groupName'> & { payer: string };
@@ -57,10 +59,32 @@ function hasUnnamedCompanion(tokens: Tokens): boolean {
   return isWithPerson && !containsRole(tokens, 'everyone');
 }
 
+/** True for "Jess paid for my lunch and Tom's", whose "my" is in no name list. */
+function isPartlyForSelf(tokens: Tokens): boolean {
+  const isForSelf = (token: Token, index: number): boolean =>
+    hasRole(token, 'selfPossessive') && hasRole(tokens[index - 1], 'onBehalfMarker');
+  return !containsRole(tokens, 'split', 'halves', 'amongMarker', 'everyone', 'us') && tokens.some(isForSelf);
+}
+
+/** A cost that was paid for another member may be a gift, unless the text says that it is owed. */
+function isOwedByBeneficiary(tokens: Tokens, beneficiary: string): boolean {
+  if (containsRole(tokens, 'negator', 'gratuity', 'person')) return false;
+  return beneficiary === SELF_NAME || containsRole(tokens, 'debt', 'repayment');
+}
+
 /** Returns who paid and who shares, or null when the text does not determine them. */
 export function resolveParticipants(rawTokens: Tokens, memberNames: readonly string[]): Participants | null {
-  const tokens = applyPayerCorrection(rawTokens);
+  const tokens = applySharerCorrection(applyPayerCorrection(rawTokens));
   const payer = findPayer(tokens, true) ?? { name: SELF_NAME, index: -1 };
+  if (hasSecondPayer(tokens, payer)) return null;
+  const groupName = tokens.find((token) => token.term?.groupName !== undefined)?.term?.groupName ?? null;
+  const beneficiary = findBeneficiary(tokens, payer);
+  if (beneficiary !== null) {
+    const isDebt = beneficiary !== payer.name && isOwedByBeneficiary(tokens, beneficiary);
+    return isDebt ? { payer: payer.name, sharedBy: [beneficiary], excludeNames: [], groupName } : null;
+  }
+  if (payer.name !== SELF_NAME && isPartlyForSelf(tokens)) return null;
+
   const excludeNames = listExcludedNames(tokens, payer.name);
   const listedNames = [...new Set(listSharers(tokens, payer, excludeNames))];
   const headCount = findHeadCount(tokens);
@@ -68,7 +92,6 @@ export function resolveParticipants(rawTokens: Tokens, memberNames: readonly str
   const isPairWithSelf = listedNames.length === 0 && headCount === 2 && payer.name !== SELF_NAME;
   const sharedBy = isPairWithSelf ? [payer.name, SELF_NAME] : listedNames;
   const sharerCount = sharedBy.length > 0 ? sharedBy.length : memberNames.length - excludeNames.length;
-  const groupName = tokens.find((token) => token.term?.groupName !== undefined)?.term?.groupName ?? null;
   if (headCount !== null && headCount !== sharerCount) return null;
   if (sharedBy.length === 0 && hasUnnamedCompanion(tokens)) return null;
   return { payer: payer.name, sharedBy, excludeNames, groupName };

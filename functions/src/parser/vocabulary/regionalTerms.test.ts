@@ -17,3 +17,7 @@ describe('regional terms', () => {
     }
   );
 });
+
+it.each(['يانسون 3', 'يوغرت 2', 'يخنة 5', 'ياميش 40'])('reads "%s" as an item, not a present-tense verb', (text) => {
+  expect(parseText(text).intent).toBe('expense');
+});

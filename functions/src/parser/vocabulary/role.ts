@@ -82,10 +82,12 @@ type DirectionRole =
   | 'incomeNoun' // "bonus".
   | 'paidWork' // Income for it is filed under salary: "project".
   | 'expenseNoun' // "expense".
+  | 'pocketMoney' // An `expenseNoun` that is income when it is from a person: "مصروف".
   | 'charge' // Receiving one is an expense: "bill".
   | 'gratuity' // Getting one is income: "tip".
   | 'ownTransfer' // Neither income nor an expense: "withdrew".
   | 'ownAccount' // "savings".
+  | 'internalTransfer' // An `ownTransfer` or `ownAccount` that involves no other party: "ATM".
   | 'payment' // Income when it is "from" someone: "transfer".
   | 'objectPronoun' // Refers to goods that were already named, alone or attached to a verb: "it", "خدتها".
   | 'selfObject' // "me".
@@ -137,6 +139,10 @@ type SplitRole =
   | 'partOfAmount' // "of it".
   | 'self' // "I".
   | 'payerPronoun' // "him".
+  | 'selfPossessive' // "my".
+  | 'payerPossessive' // "his".
+  | 'reflexive' // "himself".
+  | 'onBehalfMarker' // Introduces the person whose cost was paid: "for", "عن".
   | 'givenName' // An ordinary word that is also a name, and so can be a new member: "bill".
   | 'us'
   | 'everyone'
@@ -158,10 +164,14 @@ type ChatRole =
   | 'presentReference' // "it's".
   | 'remaining'
   | 'budget' // "daily limit".
+  | 'monthBudget' // In a question with no period, refers to the month: "over budget".
   | 'budgetChange' // "raise".
   | 'savings' // "saved".
   | 'affordability'
   | 'debt'
+  | 'categoryName' // Names a whole category, and not an item in it: "dining".
+  | 'detailQuestion' // Asks for something other than a sum: "when did".
+  | 'ranking' // Asks for the largest entry or category, which no action answers: "the most".
   | 'report' // "summary".
   | 'greeting'
   | 'thanks'

@@ -1,4 +1,14 @@
-import { hasCategory, hasRole, isMoneyVerb, isUnknownWord, joinTokens, type Token, type Tokens } from '../token';
+import {
+  containsRole,
+  findClauseBounds,
+  hasCategory,
+  hasRole,
+  isMoneyVerb,
+  isUnknownWord,
+  joinTokens,
+  type Token,
+  type Tokens,
+} from '../token';
 import { matchPhrase, mergeDefinitions, VOCABULARY, type Lexicon, type PhraseMatch } from './lexicon';
 import { ARABIC_ARTICLE } from './wordForms';
 
@@ -69,13 +79,25 @@ function isNumeral(token: Token | undefined): boolean {
   return token?.kind === 'digits' || token?.term?.value !== undefined;
 }
 
-/** Keeps one meaning of a currency that is also a verb: "5000 won", but "won 50" and "bet 20 won 50". */
+/** Keeps one meaning of a currency that is also a verb: "5000 won 9000 lunch", but "won 50" and "bet 20 won 50". */
 function disambiguateCurrency(token: Token, index: number, tokens: Tokens): Token {
   if (!token.term?.currencies || !isMoneyVerb(token)) return token;
   const { currencies, ...verbTerm } = token.term;
   const next = tokens[index + 1];
-  const isCurrency = isNumeral(tokens[index - 1]) && !isNumeral(next) && !next?.term?.currencies;
-  return { ...token, term: isCurrency ? { currencies } : verbTerm };
+  const item = tokens[index + 2];
+  // The `fun` category holds games, which are the source of a prize: "won 50 poker".
+  const isNextAmountPrice = hasCategory(item) && item?.term?.category !== 'fun';
+  const hasObject = isNumeral(next) ? !isNextAmountPrice : next?.term?.currencies !== undefined;
+  return { ...token, term: isNumeral(tokens[index - 1]) && !hasObject ? { currencies } : verbTerm };
+}
+
+/** Keeps only the noun of a word that normalizes to a verb too: "دفعة" is a payment, and "دفعه" can be "he paid it". */
+function disambiguatePayment(token: Token, index: number, tokens: Tokens): Token {
+  if (!hasRole(token, 'payment') || !isMoneyVerb(token)) return token;
+  const precedingTokens = tokens.slice(findClauseBounds(tokens, index).start, index);
+  const isObject = containsRole(precedingTokens, 'incomeVerb', 'getVerb', 'transferVerb', 'arrivalVerb');
+  const hasSource = index === 0 && hasRole(tokens[index + 1], 'sourceMarker');
+  return token.text.includes('ة') || isObject || hasSource ? { ...token, term: { roles: ['payment'] } } : token;
 }
 
 /** Reads "niamhs taxi" as a member's possessive. With no item after it, "Lucas" is not the member Luca. */
@@ -98,5 +120,6 @@ export function matchTerms(words: Tokens, context: Lexicon): Token[] {
   return tokens
     .filter((token) => !isNoise(token))
     .map(disambiguateCurrency)
+    .map(disambiguatePayment)
     .map((token, index, terms) => matchBarePossessive(token, terms[index + 1], context));
 }

@@ -5,10 +5,10 @@ const OBJECT_SUFFIXES = ['ه', 'ها', 'هم', 'و'];
 const BUY_VERBS_WITH_OBJECT = combineAffixes(['اشتريت', 'شريت', 'جبت'], OBJECT_SUFFIXES);
 const GET_VERBS_WITH_OBJECT = combineAffixes(['اخذت', 'اخدت', 'خدت', 'خذت', 'خذيت', 'خديت'], OBJECT_SUFFIXES);
 /** "will pay me back", with the future prefix of any dialect or with none. */
-const FUTURE_REPAYMENTS = combineAffixes(
-  combineAffixes(['', 'ب', 'ه', 'ح', 'س'], ['ي', 'ت']),
-  'رجعلي رجعولي ردلي ردولي دفعلي دفعولي حاسبني حاسبوني عوضني عوضوني صرفلي صرفولي'.split(' ')
-);
+const FUTURE_REPAYMENTS = combineAffixes(combineAffixes(['', 'ب', 'ه', 'ح', 'س'], ['ي', 'ت']), [
+  ...'رجعلي رجعولي ردلي ردولي دفعلي دفعولي حاسبني حاسبوني عوضني عوضوني صرفلي صرفولي'.split(' '),
+  ...combineAffixes(['رجع', 'رد'], ['ه', 'ها', 'هم', 'هولي', 'هالي', 'هملي']),
+]);
 
 export const ARABIC_DIRECTION: TermTable = [
   {
@@ -84,6 +84,8 @@ export const ARABIC_DIRECTION: TermTable = [
       morattab, moratab`,
   },
   { category: 'salary', terms: `قبضت, تخلصت` },
+  // Here "صرف" is the noun "disbursement", and not the verb "he spent".
+  { roles: ['incomeNoun'], category: 'salary', terms: `صرف راتب, صرف مرتب, صرف معاش, صرف مكافاة` },
   {
     roles: ['incomeNoun'],
     terms: `دخل, ايراد, ارباح, ربح, مكسب, عائد, عوائد, فوائد, توزيعات, كاش باك, كاشباك, استرداد, استرجاع, مرتجع,
@@ -92,10 +94,11 @@ export const ARABIC_DIRECTION: TermTable = [
       نهاية الخدمة, بيعة, تعويض, حوالة واردة`,
   },
   { roles: ['expenseNoun'], terms: `مصروف, مصاريف, مصروفات, مصاريفي, مصروفي, نفقات, رسوم, صرفية` },
+  { roles: ['pocketMoney'], terms: `مصروف, مصروفي, المصروف, مصاريف` },
   { roles: ['charge'], terms: `فاتورة, فواتير, مخالفة, غرامة, طلبية, اوردر, رسوم, طرد, شحنة` },
   {
     roles: ['ownTransfer'],
-    terms: `سحبت, استلفت, تسلفت, سلفة, اقترضت, سلفت, اقرضت, سلفني, تدينت, دينت, اودعت, استثمرت, اخذت قرض, اخدت قرض, خدت قرض,
+    terms: `سحبت, سحب نقدي, استلفت, تسلفت, سلفة, اقترضت, سلفت, اقرضت, سلفني, تدينت, دينت, اودعت, استثمرت, اخذت قرض, اخدت قرض, خدت قرض,
       نزل القرض`,
   },
   { roles: ['selfObject'], terms: `لي, ليا, لنا, الي انا` },
@@ -112,7 +115,7 @@ export const ARABIC_DIRECTION: TermTable = [
   },
   {
     roles: ['employer'],
-    terms: `شركة, شغل, دوام, مدير, عمل, مكتب, جهة عمل, عميل`,
+    terms: `شركة, شغل, دوام, مدير, عمل, مكتب, جهة عمل, عميل, عميلة, زبون, زبونة`,
   },
   {
     roles: ['employee'],
@@ -143,7 +146,14 @@ export const ARABIC_DIRECTION: TermTable = [
   { roles: ['allEntries', 'stopword'], terms: `كلها, كلهم, كله` },
   { roles: ['gratuity'], terms: `بقشيش, اكرامية, هدية, نقوط` },
   { roles: ['ownAccount'], terms: `صراف, الصراف, ادخار, الادخار, التوفير, الحصالة, حسابي, المدخرات` },
-  { roles: ['payment'], terms: `تحويل, حوالة, دفعة, فلوس, مصاري, مبلغ, شيك, انستاباي, فودافون كاش, كليك` },
+  {
+    roles: ['internalTransfer'],
+    terms: `سحبت, سحب نقدي, صراف, الصراف, ادخار, الادخار, التوفير, الحصالة, المدخرات`,
+  },
+  {
+    roles: ['payment'],
+    terms: `تحويل, حوالة, دفعة, الدفعة, دفعات, فلوس, مصاري, مبلغ, شيك, انستاباي, فودافون كاش, كليك`,
+  },
   { roles: ['paidWork'], terms: `مشروع, بروجكت, فريلانس, فري لانس, عمل حر, شغل حر, عميل, اتعابي` },
   { roles: ['thirdPerson'], terms: `حول, ارسل, بعث, طرش, صيفط, دز` },
 ];

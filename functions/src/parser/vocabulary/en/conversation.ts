@@ -18,6 +18,10 @@ export const ENGLISH_CONVERSATION: TermTable = [
   },
   { roles: ['self'], terms: `i, me, myself, i've, ive, mine` },
   { roles: ['payerPronoun'], terms: `he, she, him, her, himself, herself` },
+  { roles: ['selfPossessive'], terms: `my, my share, my half, my part, my portion` },
+  { roles: ['payerPossessive'], terms: `his, her, hers` },
+  { roles: ['reflexive'], terms: `himself, herself` },
+  { roles: ['onBehalfMarker'], terms: `for, on behalf of` },
   { roles: ['us'], terms: `us` },
   {
     roles: ['everyone'],
@@ -40,7 +44,7 @@ export const ENGLISH_CONVERSATION: TermTable = [
   { roles: ['headCount'], terms: `ways, way, of us, people` },
   {
     roles: ['repayment'],
-    terms: `back, paid back, paid me back, pay me back, paying me back, pays me back, repaid, settled, settled up,
+    terms: `back, paid back, paid me back, pay me back, paying me back, pays me back, pay it back, repaid, settled, settled up,
       squared up, returned, reimbursed, owed`,
   },
   { roles: ['transferVerb'], terms: `paid back, repaid` },
@@ -64,7 +68,7 @@ export const ENGLISH_CONVERSATION: TermTable = [
   { roles: ['copula'], terms: `that was, it was, that is, that one was, last one was, this was` },
   {
     roles: ['remaining'],
-    terms: `left, remaining, remain, remains, balance, bal, allowance, over budget, on track, how am i doing`,
+    terms: `left, remaining, remain, remains, balance, bal, allowance, on track, how am i doing`,
   },
   {
     roles: ['affordability'],
@@ -75,7 +79,12 @@ export const ENGLISH_CONVERSATION: TermTable = [
     roles: ['budget', 'statement'],
     terms: `budget, limit, daily cap, spending cap, spending limit, savings goal, saving goal`,
   },
-  { roles: ['budget', 'remaining'], terms: `my budget, daily budget, daily limit, daily allowance` },
+  { roles: ['budget', 'remaining'], terms: `daily budget, daily limit, daily allowance` },
+  {
+    roles: ['monthBudget', 'remaining'],
+    terms: `my budget, over budget, under budget, within budget, monthly budget`,
+  },
+  { roles: ['budget'], terms: `my budget, monthly budget` },
   {
     roles: ['budgetChange'],
     terms: `set, reset, adjust, raise, increase, lower, reduce, decrease, create, make, change, update, edit`,
@@ -87,6 +96,16 @@ export const ENGLISH_CONVERSATION: TermTable = [
     roles: ['appCommand'],
     terms: `search, find, list, export, show me, alert me, notify me, warn me`,
   },
+  {
+    roles: ['categoryName'],
+    terms: `groceries, grocery, dining, food, eating out, restaurant, transport, transportation, bill, bills, shopping,
+      health, healthcare, fun, entertainment, salary, wage, wages, paycheck, other`,
+  },
+  {
+    roles: ['detailQuestion'],
+    terms: `how many, when did, when is, where did, where is, why, who, which, which one, more, than, last, daily`,
+  },
+  { roles: ['ranking'], terms: `biggest expense, largest expense, biggest purchase, top expense, the most` },
   { roles: ['report'], terms: `show, show me, summary, report, breakdown, overview, stats` },
   {
     roles: ['greeting'],

@@ -3,7 +3,7 @@ import type { TermTable } from '../termTable';
 export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['payVerb'],
-    terms: `spent, spend, spending, spnt, spnet, sepnt, paid, payed, piad, pay, paying, blew, dropped, splurged,
+    terms: `spent, spend, spending, spnt, spnet, sepnt, paid, payed, piad, pay, paying, blew, blow on, blown on, dropped, splurged,
       wasted, shelled out, forked out, forked over, coughed up, covered, fronted, chipped in, donated, tipped, lost,
       cost, cost me, cost us, set me back, ran me, charged, charged me, charged us, got charged, was charged, billed,
       billed me, got billed, fined, fined me, got fined, debited, deducted, went out, came out, settled, had to pay,
@@ -60,13 +60,13 @@ export const ENGLISH_DIRECTION: TermTable = [
       babysitting money, tutoring money, gift money, eid money, christmas money, rental income, child benefit,
       social security, unemployment, universal credit, centrelink, jobseeker, disability, stimulus, tax credit,
       bursary, financial aid, honorarium, adsense, ad revenue, affiliate, referral, capital gains, proceeds,
-      settlement, compensation, eidi, eidiya, eidiyah, pocket money from, red packet, jackpot, credit alert, windfall, sale of, etsy sale,
+      settlement, compensation, eidi, eidiya, eidiyah, pocket money from, allowance from, red packet, jackpot, credit alert, windfall, sale of, etsy sale,
       ebay sale, vinted sale, garage sale earnings, rent from, client payment, benefits, money in, sales,
       deposit back, consulting`,
   },
   {
     roles: ['expenseNoun'],
-    terms: `expense, spending, money out, interest charge, card interest, loan interest, income tax, late fee,
+    terms: `expense, expenses, spending, money out, interest charge, card interest, loan interest, income tax, late fee,
       sales tax, contribution, tips for`,
   },
   {
@@ -93,7 +93,10 @@ export const ENGLISH_DIRECTION: TermTable = [
     terms: `client, customer, tenant, lodger, buyer, boss, employer, company, work, job, government, bank, irs, hmrc,
       upwork, fiverr`,
   },
-  { roles: ['employer'], terms: `boss, employer, company, work, office, job, hr, finance, firm, manager, client` },
+  {
+    roles: ['employer'],
+    terms: `boss, employer, company, work, office, job, hr, finance, firm, manager, client, customer`,
+  },
   {
     roles: ['employee'],
     terms: `maid, nanny, housekeeper, cleaner, driver, gardener, babysitter, cook, helper, employee, staff, worker`,
@@ -128,6 +131,10 @@ export const ENGLISH_DIRECTION: TermTable = [
   {
     roles: ['ownAccount'],
     terms: `atm, savings, savings account, checking, my account, in my account, emergency fund, aside, piggy bank`,
+  },
+  {
+    roles: ['internalTransfer'],
+    terms: `withdrew, withdraw, withdrawal, atm, savings, savings account, emergency fund, piggy bank`,
   },
   {
     roles: ['payment'],
