@@ -94,6 +94,8 @@ export const chatActionSchema = z.discriminatedUnion('kind', [
     kind: z.literal('totalQuery'),
     type: z.enum(TRANSACTION_TYPES),
     category: z.string().nullable(),
+    /** An item or merchant to find in the entries' notes. It replaces `category` as the filter. */
+    note: z.string().max(MAX_NOTE_LENGTH).nullish(),
     period: totalPeriodSchema,
   }),
   z.object({ kind: z.literal('savingsQuery'), period: totalPeriodSchema }),

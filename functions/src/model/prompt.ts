@@ -28,7 +28,7 @@ action: a request that logs nothing. Set kind and its fields; the other fields a
 - undo: remove an entry; note is the item that names it, or null for the last one.
 - correction: change an entry's amount, date, time, category or excluded; note as for undo.
 - remainingQuery: what is left; period is today, tomorrow or month.
-- totalQuery: how much; type (expense or income), category or null, period (today, yesterday, week, lastWeek, month, lastMonth).
+- totalQuery: a sum, not a ranking or a group's; type (expense or income), category or null, note (an item or shop) or null, period (today, yesterday, week, lastWeek, month, lastMonth).
 - savingsQuery: how much was saved; period as for totalQuery.
 - affordabilityQuery: can the user afford amount.
 - debtQuery: who owes whom.
@@ -36,7 +36,7 @@ action: a request that logs nothing. Set kind and its fields; the other fields a
 - repayment: one member paid another back; fromName, toName, amount or null, date.
 - smallTalk: topic is greeting, thanks or help.
 
-unclearReason: for a plan, a price remark, another person's purchase, a negation, a range, any item with no amount, a currency other than "currency", or any doubt. Asking is better than logging a wrong figure. One of: ${UNCLEAR_REASONS.join(', ')}.`;
+unclearReason: for a plan, a price remark, another person's purchase, two payers, a negation (or a withdrawal or move to savings), a range, any item with no amount, a currency other than "currency", or any doubt. Asking is better than logging a wrong figure. One of: ${UNCLEAR_REASONS.join(', ')}.`;
 
 function formatSentAt(now: ZonedNow): string {
   const { date, time } = getLocalNow(now);

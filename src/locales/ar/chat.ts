@@ -131,6 +131,9 @@ export default {
     expenseCategoryTotal: 'صرفت {{period}} {{amount}} في فئة {{category}}.',
     incomeTotal: 'وصلك {{period}} {{amount}}.',
     incomeCategoryTotal: 'وصلك {{period}} {{amount}} في فئة {{category}}.',
+    expenseNoteTotal: 'صرفت {{period}} {{amount}} في عمليات تذكر «{{note}}».',
+    incomeNoteTotal: 'وصلك {{period}} {{amount}} في عمليات تذكر «{{note}}».',
+    noNoteMatch: 'لم أجد {{period}} عملية تذكر «{{note}}». جرّب كلمة أخرى أو اسم فئة.',
     periods: {
       today: 'اليوم',
       yesterday: 'أمس',

@@ -130,6 +130,9 @@ export default {
     expenseCategoryTotal: 'You spent {{amount}} on {{category}} {{period}}.',
     incomeTotal: 'You received {{amount}} {{period}}.',
     incomeCategoryTotal: 'You received {{amount}} as {{category}} {{period}}.',
+    expenseNoteTotal: 'You spent {{amount}} {{period}} on entries that mention “{{note}}”.',
+    incomeNoteTotal: 'You received {{amount}} {{period}} in entries that mention “{{note}}”.',
+    noNoteMatch: 'I found nothing that mentions “{{note}}” {{period}}. Try another word, or a category.',
     periods: {
       today: 'today',
       yesterday: 'yesterday',

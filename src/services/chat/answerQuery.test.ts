@@ -113,6 +113,25 @@ it('totals "other", which holds its entries, when the category was removed', asy
   expect(reply.text).toBe('You spent $12.50 on Other this month.');
 });
 
+describe('a total with a note', () => {
+  const action = { kind: 'totalQuery', type: 'expense', category: 'dining', note: 'coffee', period: 'month' };
+
+  it('sums the entries of every category that mention it', async () => {
+    const chat = await createTestChat();
+    await addTransaction(chat.session, { categoryId: 'dining', note: 'Iced coffee', amount: createAmount(4) });
+    await addTransaction(chat.session, { categoryId: 'groceries', note: 'Coffee', amount: createAmount(9) });
+    await addTransaction(chat.session, { categoryId: 'dining', note: 'Lunch' });
+
+    const reply = await chat.send('how much on coffee', respondWithAction(action));
+
+    expect(reply.text).toBe('You spent $13 this month on entries that mention “coffee”.');
+  });
+
+  it('gives no figure when no entry mentions it', async () => {
+    expect(await askAfterSpending(20, action)).toContain('I found nothing that mentions “coffee”');
+  });
+});
+
 it('sends no ledger data with a question', async () => {
   const chat = await createTestChat({ settings: createDailyCapSettings(50) });
   await addTransaction(chat.session, { note: 'private' });

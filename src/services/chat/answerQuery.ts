@@ -4,6 +4,7 @@ import type { ActiveBudgetStatus } from '../../../domain/budget';
 import { toLocalDate } from '../../../domain/calendar';
 import { OTHER_CATEGORY_ID } from '../../../domain/category';
 import type { ReplyDraft } from '../../../domain/chat';
+import { matchesNote } from '../../../domain/conversation';
 import { createAmount, sumAmounts, type Amount } from '../../../domain/money';
 import { getPeriodRange } from '../../../domain/queryPeriod';
 import type { Transaction } from '../../../domain/transaction';
@@ -78,10 +79,24 @@ function listPeriodTransactions(
   return listTransactions(executor, getPeriodRange(period, toLocalDate(new Date(queued.nowIso)), firstWeekday));
 }
 
-export async function answerTotalQuery(
+/** Totals the entries of every category whose note has the words of `note`. */
+async function answerNoteTotal(
   context: MessageContext,
-  { type, period, category: categoryKey }: TotalQuery
+  { type, period }: TotalQuery,
+  note: string
 ): Promise<ReplyDraft> {
+  const { t, formatMoney } = context;
+  const amounts = (await listPeriodTransactions(context, period))
+    .filter((entry) => entry.type === type && matchesNote(note, entry.note))
+    .map(({ amount }) => amount);
+  const values = { note, amount: formatMoney(sumAmounts(amounts)), period: t(`chat.answer.periods.${period}`) };
+  return createNeutralReply(t(amounts.length > 0 ? `chat.answer.${type}NoteTotal` : 'chat.answer.noNoteMatch', values));
+}
+
+export async function answerTotalQuery(context: MessageContext, query: TotalQuery): Promise<ReplyDraft> {
+  const { type, period, category: categoryKey, note } = query;
+  if (note) return answerNoteTotal(context, query, note);
+
   const { categories, language, t } = context;
   // The entries of a removed category are in "other".
   const category =

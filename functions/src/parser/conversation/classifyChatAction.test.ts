@@ -9,6 +9,10 @@ describe('questions', () => {
     ["What's left today?", 'today'],
     ['how much can I spend', 'today'],
     ['كم باقي من ميزانية الشهر', 'month'],
+    ['what is my budget?', 'month'],
+    ['am I over budget?', 'month'],
+    ['هل تجاوزت الميزانية؟', 'month'],
+    ["what's my daily budget", 'today'],
     ['whats my budget tomorrow', 'tomorrow'],
     ['how much can I spend tomorrow', 'tomorrow'],
     ['كم أقدر أصرف غدًا؟', 'tomorrow'],
@@ -25,6 +29,24 @@ describe('questions', () => {
     ['كم صرفت على المطاعم هالأسبوع؟', 'expense', 'dining', 'week'],
   ])('reads "%s" as a total', (text, type, category, period) => {
     expect(parseAction(text)).toEqual({ kind: 'totalQuery', type, category, period });
+  });
+
+  it.each([
+    ['how much did I spend on coffee last month', 'coffee'],
+    ['how much did I spend at chipotle', 'chipotle'],
+    ['كم صرفت على القهوة', 'القهوة'],
+  ])('filters the total of "%s" by note', (text, note) => {
+    expect(parseAction(text)).toMatchObject({ kind: 'totalQuery', category: 'dining', note });
+  });
+
+  it.each([
+    'how much did we spend on the Lisbon trip?',
+    'whats my biggest expense',
+    'what was my last expense',
+    'how much on coffee and taxis',
+    'وش اكثر شي صرفت عليه',
+  ])('gives no total for "%s", which a sum does not answer', (text) => {
+    expect(parseAction(text)).toBeUndefined();
   });
 
   it('gives no total for a period that the app cannot answer', () => {

@@ -1,5 +1,4 @@
 import type { ChatAction } from '../../../../domain/api/parseMessage';
-import { findNamedCategory } from '../entries/classifyCategory';
 import type { LocalDateTime } from '../timeZone';
 import {
   containsAmount,
@@ -13,29 +12,17 @@ import {
   type Token,
   type Tokens,
 } from '../token';
-import type { Definition } from '../vocabulary/termTable';
+import { findPeriod, hasUnsupportedFilter, isAsked } from './questions';
 import { readCorrection, readUndo } from './readEntryChange';
 import { readRepayment } from './readRepayment';
+import { readTotalQuery } from './readTotalQuery';
 
 const SMALL_TALK_TOPICS = ['help', 'thanks', 'greeting'] as const;
-
-function isAsked(tokens: Tokens): boolean {
-  return containsRole(tokens, 'question', 'questionMark', 'report');
-}
 
 function readAffordabilityQuery(tokens: Tokens): ChatAction | null {
   const [amount, ...otherAmounts] = listAmounts(tokens);
   const isQuery = containsRole(tokens, 'affordability') && amount !== undefined && otherAmounts.length === 0;
   return isQuery ? { kind: 'affordabilityQuery', amount } : null;
-}
-
-/** True for a period or a subject that a total cannot be filtered by: "in December", "this year", "on theremins". */
-function hasUnsupportedFilter(tokens: Tokens, category: string | null): boolean {
-  return tokens.some((token, index) => {
-    const isPeriod = (token.dateTime ?? token.number ?? token.term?.month) !== undefined || hasRole(token, 'unit');
-    const isSubject = isUnknownWord(token) && hasRole(tokens[index - 1], 'purposeMarker');
-    return (isPeriod && token.term?.period === undefined) || (isSubject && category === null);
-  });
 }
 
 /** Reads "set my budget to 60", "my budget is 60" and "how do I change my budget". */
@@ -53,16 +40,13 @@ function readBudgetChange(tokens: Tokens): ChatAction | null {
   return statesBudget || (containsRole(tokens, 'budgetChange') && !asksAboutState) ? { kind: 'budgetChange' } : null;
 }
 
-function findPeriod(tokens: Tokens): Definition['period'] {
-  return tokens.find((token) => token.term?.period)?.term?.period;
-}
-
 function readRemainingQuery(tokens: Tokens): ChatAction | null {
   if (containsRole(tokens, 'tomorrow')) return { kind: 'remainingQuery', period: 'tomorrow' };
   const isAboutOtherDay = tokens.some((token) => token.dateTime && token.term?.period !== 'today');
-  return isAboutOtherDay
-    ? null
-    : { kind: 'remainingQuery', period: findPeriod(tokens) === 'month' ? 'month' : 'today' };
+  // "my budget per day" names a duration, and no period.
+  const isAboutMonth = containsRole(tokens, 'monthBudget') && !tokens.some((token) => token.term?.durationMinutes);
+  const period = findPeriod(tokens) ?? (isAboutMonth ? 'month' : 'today');
+  return !isAboutOtherDay && (period === 'today' || period === 'month') ? { kind: 'remainingQuery', period } : null;
 }
 
 /** True for "what's left", "budget tomorrow" and "كم اصرف بكرة". */
@@ -78,7 +62,7 @@ function asksForRemaining(tokens: Tokens): boolean {
 /** Reads "how much have I saved". Savings have no category, so "how much did I save on shoes" is not one. */
 function readSavingsQuery(tokens: Tokens): ChatAction | null {
   const isAnswerable =
-    !tokens.some(hasCategory) && !containsRole(tokens, 'help', 'plan') && !hasUnsupportedFilter(tokens, null);
+    !tokens.some(hasCategory) && !containsRole(tokens, 'help', 'plan') && !hasUnsupportedFilter(tokens);
   return isAnswerable ? { kind: 'savingsQuery', period: findPeriod(tokens) ?? 'month' } : null;
 }
 
@@ -90,21 +74,7 @@ function readQuery(tokens: Tokens): ChatAction | null {
     if (asksForRemaining(tokens)) return readRemainingQuery(tokens);
   }
   if (isAsked(tokens) && containsRole(tokens, 'savings')) return readSavingsQuery(tokens);
-
-  const period = findPeriod(tokens);
-  const isIncome = containsRole(tokens, 'incomeVerb', 'incomeNoun', 'getVerb');
-  const category = findNamedCategory(tokens);
-  const asksAboutMoney = isIncome || containsRole(tokens, 'payVerb', 'expenseNoun', 'report', 'total');
-  const isTotal = asksAboutMoney || (containsRole(tokens, 'amountQuestion') && (category ?? period) !== undefined);
-  const isRequest = isAsked(tokens) || (period !== undefined && hasRole(tokens[0], 'total', 'expenseNoun'));
-  if (
-    !isRequest ||
-    !isTotal ||
-    containsRole(tokens, 'help', 'statement', 'instruction') ||
-    hasUnsupportedFilter(tokens, category)
-  )
-    return null;
-  return { kind: 'totalQuery', type: isIncome ? 'income' : 'expense', category, period: period ?? 'month' };
+  return readTotalQuery(tokens);
 }
 
 function readSmallTalk(tokens: Tokens): ChatAction | null {
