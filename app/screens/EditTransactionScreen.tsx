@@ -7,6 +7,7 @@ import type { LocalDate } from '../../domain/calendar';
 import type { TransactionType } from '../../domain/transaction';
 import { createNewFormValues, toFormValues } from '../../domain/transactionForm';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
+import { EditorSkeleton } from '../../src/components/transaction/EditorSkeleton';
 import { TransactionEditor } from '../../src/components/transaction/TransactionEditor';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { Screen } from '../../src/components/ui/Screen';
@@ -23,7 +24,7 @@ function UnavailableEditor({ title, query }: { title: string; query: UseQueryRes
   const { goBack } = useNavigation();
   return (
     <Screen header={<ScreenHeader title={title} onBack={goBack} />}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} fallback={<EditorSkeleton />}>
         {() => (
           <EmptyState
             title={t('transaction.missing.title')}

@@ -79,7 +79,7 @@ export const CURRENCY_NAMES: Readonly<Record<string, Record<Language, string>>> 
   KYD: { en: 'Cayman Islands Dollar', ar: 'دولار جزر كيمن' },
   KZT: { en: 'Kazakhstani Tenge', ar: 'تينغ كازاخستاني' },
   LAK: { en: 'Laotian Kip', ar: 'كيب لاوسي' },
-  LBP: { en: 'Lebanese Pound', ar: 'جنيه لبناني' },
+  LBP: { en: 'Lebanese Pound', ar: 'ليرة لبنانية' },
   LKR: { en: 'Sri Lankan Rupee', ar: 'روبية سريلانكية' },
   LRD: { en: 'Liberian Dollar', ar: 'دولار ليبيري' },
   LSL: { en: 'Lesotho Loti', ar: 'لوتي ليسوتو' },

@@ -10,7 +10,7 @@ import { SPACING } from '../../theme/tokens';
 import { OptionCard } from '../ui/OptionCard';
 import { BudgetAmountCard, BudgetAmountInput } from './BudgetInputs';
 
-const MODE_ICONS = { auto: 'sparkles', customCap: 'speedometer', savingsGoal: 'flag' } as const;
+export const MODE_ICONS = { auto: 'sparkles', customCap: 'speedometer', savingsGoal: 'flag' } as const;
 
 /** The three modes, followed by the amounts that the selected mode needs. */
 export function BudgetModeFields({ form }: { form: BudgetFormApi }): ReactNode {

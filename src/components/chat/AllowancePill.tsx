@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { BudgetLevel } from '../../../domain/budget';
 import { createAmount } from '../../../domain/money';
@@ -12,6 +12,7 @@ import type { Tone } from '../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Pressable } from '../ui/Pressable';
+import { useChromeFontScaleLimit } from '../ui/useChromeFontScaleLimit';
 import { useWindowSizeClass } from '../ui/useWindowSizeClass';
 
 const TONE_BY_LEVEL: Record<BudgetLevel, Tone> = {
@@ -22,7 +23,7 @@ const TONE_BY_LEVEL: Record<BudgetLevel, Tone> = {
 };
 /** Larger amounts do not fit the header of a 320 pt screen in full. */
 const MIN_COMPACT_AMOUNT = createAmount(10_000);
-/** On a narrow screen at font scale 1, a medium badge with a longer label truncates the header's status. */
+/** On a narrow screen, a medium badge with a longer label truncates the header's status. */
 const MAX_MEDIUM_LABEL_LENGTH = 12;
 
 export function AllowancePill(): ReactNode {
@@ -30,7 +31,7 @@ export function AllowancePill(): ReactNode {
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const { isNarrow } = useWindowSizeClass();
-  const { fontScale } = useWindowDimensions();
+  const fontScaleLimit = useChromeFontScaleLimit();
   const { data: status, isError } = useBudgetStatus();
   if (isError || status?.kind !== 'active') return null;
 
@@ -42,7 +43,7 @@ export function AllowancePill(): ReactNode {
   });
   const todayLabel = t(status.remainingToday < 0 ? 'chat.allowance.overspent' : 'chat.allowance.remaining', { amount });
   const label = status.level === 'overBudget' ? t('chat.allowance.overBudget') : todayLabel;
-  const isSmall = isNarrow && removeInvisibleCharacters(label).length * fontScale > MAX_MEDIUM_LABEL_LENGTH;
+  const isSmall = isNarrow && removeInvisibleCharacters(label).length > MAX_MEDIUM_LABEL_LENGTH;
 
   return (
     <Pressable
@@ -51,7 +52,12 @@ export function AllowancePill(): ReactNode {
       onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
       style={styles.target}
     >
-      <Badge label={label} tone={TONE_BY_LEVEL[status.level]} size={isSmall ? 'small' : 'medium'} />
+      <Badge
+        label={label}
+        tone={TONE_BY_LEVEL[status.level]}
+        size={isSmall ? 'small' : 'medium'}
+        maxFontSizeMultiplier={fontScaleLimit}
+      />
     </Pressable>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMessageQueueState } from '../../hooks/chat/useMessageQueueState';
 import { useThinkingLanguage } from '../../hooks/chat/useThinkingLanguage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVoicePhase } from '../../hooks/voice/useVoicePhase';
@@ -27,7 +28,8 @@ export function ChatHeader(): ReactNode {
   const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimit);
   const [titlesWidth, setTitlesWidth] = useState(Infinity);
   const idleStatus = titlesWidth >= FULL_STATUS_WIDTH * fontScale ? 'idle' : 'idleShort';
-  const restingStatus = useIsOnline() ? idleStatus : 'offline';
+  const onlineStatus = useMessageQueueState(({ failure }) => failure === null) ? idleStatus : 'retrying';
+  const restingStatus = useIsOnline() ? onlineStatus : 'offline';
   const textStatus = isThinking ? 'thinking' : restingStatus;
 
   return (

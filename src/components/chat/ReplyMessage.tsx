@@ -19,6 +19,8 @@ import { MessageText } from './MessageText';
 
 /** The avatar's width and its gap, so that cards align with the bubble. */
 const ATTACHMENT_INSET = 46;
+/** Buttons and badges, which keep the inset on a narrow screen. */
+const COMPACT_KINDS: readonly ChatAttachment['kind'][] = ['retry', 'splitQuestion', 'splitAnswer'];
 const ENTERING = FadeInDown.duration(DURATIONS_MS.medium);
 
 function RetryButton({ replyId }: { replyId: string }): ReactNode {
@@ -68,7 +70,9 @@ export function ReplyMessage({ row, isNew }: { row: ChatRow; isNew: boolean }): 
   const styles = useStyles();
   const isNarrow = useRowWidthClass() !== 'regular';
   const { message, quotedText, supersededIndexes } = row;
-  const hasCard = message.attachments.some(({ kind }, index) => kind !== 'retry' && !supersededIndexes.includes(index));
+  const hasCard = message.attachments.some(
+    ({ kind }, index) => !COMPACT_KINDS.includes(kind) && !supersededIndexes.includes(index)
+  );
   const quoteLabel = quotedText === null ? null : t('chat.message.replyTo', { text: quotedText });
   const label = [t(`chat.moods.${message.mood}`), quoteLabel, message.text].filter(Boolean).join('. ');
 

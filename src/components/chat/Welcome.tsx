@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useHasVoiceActivity } from '../../hooks/chat/useHasVoiceActivity';
 import { SPACING } from '../../theme/tokens';
@@ -21,7 +21,10 @@ export function Welcome({ onSelectExample }: WelcomeProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useWindowSizeClass();
   const hasVoiceActivity = useHasVoiceActivity();
-  const examples = EXAMPLE_NAMES.slice(0, isShort ? 2 : undefined).map((name) => t(`chat.welcome.examples.${name}`));
+  const shortExampleCount = useWindowDimensions().fontScale > 1 ? 1 : 2;
+  const examples = EXAMPLE_NAMES.slice(0, isShort ? shortExampleCount : undefined).map((name) =>
+    t(`chat.welcome.examples.${name}`)
+  );
 
   return (
     <>

@@ -7,6 +7,7 @@ import { Text } from '../ui/Text';
 
 /** Fits one long word, such as "Abdulrahman", at the default text size. */
 const MIN_TITLE_WIDTH = 100;
+const MAX_CHARACTER_WIDTH = 13;
 /** A larger basis would exceed the line on a narrow phone. */
 const MAX_BASIS_SCALE = 1.5;
 
@@ -19,6 +20,7 @@ interface AmountLineProps {
 /** A title and its amount. The amount wraps to the next line when it would leave the title too little width. */
 export function AmountLine({ title, titleColor, amount }: AmountLineProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const titleWidth = Math.min(MIN_TITLE_WIDTH, title.length * MAX_CHARACTER_WIDTH);
 
   return (
     <View style={styles.line}>
@@ -26,7 +28,7 @@ export function AmountLine({ title, titleColor, amount }: AmountLineProps): Reac
         variant="label"
         color={titleColor}
         numberOfLines={2}
-        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_BASIS_SCALE) }]}
+        style={[styles.title, { flexBasis: titleWidth * Math.min(fontScale, MAX_BASIS_SCALE) }]}
       >
         {title}
       </Text>
@@ -36,7 +38,7 @@ export function AmountLine({ title, titleColor, amount }: AmountLineProps): Reac
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.sm },
   // With flexShrink too, Yoga would ignore the basis of the only flexible child, and the line would never wrap.
   title: { flexGrow: 1 },
 });

@@ -38,7 +38,7 @@ export function FigureCards({ figures }: { figures: Figure[] }): ReactNode {
           accessibilityLabel={`${label}, ${exactValue}`}
           style={[styles.card, isStacked ? styles.stackedCard : styles.columnCard]}
         >
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={isStacked && styles.stackedLabel}>
             {label}
           </Text>
           {isStacked ? (
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.md,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
   },
+  stackedLabel: { flexGrow: 1 },
 });

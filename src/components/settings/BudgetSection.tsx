@@ -6,6 +6,7 @@ import { MAIN_FIELD_BY_MODE } from '../../../domain/budgetForm';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
+import { MODE_ICONS } from '../budget/BudgetModeFields';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { CurrencyRow } from './CurrencyRow';
@@ -30,7 +31,7 @@ export function BudgetSection({ onOpenBudget, onOpenCategories }: BudgetSectionP
   return (
     <ListGroup title={t('settings.sections.budget')}>
       <ListRow
-        icon="speedometer-outline"
+        icon={`${MODE_ICONS[budget.mode ?? 'customCap']}-outline`}
         title={t(`settings.budgetRow.${budget.mode ?? 'none'}`)}
         value={formatBudgetValue()}
         onPress={onOpenBudget}

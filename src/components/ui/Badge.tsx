@@ -12,9 +12,10 @@ interface BadgeProps {
   tone?: Tone;
   icon?: IconName;
   size?: 'medium' | 'small';
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, tone = 'neutral', icon, size = 'medium' }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, size = 'medium', ...textProps }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   const isSmall = size === 'small';
@@ -23,6 +24,7 @@ export function Badge({ label, tone = 'neutral', icon, size = 'medium' }: BadgeP
     <View style={[styles.badge, styles[size], { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={isSmall ? 12 : 16} color={foreground} />}
       <Text
+        {...textProps}
         variant={isSmall ? 'tab' : 'caption'}
         weight="medium"
         color={foreground}
@@ -38,6 +40,6 @@ export function Badge({ label, tone = 'neutral', icon, size = 'medium' }: BadgeP
 const styles = StyleSheet.create({
   badge: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', borderRadius: RADII.full },
   medium: { minHeight: 34, gap: 6, paddingHorizontal: 13 },
-  small: { minHeight: 20, gap: 4, paddingHorizontal: 8 },
+  small: { minHeight: 20, gap: 4, paddingHorizontal: 8, paddingVertical: 3 },
   label: { flexShrink: 1 },
 });

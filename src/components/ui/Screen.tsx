@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/tokens';
 import { ScrollFade } from './ScrollFade';
+
+/** Keeps the error under a focused field above the keyboard and the footer too. */
+const FIELD_ERROR_HEIGHT = 48;
 
 interface ScreenProps {
   /** Fixed above the content. It covers the top inset, as `ScreenHeader` and `GradientHeader` do. */
@@ -22,6 +25,7 @@ interface ScreenProps {
 export function Screen({ header, footer, isScrollable = true, contentStyle, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
@@ -31,7 +35,7 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.xxl}
+          bottomOffset={footerHeight + FIELD_ERROR_HEIGHT * fontScale}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           style={styles.fill}

@@ -31,7 +31,7 @@ function ToastCard({ message, type = 'success' }: ToastOptions): ReactNode {
   const styles = useStyles();
 
   return (
-    <Animated.View role="alert" entering={FadeInUp.duration(DURATIONS_MS.short)} style={styles.card}>
+    <Animated.View testID="toast" role="alert" entering={FadeInUp.duration(DURATIONS_MS.short)} style={styles.card}>
       <Icon {...TYPE_ICONS[type]} size={22} />
       <Text style={styles.message}>{message}</Text>
     </Animated.View>
@@ -71,6 +71,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     gap: SPACING.md,
     marginHorizontal: SPACING.gutter,
     paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.primary,
     borderRadius: RADII.card,
     backgroundColor: colors.thumb,
     boxShadow: shadows.raised,

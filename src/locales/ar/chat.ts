@@ -3,6 +3,7 @@ export default {
     idle: 'جاهز متى شئت',
     idleShort: 'جاهز',
     offline: 'غير متصل',
+    retrying: 'أحاول…',
     listening: 'أسمعك…',
     thinking: 'أفكّر…',
     speaking: 'أتكلّم…',

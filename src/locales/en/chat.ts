@@ -3,6 +3,7 @@ export default {
     idle: 'Ready when you are',
     idleShort: 'Ready',
     offline: 'Offline',
+    retrying: 'Retrying…',
     listening: 'Listening…',
     thinking: 'Thinking…',
     speaking: 'Speaking…',
