@@ -16,7 +16,9 @@ export function addSampleTranscriptNotice(dependencies: AppDependencies): AppDep
       ...functionsClient,
       async transcribe(request, options) {
         const result = await functionsClient.transcribe(request, options);
-        if (result.isOk) showToast({ type: 'info', message: i18n.language === 'ar' ? NOTICES.ar : NOTICES.en });
+        if (result.isOk && result.response.text !== '') {
+          showToast({ type: 'info', message: i18n.language === 'ar' ? NOTICES.ar : NOTICES.en });
+        }
         return result;
       },
     },

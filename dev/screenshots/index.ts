@@ -7,7 +7,7 @@ import { getTranslator } from '../../src/locales/i18n';
 import { getChromiumLaunchOptions } from '../scripts/chromium';
 import { startPreviewServer } from '../scripts/previewServer';
 import { runScript } from '../scripts/script';
-import type { Scene } from './scene';
+import type { CaptureOptions, Scene } from './scene';
 import { openScenePage, PHONE_VIEWPORT } from './scenePage';
 import { chatScenes } from './scenes/chat';
 import { coreScenes } from './scenes/core';
@@ -32,7 +32,7 @@ const ALL_VARIANTS = [
 ] as const;
 type Variant = (typeof ALL_VARIANTS)[number];
 
-interface CaptureOptions {
+interface RunOptions {
   variants: Variant[];
   hasLargeText: boolean;
 }
@@ -50,7 +50,7 @@ async function runScene(
   browser: Browser,
   scene: Scene,
   language: Language,
-  { variants, hasLargeText }: CaptureOptions
+  { variants, hasLargeText }: RunOptions
 ): Promise<boolean> {
   const problems = new Set<string>();
   const page = await openScenePage(browser, {
@@ -62,10 +62,15 @@ async function runScene(
   const t = getTranslator(language);
   const suffix = hasLargeText ? '.large-text' : '';
 
-  async function capture(name: string, { keyboard = false } = {}): Promise<void> {
+  async function capture(
+    name: string,
+    { keyboard = false, toast = false, scrollTarget }: CaptureOptions = {}
+  ): Promise<void> {
     await page.waitForTimeout(ANIMATION_WAIT_MS);
+    if (!toast) await page.getByTestId('toast').waitFor({ state: 'hidden' });
     for (const variant of variants) {
       await applyVariant(page, variant, keyboard);
+      await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
       const fileName = `${name}.${language}.${variant.colorScheme}.${variant.viewport.width}${suffix}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     }

@@ -140,8 +140,7 @@ export const groupScenes: Scene[] = [
       await capture('groups-expenses');
       await pressButton(context, descriptions[2]);
       await capture('groups-edit-expense');
-      await context.page.getByRole('radiogroup').last().scrollIntoViewIfNeeded();
-      await capture('groups-edit-expense-end');
+      await capture('groups-edit-expense-end', { scrollTarget: context.page.getByRole('radiogroup').last() });
       await pressButton(context, t('groups.expense.delete'));
       await capture('groups-delete-expense');
     },
@@ -166,7 +165,7 @@ export const groupScenes: Scene[] = [
       await pressButton(context, t('groups.member.remove'));
       await waitForButton(context, t('groups.member.restoreLabel', { name: names[1] }));
       await openGroupTab(context, 'members');
-      await capture('groups-member-removed');
+      await capture('groups-member-removed', { toast: true });
       await pressButton(context, t('groups.detail.rename'));
       await page.getByRole('textbox', { name: t('groups.form.groupName') }).fill('');
       await pressButton(context, t('common.save'));

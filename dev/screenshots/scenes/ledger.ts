@@ -95,6 +95,7 @@ async function runEditScene(context: SceneContext): Promise<void> {
   await findButton(context, t('common.cancel')).click();
   await page.getByLabel(t('transaction.amount')).fill('1.250');
   await findButton(context, t('common.save')).click();
+  await page.keyboard.press('End');
   await capture('ledger-edit-invalid');
   await pressBack(context);
   await capture('ledger-edit-discard');

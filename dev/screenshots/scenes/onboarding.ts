@@ -22,7 +22,7 @@ export const onboardingScenes: Scene[] = [
       await capture('onboarding-auto');
       await page.getByRole('radio', { name: t('budget.modes.savingsGoal.title') }).click();
       await continueButton.click();
-      await capture('onboarding-goal-error');
+      await capture('onboarding-goal-error', { scrollTarget: page.getByRole('alert') });
       await page.getByRole('radio', { name: t('budget.modes.customCap.title') }).click();
       await page.getByRole('textbox', { name: t('budget.fields.dailyCap') }).fill('60');
       await capture('onboarding-daily-cap');

@@ -126,12 +126,12 @@ const backupScene: Scene = {
     const backupFile = await readFile(await (await download).path());
 
     await pickFile(context, backupFile.subarray(0, 2000));
-    await capture('settings-backup-truncated');
+    await capture('settings-backup-truncated', { scrollTarget: page.getByText(t('data.errors.truncated')) });
     await pickFile(context, backupFile);
     await capture('settings-backup-preview');
     await pressButton(context, t('data.preview.confirm'));
     await page.getByText(t('data.restored')).waitFor();
-    await capture('settings-backup-restored');
+    await capture('settings-backup-restored', { toast: true });
   },
 };
 
