@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { ChatAttachment, ChatMessage, QueueStatus } from '../../domain/chat';
@@ -18,6 +18,15 @@ export interface ChatHistoryRow {
 
 export async function findChatMessage(executor: Executor, id: string): Promise<ChatMessage | null> {
   return (await executor.select().from(chatMessages).where(eq(chatMessages.id, id)).get()) ?? null;
+}
+
+/** Returns 0 for an empty chat. */
+export async function findLastSequence(executor: Executor): Promise<number> {
+  const row = await executor
+    .select({ sequence: max(chatMessages.sequence) })
+    .from(chatMessages)
+    .get();
+  return row?.sequence ?? 0;
 }
 
 /** Returns the newest `limit` messages, newest first. */

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const END_THRESHOLD = 48;
-/** The list corrects its offset for up to this long after a jump, or after a new row displaces the page's oldest. */
+/** The list corrects its offset for up to this long after a jump, or after the page drops its oldest rows. */
 const OFFSET_CORRECTION_MS = 1000;
 
 interface AutoScroll {

@@ -1,18 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { loadChatPage, type ChatPage } from '../../services/chat/chatPage';
+import { CHAT_PAGE_SIZE, loadGrowingChatPage, type ChatPage } from '../../services/chat/chatPage';
 import { useDatabaseQuery } from '../useDatabaseQuery';
-
-const PAGE_SIZE = 50;
 
 /** Holds the newest messages. `loadOlderRows` adds one page of older ones. */
 export function useChatPage(): { query: UseQueryResult<ChatPage>; loadOlderRows: () => void } {
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const query = useDatabaseQuery(['chatPage', rowLimit], (executor) => loadChatPage(executor, rowLimit));
+  const [minRowCount, setMinRowCount] = useState(CHAT_PAGE_SIZE);
+  const query = useDatabaseQuery(['chatPage', minRowCount], (executor) => loadGrowingChatPage(executor, minRowCount));
 
   function loadOlderRows(): void {
-    if (query.data?.hasOlderRows) setRowLimit(query.data.rows.length + PAGE_SIZE);
+    if (query.data?.hasOlderRows) setMinRowCount(query.data.rows.length + CHAT_PAGE_SIZE);
   }
 
   return { query, loadOlderRows };

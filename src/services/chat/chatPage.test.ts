@@ -2,7 +2,7 @@ import { deleteTransaction } from '../../../db/queries/transactions';
 import { respondWithCorrection, respondWithEntries } from '../../../tests/support/parseResults';
 import { createTestChat } from '../../../tests/support/testChat';
 import { updateTransaction } from '../transaction/writeTransaction';
-import { loadChatPage } from './chatPage';
+import { CHAT_PAGE_SIZE, loadChatPage, loadGrowingChatPage } from './chatPage';
 
 it('returns the newest rows, oldest first, and reports that older ones exist', async () => {
   const chat = await createTestChat();
@@ -65,4 +65,23 @@ it('marks only the corrected card as superseded', async () => {
   await chat.send('make that 25', respondWithCorrection({ amount: 25 }));
 
   expect((await chat.listRows()).map(({ supersededIndexes }) => supersededIndexes)).toEqual([[], [1], [], []]);
+});
+
+describe('loadGrowingChatPage', () => {
+  async function loadPageTexts(messageCount) {
+    const chat = await createTestChat();
+    await chat.queueOffline(...Array.from({ length: messageCount }, (_, index) => `message ${index + 1}`));
+    const { rows } = await chat.session.database.read((executor) => loadGrowingChatPage(executor, CHAT_PAGE_SIZE));
+    return rows.map(({ message }) => message.text);
+  }
+
+  it('keeps the same first row when a message is added', async () => {
+    const texts = await loadPageTexts(65);
+
+    expect(await loadPageTexts(66)).toEqual([...texts, 'message 66']);
+  });
+
+  it('returns to its minimum length at a multiple of the page size', async () => {
+    expect(await loadPageTexts(3 * CHAT_PAGE_SIZE)).toHaveLength(CHAT_PAGE_SIZE);
+  });
 });

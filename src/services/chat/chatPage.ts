@@ -1,11 +1,13 @@
 import type { Executor } from '../../../db/database';
 import { listCategories } from '../../../db/queries/categories';
-import { listChatHistory } from '../../../db/queries/chatMessages';
+import { findLastSequence, listChatHistory } from '../../../db/queries/chatMessages';
 import { listTransactionsByIds } from '../../../db/queries/transactions';
 import { toLocalDate, type LocalDate } from '../../../domain/calendar';
 import type { Category } from '../../../domain/category';
 import type { ChatAttachment, ChatMessage, QueueStatus } from '../../../domain/chat';
 import type { Transaction } from '../../../domain/transaction';
+
+export const CHAT_PAGE_SIZE = 30;
 
 export interface CardEntry {
   transaction: Transaction;
@@ -99,4 +101,12 @@ export async function loadChatPage(executor: Executor, rowLimit: number): Promis
     };
   });
   return { rows: rows.reverse(), hasOlderRows: history.length > rowLimit };
+}
+
+/**
+ * Loads at least the newest `minRowCount` messages. A new message extends the page, which keeps its first row except
+ * once in CHAT_PAGE_SIZE messages, because a list whose rows change their indexes has to lay all of them out again.
+ */
+export async function loadGrowingChatPage(executor: Executor, minRowCount: number): Promise<ChatPage> {
+  return loadChatPage(executor, minRowCount + ((await findLastSequence(executor)) % CHAT_PAGE_SIZE));
 }
